@@ -1,0 +1,31 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/(dev|server)/dist'];
+
+const inNode = (name) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  // d3 ships as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap)',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = {
+  // Generous, because a cold run compiles React Native inside the first test.
+  testTimeout: 180_000,
+  projects: [inNode('unit'), inNode('server'), onPhone('android'), onPhone('ios')],
+};
