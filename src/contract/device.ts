@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { Day, Language } from './records';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Callers run one statement at a time. */
+export interface SqlConnection {
+  query(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
+}
+
+/** Small values that stay on this phone and are in no backup. */
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+}
+
+export interface Haptics {
+  tap(): void;
+  success(): void;
+}
+
+export interface DayRequest {
+  value: Day;
+  max?: Day;
+}
+
+export interface InlineCalendarProps extends DayRequest {
+  language: Language;
+  accent: string;
+  onChange(day: Day): void;
+}
+
+/** Android shows its own dialog; iOS gives a view for the app to put in a sheet. */
+export type Calendar =
+  | { kind: 'dialog'; pick(request: DayRequest): Promise<Day | null> }
+  | { kind: 'inline'; View: ComponentType<InlineCalendarProps> };
+
+/** The phone's abilities. An entry point hands one in. */
+export interface Device {
+  openDatabase(): Promise<SqlConnection>;
+  newId(): string;
+  secrets: Secrets;
+  haptics: Haptics;
+  calendar: Calendar;
+}

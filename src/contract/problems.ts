@@ -1,0 +1,74 @@
+/** Why something was not accepted. The interface translates these; nothing matches on a message. */
+export const PROBLEM_CODES = [
+  'nameRequired',
+  'nameTooLong',
+  'noteTooLong',
+  'addressTooLong',
+  'unitTooLong',
+  'phoneInvalid',
+  'amountRequired',
+  'notANumber',
+  'negative',
+  'misplacedSeparator',
+  'ambiguousComma',
+  'tooManyDecimals',
+  'wholeAmountOnly',
+  'amountTooLarge',
+  'mustBePositive',
+  'quantityRequired',
+  'quantityDecimals',
+  'quantityTooLarge',
+  'percentDecimals',
+  'percentTooLarge',
+  'customerRequired',
+  'itemRequired',
+  'tooManyLines',
+  'lineTooLarge',
+  'totalTooLarge',
+  'discountExceedsSubtotal',
+  'advanceExceedsTotal',
+  'paymentExceedsBalance',
+  'paymentsExceedTotal',
+  'tooManyPayments',
+  'statusStep',
+  'customerHasOrders',
+  'itemNameTaken',
+  'trialEnded',
+  'currencyUnknown',
+  'currencyDecimals',
+  'currencyUnconfirmed',
+  'currencyLocked',
+  'recordGone',
+  'changedSince',
+  'writeFailed',
+] as const;
+
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
+
+export interface Problem {
+  code: ProblemCode;
+  /** The dotted path of the form field at fault, such as `lines.2.qty`. */
+  field?: string;
+}
+
+/** A rule said no. Thrown inside a write, it rolls the whole write back. */
+export class Refusal extends Error implements Problem {
+  constructor(
+    readonly code: ProblemCode,
+    readonly field?: string,
+  ) {
+    super(code);
+  }
+}
+
+/** Validators carry a code as their message; anything else is a fault of ours, not the owner's. */
+export function asProblemCode(message: string | undefined): ProblemCode {
+  return PROBLEM_CODES.find((code) => code === message) ?? 'writeFailed';
+}
+
+/** What to tell the owner about anything that a write threw. */
+export function problemOf(error: unknown): Problem {
+  if (error instanceof Refusal) return error;
+  console.warn(error);
+  return { code: 'writeFailed' };
+}

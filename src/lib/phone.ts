@@ -1,0 +1,22 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** A whole number's international digits, as in `94771234567`; of part of one, the digits that matter. */
+export function phoneDigits(typed: string): string {
+  const phone = parsePhoneNumberFromString(typed, 'LK');
+  return phone?.isPossible() ? phone.number.slice(1) : typed.replace(/\D/g, '').replace(/^0+/, '');
+}
+
+/** A phone field often holds two numbers: "077 123 4567 / 011 234 5678". */
+export function phoneKeys(field: string | null): string[] {
+  return (field ?? '').split(/[/,;]/).map(phoneDigits).filter(Boolean);
+}
+
+export function sharePhone(a: string | null, b: string | null): boolean {
+  const known = phoneKeys(a);
+  return phoneKeys(b).some((key) => known.includes(key));
+}
+
+/** Whether a search is a phone number, or at least `minDigits` of one, and nothing else. */
+export function looksLikePhone(text: string, minDigits: number): boolean {
+  return /^[\d\s()+.\u202a-\u202c-]+$/.test(text) && text.replace(/\D/g, '').length >= minDigits;
+}

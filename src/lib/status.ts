@@ -1,0 +1,35 @@
+import { STATUS_STEPS, type Day, type Status } from '@/contract/records';
+
+import type { Flaw } from './order-rules';
+
+interface Progress {
+  status: Status;
+  dueDate: Day | null;
+}
+
+export function nextStatus(status: Status): Exclude<Status, 'New'> | undefined {
+  const [, ...later] = STATUS_STEPS;
+  return later[STATUS_STEPS.indexOf(status)];
+}
+
+export function isOneStep(from: Status, to: Status): boolean {
+  return Math.abs(STATUS_STEPS.indexOf(from) - STATUS_STEPS.indexOf(to)) === 1;
+}
+
+export function isOverdue({ status, dueDate }: Progress, today: Day): boolean {
+  return status !== 'Delivered' && dueDate !== null && dueDate < today;
+}
+
+/**
+ * Where an order sorts in Needs attention, or null if it needs none. Open orders lead by due date,
+ * which puts the overdue first on any day, so the key can be stored and indexed.
+ */
+export function attentionKey(
+  order: Progress & { balance: number; flaw: Flaw | null },
+): string | null {
+  const open = order.status !== 'Delivered';
+  if (open && order.dueDate) return `1 ${order.dueDate}`;
+  if (order.flaw) return '2';
+  if (open) return '3';
+  return order.balance > 0 ? '4' : null;
+}
