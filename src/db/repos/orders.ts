@@ -1,0 +1,119 @@
+import { Refusal } from '@/contract/problems';
+import type { OrderLine, Status, Unstamped } from '@/contract/records';
+import { dayOf } from '@/lib/days';
+import type { Buyer, LineEntry, OrderEntry } from '@/lib/order-entry';
+import { orderProblem } from '@/lib/order-rules';
+import { searchKey } from '@/lib/search-key';
+import { isOneStep } from '@/lib/status';
+
+import { amend, stillThere } from '../amend';
+import type { Reversal } from '../book';
+import { recordById } from '../record-tables';
+import type { Tx } from '../transaction';
+import { takeOrderNumber } from './counters';
+import { recogniseCustomer } from './customers';
+import { itemsNamed } from './items';
+import { linesOf, paymentsOf, readSummary } from './order-detail';
+
+function enforceRules(figures: Parameters<typeof orderProblem>[0]): void {
+  const problem = orderProblem(figures);
+  if (problem) throw new Refusal(problem.code, problem.field);
+}
+
+async function customerIdFor(tx: Tx, buyer: Buyer): Promise<string> {
+  if ('id' in buyer) {
+    await amend(tx, 'customer', buyer.id, { ...buyer, deleted: false });
+    return buyer.id;
+  }
+  const known = await recogniseCustomer(tx.db, buyer);
+  if (known) return customerIdFor(tx, { id: known.id, address: buyer.address ?? known.address });
+
+  const id = tx.newId();
+  await tx.save('customer', [{ ...buyer, id, notes: null, createdAt: tx.now }]);
+  return id;
+}
+
+/** Points each typed name at the item that has it, and makes the items that were asked for. */
+async function linkItems(tx: Tx, lines: readonly LineEntry[]): Promise<LineEntry[]> {
+  const typed = lines.filter((line) => !line.itemId && (line.saveItem || !line.lineId));
+  const known: Map<string, Unstamped<'item'>> = await itemsNamed(
+    tx.db,
+    typed.map(({ name }) => name),
+  );
+  const created: Unstamped<'item'>[] = [];
+  for (const { name, unitPrice, saveItem } of typed) {
+    if (!saveItem || known.has(searchKey(name))) continue;
+    const item = { id: tx.newId(), name, defaultPrice: unitPrice, unit: null, active: true };
+    known.set(searchKey(name), item);
+    created.push(item);
+  }
+  await tx.save('item', created);
+  return lines.map((line) =>
+    typed.includes(line) ? { ...line, itemId: known.get(searchKey(line.name))?.id } : line,
+  );
+}
+
+/** Kept lines keep their positions, so that removing one does not restamp the others. */
+async function saveLines(
+  tx: Tx,
+  orderId: string,
+  entries: readonly LineEntry[],
+  before: readonly OrderLine[],
+): Promise<void> {
+  let nextPosition = Math.max(-1, ...before.map((line) => line.position)) + 1;
+  const lines = (await linkItems(tx, entries)).map(({ lineId, itemId = null, ...line }) => {
+    const kept = before.find(({ id }) => id === lineId);
+    const { id, position } = kept ?? { id: tx.newId(), position: nextPosition++ };
+    return { ...line, id, position, orderId, itemId };
+  });
+  const removed = before.filter((old) => !lines.some(({ id }) => id === old.id));
+  await tx.save('orderLine', [...lines, ...removed.map((line) => ({ ...line, deleted: true }))]);
+}
+
+/** The draft brings its id, so that saving it twice makes one order. */
+export async function placeOrder(
+  tx: Tx,
+  id: string,
+  entry: OrderEntry,
+  { proUnlocked }: { proUnlocked: boolean },
+): Promise<void> {
+  if (await recordById(tx.db, 'order', id)) return;
+  const number = await takeOrderNumber(tx, proUnlocked);
+  enforceRules(entry);
+
+  const customerId = await customerIdFor(tx, entry.buyer);
+  const createdAt = tx.now;
+  await tx.save('order', [{ ...entry, id, number, customerId, createdAt, knownPayments: [] }]);
+  await tx.save('orderStatus', [{ id, status: 'New', statusChangedAt: createdAt }]);
+  await saveLines(tx, id, entry.lines, []);
+  if (entry.advance === 0) return;
+
+  const advance = { amount: entry.advance, method: entry.advanceMethod, paidAt: dayOf(createdAt) };
+  await tx.save('payment', [{ ...advance, id: tx.newId(), orderId: id, note: null, createdAt }]);
+}
+
+export async function reviseOrder(tx: Tx, id: string, entry: OrderEntry): Promise<void> {
+  const { lines, discount, deliveryFee, dueDate, notes } = entry;
+  const { paid } = stillThere(await readSummary(tx.db, id));
+  enforceRules({ lines, discount, deliveryFee, paid });
+
+  const customerId = await customerIdFor(tx, entry.buyer);
+  await amend(tx, 'order', id, { customerId, discount, deliveryFee, dueDate, notes });
+  await saveLines(tx, id, lines, await linesOf(tx.db, id));
+}
+
+/** `from` is the status that the owner was looking at, so a repeated tap cannot skip a step. */
+export async function moveOrder(tx: Tx, id: string, from: Status, to: Status): Promise<Reversal> {
+  if (!isOneStep(from, to)) throw new Refusal('statusStep');
+  const { status } = stillThere(await readSummary(tx.db, id));
+  if (status === from) await tx.save('orderStatus', [{ id, status: to, statusChangedAt: tx.now }]);
+  else if (status !== to) throw new Refusal('changedSince');
+  return (undo) => moveOrder(undo, id, to, from);
+}
+
+/** Lines and payments are left as they are; they are hidden with their order. */
+export async function removeOrder(tx: Tx, id: string): Promise<Reversal> {
+  const knownPayments = (await paymentsOf(tx.db, id)).map((payment) => payment.id);
+  await amend(tx, 'order', id, { deleted: true, knownPayments });
+  return (undo) => amend(undo, 'order', id, { deleted: false, knownPayments: [] });
+}

@@ -1,0 +1,120 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { RecordType } from '@/contract/record-types';
+import type { PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
+import type { Flaw } from '@/lib/order-rules';
+
+// The columns, for typed queries. `migrations/` creates the tables and their indexes.
+
+const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
+
+const synced = {
+  id: text('id').primaryKey(),
+  deleted: flag('deleted'),
+  updatedAt: integer('updated_at').notNull(),
+  deviceId: text('device_id').notNull(),
+  seen: text('seen', { mode: 'json' }).$type<Stamp['seen']>().notNull(),
+};
+const contact = { name: text('name').notNull(), phone: text('phone'), address: text('address') };
+const orderHeading = {
+  number: integer('number').notNull(),
+  customerId: text('customer_id').notNull(),
+  dueDate: text('due_date'),
+  createdAt: integer('created_at').notNull(),
+};
+
+export const profiles = sqliteTable('profiles', {
+  ...synced,
+  ...contact,
+  currency: text('currency').notNull(),
+  receiptFooter: text('receipt_footer'),
+  bankDetails: text('bank_details'),
+});
+
+export const customers = sqliteTable('customers', {
+  ...synced,
+  ...contact,
+  notes: text('notes'),
+  saved: flag('saved'),
+  createdAt: integer('created_at').notNull(),
+  nameKey: text('name_key').notNull(),
+  phoneKey: text('phone_key').notNull(),
+});
+
+export const items = sqliteTable('items', {
+  ...synced,
+  name: text('name').notNull(),
+  defaultPrice: integer('default_price').notNull(),
+  unit: text('unit'),
+  active: flag('active'),
+  nameKey: text('name_key').notNull(),
+});
+
+export const orders = sqliteTable('orders', {
+  ...synced,
+  ...orderHeading,
+  discount: integer('discount').notNull(),
+  deliveryFee: integer('delivery_fee').notNull(),
+  notes: text('notes'),
+  knownPayments: text('known_payments', { mode: 'json' }).$type<string[]>().notNull(),
+});
+
+export const orderStatuses = sqliteTable('order_statuses', {
+  ...synced,
+  status: text('status').$type<Status>().notNull(),
+  statusChangedAt: integer('status_changed_at').notNull(),
+});
+
+export const orderLines = sqliteTable('order_lines', {
+  ...synced,
+  orderId: text('order_id').notNull(),
+  itemId: text('item_id'),
+  name: text('name').notNull(),
+  qty: integer('qty').notNull(),
+  unitPrice: integer('unit_price').notNull(),
+  position: integer('position').notNull(),
+  /** Rounded when the line is stored, so that SQL only ever adds. */
+  amount: integer('amount').notNull(),
+});
+
+export const payments = sqliteTable('payments', {
+  ...synced,
+  orderId: text('order_id').notNull(),
+  amount: integer('amount').notNull(),
+  method: text('method').$type<PaymentMethod>().notNull(),
+  paidAt: text('paid_at').notNull(),
+  note: text('note'),
+  createdAt: integer('created_at').notNull(),
+  /** Part of the revenue: not deleted, and on an order that is shown. */
+  counted: flag('counted'),
+});
+
+/** One row for each order that is shown, worked out from the records above. Never synced. */
+export const orderSummaries = sqliteTable('order_summaries', {
+  id: text('id').primaryKey(),
+  ...orderHeading,
+  twin: integer('twin').notNull(),
+  status: text('status').$type<Status>().notNull(),
+  total: integer('total').notNull(),
+  paid: integer('paid').notNull(),
+  balance: integer('balance').notNull(),
+  paymentStatus: text('payment_status').$type<PaymentStatus>().notNull(),
+  flaw: text('flaw').$type<Flaw>(),
+  attention: text('attention'),
+});
+
+/** The records whose latest version the server is not known to hold. */
+export const syncQueue = sqliteTable('sync_queue', {
+  type: text('type').$type<RecordType>().notNull(),
+  id: text('id').notNull(),
+});
+
+/** A single row of what belongs to this phone alone. */
+export const localState = sqliteTable('local_state', {
+  nextOrderNo: integer('next_order_no').notNull(),
+  ordersCreatedCount: integer('orders_created_count').notNull(),
+  /** The account that these records first synced with. */
+  accountId: text('account_id'),
+  /** The server's clock minus this phone's, in milliseconds. */
+  clockOffset: integer('clock_offset').notNull(),
+});

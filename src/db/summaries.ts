@@ -1,0 +1,65 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { flawOf } from '@/lib/order-rules';
+import { attentionKey } from '@/lib/status';
+import { paymentStatusOf, totalOf } from '@/lib/totals';
+
+import { orders, orderStatuses, orderSummaries } from './schema';
+import { isOneOf, upsert, type Db } from './sql';
+
+const ofLines = sql`from order_lines l where l.order_id = orders.id and not l.deleted`;
+const ofPayments = sql`from payments p where p.order_id = orders.id and not p.deleted`;
+
+/** These orders and their twins, since a newcomer can change which of them is "21-B". */
+function factsAbout(db: Db, orderIds: readonly string[]) {
+  return db
+    .select({
+      id: orders.id,
+      number: orders.number,
+      customerId: orders.customerId,
+      dueDate: orders.dueDate,
+      createdAt: orders.createdAt,
+      discount: orders.discount,
+      deliveryFee: orders.deliveryFee,
+      status: orderStatuses.status,
+      lineCount: sql<number>`(select count(*) ${ofLines})`,
+      subtotal: sql<number>`(select coalesce(sum(l.amount), 0) ${ofLines})`,
+      paid: sql<number>`(select coalesce(sum(p.amount), 0) ${ofPayments})`,
+      twin: sql<number>`(select count(*) from orders o where o.number = orders.number
+        and (o.created_at, o.id) < (orders.created_at, orders.id))`,
+      // Money that the deleting phone never saw must not vanish with the order.
+      shown: sql<number>`not orders.deleted or exists (select 1 ${ofPayments}
+        and p.id not in (select value from json_each(orders.known_payments)))`,
+    })
+    .from(orders)
+    .leftJoin(orderStatuses, eq(orderStatuses.id, orders.id))
+    .where(
+      sql`orders.number in (select number from orders o where ${isOneOf(sql`o.id`, orderIds)})`,
+    );
+}
+
+type Facts = Awaited<ReturnType<typeof factsAbout>>[number];
+
+function summarise(facts: Facts): typeof orderSummaries.$inferSelect {
+  const total = totalOf(facts.subtotal, facts);
+  const order = { ...facts, status: facts.status ?? 'New', total, balance: total - facts.paid };
+  const flaw = flawOf(order);
+  return {
+    ...order,
+    flaw,
+    paymentStatus: paymentStatusOf(total, facts.paid),
+    attention: attentionKey({ ...order, flaw }),
+  };
+}
+
+/** Works out again, from their records, everything that screens show of these orders. */
+export async function refreshSummaries(db: Db, orderIds: readonly string[]): Promise<void> {
+  const facts = await factsAbout(db, orderIds);
+  const hidden = facts.filter((order) => !order.shown).map((order) => order.id);
+  if (hidden.length) await db.delete(orderSummaries).where(isOneOf(orderSummaries.id, hidden));
+  await upsert(db, orderSummaries, facts.filter((order) => order.shown).map(summarise));
+  await db.run(sql`
+    update payments set counted = not counted
+    where ${isOneOf(sql`order_id`, orderIds)} and counted !=
+      (not deleted and exists (select 1 from order_summaries s where s.id = payments.order_id))`);
+}
