@@ -1,0 +1,60 @@
+import type { Day, Language } from '@/contract/records';
+import { HOME_CURRENCY, type Currency } from '@/lib/currency';
+import { addDays } from '@/lib/days';
+import type { DayRange } from '@/lib/periods';
+import { decimalParts, quantityText } from '@/lib/typed-number';
+
+import { i18n } from '.';
+
+export interface Formatter {
+  currency: Currency;
+  symbol: string;
+  /** `Rs 1,500`, or `Rs 18.10` when there are cents. */
+  money(amount: number): string;
+  quantity(qty: number, unit?: string | null): string;
+  count(value: number): string;
+  /** `15 Jan 2027`. */
+  day(day: Day): string;
+  /** `Tomorrow`, or `15 Jan` within this year. */
+  nearDay(day: Day, today: Day): string;
+  range(range: DayRange): string;
+}
+
+export function formatterFor(language: Language, currency: Currency): Formatter {
+  const t = i18n.getFixedT(language);
+  // Where a runtime lacks the language, English grouping is right and the phone's own may not be.
+  const digits = new Intl.NumberFormat([language, 'en']);
+  const symbol = currency.code === HOME_CURRENCY ? t('money.rupee') : currency.symbol;
+  // Our own names, because Intl gives Sinhala's lunar months.
+  const months = t('calendar.months').split(',');
+
+  const partsOf = (day: Day) => {
+    const [year, month = 1, date] = day.split('-').map(Number);
+    return { year, month: months[month - 1], day: date };
+  };
+  const fullDay = (day: Day): string => t('calendar.fullDay', partsOf(day));
+
+  return {
+    currency,
+    symbol,
+    money(amount) {
+      const [whole, fraction] = decimalParts(amount, currency.decimals);
+      const cents = Number(fraction) ? `.${fraction}` : '';
+      return `${amount < 0 ? '−' : ''}${symbol}\u00a0${digits.format(Number(whole))}${cents}`;
+    },
+    quantity(qty, unit) {
+      const number = quantityText(qty).replace(/^\d+/, (whole) => digits.format(Number(whole)));
+      return unit ? `${number} ${unit}` : number;
+    },
+    count: (value) => digits.format(value),
+    day: fullDay,
+    nearDay(day, today) {
+      if (day === today) return t('calendar.today');
+      if (day === addDays(today, 1)) return t('calendar.tomorrow');
+      if (day === addDays(today, -1)) return t('calendar.yesterday');
+      const thisYear = day.slice(0, 4) === today.slice(0, 4);
+      return thisYear ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
+    },
+    range: ({ from, to }) => (from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`),
+  };
+}

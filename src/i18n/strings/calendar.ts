@@ -1,0 +1,25 @@
+export const calendar = {
+  months: {
+    en: 'Jan,Feb,Mar,Apr,May,Jun,Jul,Aug,Sep,Oct,Nov,Dec',
+    si: 'ජනවාරි,පෙබරවාරි,මාර්තු,අප්‍රේල්,මැයි,ජූනි,ජූලි,අගෝස්තු,සැප්තැම්බර්,ඔක්තෝබර්,නොවැම්බර්,දෙසැම්බර්',
+    ta: 'ஜனவரி,பெப்ரவரி,மார்ச்,ஏப்ரல்,மே,ஜூன்,ஜூலை,ஓகஸ்ட்,செப்டெம்பர்,ஒக்டோபர்,நவம்பர்,டிசம்பர்',
+  },
+  fullDay: {
+    en: '{{day}} {{month}} {{year}}',
+    si: '{{year}} {{month}} {{day}}',
+    ta: '{{day}} {{month}} {{year}}',
+  },
+  dayThisYear: { en: '{{day}} {{month}}', si: '{{month}} {{day}}', ta: '{{day}} {{month}}' },
+  yesterday: { en: 'Yesterday', si: 'ඊයේ', ta: 'நேற்று' },
+  today: { en: 'Today', si: 'අද', ta: 'இன்று' },
+  tomorrow: { en: 'Tomorrow', si: 'හෙට', ta: 'நாளை' },
+  week: { en: '7 days', si: 'දින 7', ta: '7 நாட்கள்' },
+  month: { en: 'This month', si: 'මේ මාසය', ta: 'இம்மாதம்' },
+  custom: { en: 'Custom', si: 'වෙනත්', ta: 'வேறு' },
+  period: { en: 'Period', si: 'කාලය', ta: 'காலம்' },
+  choosePeriod: { en: 'Choose a period', si: 'කාලයක් තෝරන්න', ta: 'காலத்தைத் தெரிவுசெய்க' },
+  from: { en: 'From', si: 'මුල් දිනය', ta: 'தொடக்கத் திகதி' },
+  to: { en: 'To', si: 'අවසාන දිනය', ta: 'இறுதித் திகதி' },
+  show: { en: 'Show', si: 'පෙන්වන්න', ta: 'காட்டு' },
+  noDay: { en: 'No date', si: 'දිනයක් නැත', ta: 'திகதி இல்லை' },
+};

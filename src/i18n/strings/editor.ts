@@ -1,0 +1,88 @@
+export const editor = {
+  editTitle: {
+    en: 'Edit order #{{number}}',
+    si: 'ඇණවුම #{{number}} සංස්කරණය',
+    ta: 'ஆர்டர் #{{number}} திருத்தம்',
+  },
+  repeatRecent: {
+    en: 'Repeat a recent order',
+    si: 'මෑත ඇණවුමක් නැවත ගන්න',
+    ta: 'அண்மைய ஆர்டரை மீண்டும் எடு',
+  },
+  customer: { en: 'Customer', si: 'ගනුදෙනුකරු', ta: 'வாடிக்கையாளர்' },
+  customerHint: { en: 'Type a name', si: 'නමක් ලියන්න', ta: 'பெயரை எழுதுங்கள்' },
+  saveCustomer: {
+    en: 'Save customer for next time',
+    si: 'ඊළඟ වතාවට ගනුදෙනුකරු සුරකින්න',
+    ta: 'வாடிக்கையாளரைச் சேமித்து வை',
+  },
+  savedCustomer: { en: 'Saved customer', si: 'සුරැකි ගනුදෙනුකරුවෙකි', ta: 'சேமித்த வாடிக்கையாளர்' },
+  updatesCustomer: {
+    en: "Saving also updates this customer's details",
+    si: 'සුරකින විට ගනුදෙනුකරුගේ විස්තරද වෙනස් වේ',
+    ta: 'சேமிக்கும்போது வாடிக்கையாளரின் விவரங்களும் மாறும்',
+  },
+  knownPhone: {
+    en: 'You already have this number. Tap to use that customer:',
+    si: 'මෙම අංකය දැනටමත් ඇත. එම ගනුදෙනුකරු තේරීමට ඔබන්න:',
+    ta: 'இந்த இலக்கம் ஏற்கெனவே உள்ளது. அவரைத் தெரிவுசெய்யத் தட்டுங்கள்:',
+  },
+  item: { en: 'Item', si: 'අයිතමය', ta: 'பொருள்' },
+  itemHint: { en: 'What was ordered', si: 'ඇණවුම් කළ දේ', ta: 'ஆர்டர் செய்த பொருள்' },
+  quantity: { en: 'Quantity', si: 'ප්‍රමාණය', ta: 'அளவு' },
+  unitPrice: { en: 'Unit price', si: 'ඒකක මිල', ta: 'அலகு விலை' },
+  saveItem: {
+    en: 'Save item for next time',
+    si: 'ඊළඟ වතාවට අයිතමය සුරකින්න',
+    ta: 'பொருளைச் சேமித்து வை',
+  },
+  priceChanged: {
+    en: 'The price has changed. Last time it was {{amount}}.',
+    si: 'මිල වෙනස් වී ඇත. පසුගිය වතාවේ {{amount}} විය.',
+    ta: 'விலை மாறியுள்ளது. சென்ற முறை {{amount}}.',
+  },
+  addLine: { en: 'Add line', si: 'පේළියක් එක් කරන්න', ta: 'வரியைச் சேர்' },
+  removeLine: {
+    en: 'Remove line {{position}}',
+    si: 'පේළිය {{position}} ඉවත් කරන්න',
+    ta: 'வரி {{position}} ஐ நீக்கு',
+  },
+  charges: { en: 'Payment', si: 'ගෙවීම', ta: 'கொடுப்பனவு' },
+  discountAs: { en: 'Amount or percentage', si: 'මුදල හෝ ප්‍රතිශතය', ta: 'தொகை அல்லது சதவீதம்' },
+  discountOff: { en: '{{amount}} off', si: '{{amount}} ක් අඩු වේ', ta: '{{amount}} கழிவு' },
+  advance: { en: 'Advance', si: 'අත්තිකාරම්', ta: 'முற்பணம்' },
+  details: { en: 'Details', si: 'විස්තර', ta: 'விவரங்கள்' },
+  dueDate: { en: 'Due date', si: 'නියමිත දිනය', ta: 'உரிய திகதி' },
+  resumed: {
+    en: 'Your unfinished order is back.',
+    si: 'ඔබේ නිම නොකළ ඇණවුම මෙන්න.',
+    ta: 'முடிக்காத உங்கள் ஆர்டர் இதோ.',
+  },
+  startOver: { en: 'Start over', si: 'මුල සිට', ta: 'புதிதாகத் தொடங்கு' },
+  unfinishedTitle: {
+    en: 'You have an unfinished order',
+    si: 'ඔබට නිම නොකළ ඇණවුමක් ඇත',
+    ta: 'முடிக்காத ஆர்டர் ஒன்று உள்ளது',
+  },
+  unfinishedBody: {
+    en: 'Starting another one discards it: {{summary}}',
+    si: 'තවත් එකක් ඇරඹුවොත් එය ඉවත් වේ: {{summary}}',
+    ta: 'இன்னொன்றைத் தொடங்கினால் அது கைவிடப்படும்: {{summary}}',
+  },
+  continueUnfinished: { en: 'Continue that order', si: 'එම ඇණවුම දිගටම කරන්න', ta: 'அந்த ஆர்டரைத் தொடர்' },
+  discardUnfinished: {
+    en: 'Discard it and start this one',
+    si: 'එය ඉවත දමා මෙය අරඹන්න',
+    ta: 'அதைக் கைவிட்டு இதைத் தொடங்கு',
+  },
+  replaceTitle: {
+    en: 'Replace what you typed?',
+    si: 'ඔබ ලියූ දේ වෙනුවට මෙය යොදන්නද?',
+    ta: 'நீங்கள் எழுதியதற்குப் பதிலாக இதை வைக்கவா?',
+  },
+  replaceBody: {
+    en: 'The customer and items of order #{{number}} will take its place.',
+    si: 'ඒ වෙනුවට ඇණවුම #{{number}} හි ගනුදෙනුකරු සහ අයිතම යෙදේ.',
+    ta: 'அதற்குப் பதிலாக ஆர்டர் #{{number}} இன் வாடிக்கையாளரும் பொருட்களும் வரும்.',
+  },
+};

@@ -1,0 +1,40 @@
+export const items = {
+  new: { en: 'New item', si: 'අලුත් අයිතමය', ta: 'புதிய பொருள்' },
+  add: { en: 'Add item', si: 'අයිතමයක් එක් කරන්න', ta: 'பொருளைச் சேர்' },
+  edit: { en: 'Edit item', si: 'අයිතමය සංස්කරණය', ta: 'பொருளைத் திருத்து' },
+  count_one: {
+    en: '{{count, number}} item',
+    si: 'අයිතම {{count, number}}',
+    ta: '{{count, number}} பொருள்',
+  },
+  count_other: {
+    en: '{{count, number}} items',
+    si: 'අයිතම {{count, number}}',
+    ta: '{{count, number}} பொருட்கள்',
+  },
+  searchHint: { en: 'Item name', si: 'අයිතමයේ නම', ta: 'பொருளின் பெயர்' },
+  empty: { en: 'No items yet', si: 'තවම අයිතම නැත', ta: 'இன்னும் பொருட்கள் இல்லை' },
+  emptyBody: {
+    en: 'Save what you sell, and its price fills in by itself.',
+    si: 'ඔබ විකුණන දේ සුරකින්න. එවිට මිල ඉබේම පිරේ.',
+    ta: 'விற்பவற்றைச் சேமித்தால், விலை தானாகவே நிரம்பும்.',
+  },
+  price: { en: 'Default price', si: 'සාමාන්‍ය මිල', ta: 'வழமையான விலை' },
+  unit: { en: 'Unit', si: 'ඒකකය', ta: 'அலகு' },
+  unitHint: { en: 'kg, piece, box', si: 'kg, කෑල්ල, පෙට්ටිය', ta: 'kg, துண்டு, பெட்டி' },
+  perUnit: { en: 'Per {{unit}}', si: '{{unit}} එකකට', ta: 'ஒரு {{unit}}' },
+  active: { en: 'Active', si: 'සක්‍රියයි', ta: 'பயன்பாட்டில்' },
+  activeHint: {
+    en: 'Offered when you take an order',
+    si: 'ඇණවුමක් ගන්නා විට යෝජනා වේ',
+    ta: 'ஆர்டர் எடுக்கும்போது காட்டப்படும்',
+  },
+  inactive: { en: 'Inactive', si: 'අක්‍රියයි', ta: 'பயன்பாட்டில் இல்லை' },
+  deleteTitle: { en: 'Delete {{name}}?', si: '{{name}} මකන්නද?', ta: '{{name}} ஐ நீக்கவா?' },
+  deleteBody: {
+    en: 'Orders that have this item keep its name and price.',
+    si: 'මෙම අයිතමය ඇති ඇණවුම්වල එහි නම සහ මිල එලෙසම පවතී.',
+    ta: 'இந்தப் பொருள் உள்ள ஆர்டர்களில் அதன் பெயரும் விலையும் அப்படியே இருக்கும்.',
+  },
+  deleted: { en: '{{name}} deleted', si: '{{name}} මැකුවා', ta: '{{name}} நீக்கப்பட்டது' },
+};

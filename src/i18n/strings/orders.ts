@@ -1,0 +1,72 @@
+export const orders = {
+  new: { en: 'New order', si: 'අලුත් ඇණවුම', ta: 'புதிய ஆர்டர்' },
+  create: { en: 'Create order', si: 'ඇණවුමක් සාදන්න', ta: 'ஆர்டரை உருவாக்கு' },
+  empty: { en: 'No orders yet', si: 'තවම ඇණවුම් නැත', ta: 'இன்னும் ஆர்டர்கள் இல்லை' },
+  emptyBody: {
+    en: 'Take an order, and Kadebook keeps track of what is owed.',
+    si: 'ඇණවුමක් ගන්න. ලැබිය යුතු මුදල් Kadebook මතක තබා ගනී.',
+    ta: 'ஓர் ஆர்டரை எடுங்கள். வரவேண்டிய பணத்தை Kadebook கணக்கில் வைக்கும்.',
+  },
+  count_one: {
+    en: '{{count, number}} order',
+    si: 'ඇණවුම් {{count, number}}',
+    ta: '{{count, number}} ஆர்டர்',
+  },
+  count_other: {
+    en: '{{count, number}} orders',
+    si: 'ඇණවුම් {{count, number}}',
+    ta: '{{count, number}} ஆர்டர்கள்',
+  },
+  searchHint: { en: 'Order number or customer', si: 'ඇණවුම් අංකය හෝ නම', ta: 'இலக்கம் அல்லது பெயர்' },
+  noMatchBody: {
+    en: 'No order fits this search and these filters.',
+    si: 'මෙම සෙවීමට සහ තේරීම්වලට ගැළපෙන ඇණවුමක් නැත.',
+    ta: 'இந்தத் தேடலுக்கும் தெரிவுகளுக்கும் பொருந்தும் ஆர்டர் இல்லை.',
+  },
+  paymentFilter: { en: 'Payment', si: 'ගෙවීම', ta: 'கொடுப்பனவு' },
+  newestFirst: { en: 'Newest first', si: 'අලුත් ඒවා මුලින්', ta: 'புதியவை முதலில்' },
+  oldestFirst: { en: 'Oldest first', si: 'පරණ ඒවා මුලින්', ta: 'பழையவை முதலில்' },
+  sort: { en: 'Sort by date', si: 'දිනය අනුව පෙළගස්වන්න', ta: 'திகதிப்படி வரிசைப்படுத்து' },
+  title: { en: 'Order #{{number}}', si: 'ඇණවුම #{{number}}', ta: 'ஆர்டர் #{{number}}' },
+  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'உரிய திகதி: {{day}}' },
+  unknownCustomer: { en: 'Unknown customer', si: 'නොදන්නා ගනුදෙනුකරු', ta: 'அறியப்படாத வாடிக்கையாளர்' },
+  repeat: { en: 'Repeat', si: 'නැවත ගන්න', ta: 'மீண்டும் எடு' },
+  deleteTitle: {
+    en: 'Delete order #{{number}}?',
+    si: 'ඇණවුම #{{number}} මකන්නද?',
+    ta: 'ஆர்டர் #{{number}} ஐ நீக்கவா?',
+  },
+  deleteBody: {
+    en: "This is {{customer}}'s order of {{total}}.",
+    si: 'මෙය {{customer}} ගේ {{total}} ක ඇණවුමයි.',
+    ta: 'இது {{customer}} இன் {{total}} பெறுமதியான ஆர்டர்.',
+  },
+  deletePaymentsBody: {
+    en: 'Its payments of {{paid}} will leave your revenue.',
+    si: 'එහි {{paid}} ක ගෙවීම් ඔබේ ආදායමෙන් ඉවත් වේ.',
+    ta: 'அதன் {{paid}} கொடுப்பனவுகள் உங்கள் வருமானத்திலிருந்து நீங்கும்.',
+  },
+  deleted: {
+    en: 'Order #{{number}} deleted',
+    si: 'ඇණවුම #{{number}} මැකුවා',
+    ta: 'ஆர்டர் #{{number}} நீக்கப்பட்டது',
+  },
+  noLines: { en: 'No items', si: 'අයිතම නැත', ta: 'பொருட்கள் இல்லை' },
+  noLinesBody: {
+    en: 'Changes from two places left this order without items. Edit it to add them, or delete it.',
+    si: 'තැන් දෙකක කළ වෙනස්කම් නිසා මෙම ඇණවුමේ අයිතම නැත. සංස්කරණය කර ඒවා එක් කරන්න, නැත්නම් මකන්න.',
+    ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் இந்த ஆர்டரில் பொருட்கள் இல்லை. திருத்திச் சேருங்கள், அல்லது நீக்குங்கள்.',
+  },
+  discountTooLarge: { en: 'Check the discount', si: 'වට්ටම බලන්න', ta: 'தள்ளுபடியைப் பாருங்கள்' },
+  discountTooLargeBody: {
+    en: 'Changes from two places left the discount above the subtotal. Edit the order to correct it.',
+    si: 'තැන් දෙකක කළ වෙනස්කම් නිසා වට්ටම උප එකතුවට වඩා වැඩියි. ඇණවුම සංස්කරණය කර නිවැරදි කරන්න.',
+    ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் தள்ளுபடி துணைமொத்தத்தை விட அதிகமாகிவிட்டது. ஆர்டரைத் திருத்துங்கள்.',
+  },
+  overpaid: { en: 'Overpaid', si: 'වැඩිපුර ගෙවා ඇත', ta: 'அதிகம் செலுத்தியது' },
+  overpaidBody: {
+    en: 'Changes from two places left more paid than the total. Check whether a payment is there twice.',
+    si: 'තැන් දෙකක කළ වෙනස්කම් නිසා ගෙවූ මුදල එකතුවට වඩා වැඩියි. එකම ගෙවීම දෙවරක් තිබේදැයි බලන්න.',
+    ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் செலுத்திய தொகை மொத்தத்தை விட அதிகம். ஒரே கொடுப்பனவு இரு தடவை உள்ளதா எனப் பாருங்கள்.',
+  },
+};
