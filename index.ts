@@ -1,0 +1,4 @@
+import { phone } from '@/device';
+import { start } from '@/start';
+
+start({ device: phone });

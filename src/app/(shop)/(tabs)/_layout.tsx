@@ -1,0 +1,1 @@
+export { ShopTabs as default } from '@/components/shell/shop-tabs';

@@ -1,0 +1,1 @@
+export { CustomerEditor as default } from '@/components/customers/customer-editor';

@@ -1,0 +1,1 @@
+export { ExtraScreenHost as default } from '@/components/more/extra-screen-host';

@@ -1,0 +1,1 @@
+export { PeriodOrdersScreen as default } from '@/components/figures/period-orders-screen';

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountLine } from '@/components/ui/amount-line';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card, Divider } from '@/components/ui/card';
+import { FigureCard } from '@/components/ui/figure-card';
+import { layout } from '@/components/ui/layout';
+import { useQuestion } from '@/components/ui/question';
+import { goBack } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { removeCustomer, type CustomerAccount } from '@/db/repos/customers';
+import { useUndoable } from '@/hooks/use-undoable';
+
+const DETAILS = ['phone', 'address', 'notes'] as const;
+
+/** What stands above a customer's order history. */
+export function CustomerProfile({ customer }: { customer: CustomerAccount }): ReactNode {
+  const { t } = useTranslation();
+  const { outstanding, spent, orderCount, saved } = customer;
+  const details = DETAILS.filter((detail) => customer[detail]);
+  return (
+    <View style={layout.stack}>
+      {!saved && <Banner tone="blue" glyph="information-circle" message={t('customers.oneOff')} />}
+      <FigureCard
+        label={t('customers.outstanding')}
+        amount={outstanding}
+        tone={outstanding > 0 ? 'amber' : 'green'}
+      >
+        <Divider />
+        <AmountLine label={t('customers.spent')} amount={spent} />
+      </FigureCard>
+      {details.length > 0 && (
+        <Card>
+          {details.map((detail) => (
+            <View key={detail}>
+              <Text variant="caption" ink="muted">
+                {t(`common.${detail}`)}
+              </Text>
+              <Text selectable>{customer[detail] ?? ''}</Text>
+            </View>
+          ))}
+        </Card>
+      )}
+      <DeleteButton customer={customer} />
+      {orderCount > 0 && (
+        <Section title={t('customers.history')} aside={t('orders.count', { count: orderCount })} />
+      )}
+    </View>
+  );
+}
+
+function DeleteButton({
+  customer: { id, name, orderCount },
+}: {
+  customer: CustomerAccount;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { ask, dialog } = useQuestion();
+  const undoable = useUndoable();
+
+  async function remove(): Promise<void> {
+    const sure = await ask(
+      orderCount > 0
+        ? { title: t('problems.customerHasOrders'), body: t('customers.hasOrdersBody') }
+        : {
+            title: t('customers.deleteTitle', { name }),
+            body: t('customers.deleteBody'),
+            yes: t('common.delete'),
+            destructive: true,
+          },
+    );
+    if (!sure) return;
+    if (await undoable(t('customers.deleted', { name }), (tx) => removeCustomer(tx, id))) goBack();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('common.delete')}
+        glyph="trash-outline"
+        look="plain"
+        tone="red"
+        small
+        onPress={remove}
+      />
+      {dialog}
+    </>
+  );
+}

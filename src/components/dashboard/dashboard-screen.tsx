@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
+import { PeriodPicker, usePeriodName } from '@/components/periods/period-picker';
+import { TrialBanner } from '@/components/trial/trial-banner';
+import { AddButton } from '@/components/ui/add-button';
+import { BlankState } from '@/components/ui/blank-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SPACE } from '@/constants/theme';
+import type { OrderSummary } from '@/db/repos/order-lists';
+import { queries } from '@/hooks/queries';
+import { useLive, useLivePages } from '@/hooks/use-live';
+import { useShop } from '@/hooks/use-shop';
+import { daysOf, type Period } from '@/lib/periods';
+
+import { AttentionRow } from './attention-row';
+import { StatusCounts } from './status-counts';
+import { TakingsHero } from './takings-hero';
+
+const PERIODS = ['today', 'week', 'month', 'custom'] as const;
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [collecting, setCollecting] = useState<OrderSummary | null>(null);
+  const standing = useLive(queries.standing).data;
+  const attention = useLivePages(queries.attention, null);
+  return (
+    <Screen>
+      <PagedList
+        answer={attention}
+        lead={<Figures />}
+        renderRow={(order) => <AttentionRow order={order} onCollect={setCollecting} />}
+        whenEmpty={
+          standing?.hasOrders ? (
+            <BlankState
+              glyph="checkmark-done"
+              tone="green"
+              title={t('dashboard.allDone')}
+              body={t('dashboard.allDoneBody')}
+            />
+          ) : (
+            <NoOrders />
+          )
+        }
+      />
+      <AddButton label={t('orders.new')} onPress={openNewOrder} />
+      {collecting && <PaymentSheet order={collecting} onClose={() => setCollecting(null)} />}
+    </Screen>
+  );
+}
+
+function Figures(): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useShop();
+  const [period, setPeriod] = useState<Period>({ name: 'month' });
+  const periodName = usePeriodName(period);
+  const range = daysOf(period, today);
+  const figures = useLive(queries.periodFigures, range).data;
+  const standing = useLive(queries.standing).data;
+  if (!figures || !standing) return null;
+
+  return (
+    <View style={styles.figures}>
+      <View style={styles.top}>
+        <PeriodPicker options={PERIODS} value={period} onChange={setPeriod} />
+        <TakingsHero
+          range={range}
+          periodName={periodName}
+          figures={figures}
+          outstanding={standing.outstanding}
+        />
+        <TrialBanner />
+      </View>
+      {standing.hasOrders && (
+        <Section title={t('dashboard.ordersTaken')} aside={periodName}>
+          <StatusCounts range={range} counts={figures.statusCounts} />
+        </Section>
+      )}
+      {standing.attentionCount > 0 && (
+        <Section
+          title={t('dashboard.attention')}
+          aside={t('orders.count', { count: standing.attentionCount })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { paddingTop: SPACE.md, gap: SPACE.lg },
+  top: { gap: SPACE.md },
+});

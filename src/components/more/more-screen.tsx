@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/ui/card';
+import { LinkRow } from '@/components/ui/row';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { useServices } from '@/hooks/use-services';
+import { useShop } from '@/hooks/use-shop';
+import { LANGUAGE_NAMES } from '@/i18n';
+import { usePreferences } from '@/stores/preferences';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { profile } = useShop();
+  const { extraScreens } = useServices();
+  const language = usePreferences((state) => state.language);
+  return (
+    <Screen>
+      <Header isTab title={t('shell.more')} subtitle={profile?.name} />
+      <ScrollBody>
+        <Section title={t('profile.settings')}>
+          <RowCard>
+            <LinkRow
+              glyph="storefront"
+              title={t('profile.title')}
+              caption={t('profile.summary')}
+              onPress={() => router.navigate('/settings/profile')}
+            />
+            <LinkRow
+              glyph="language"
+              tone="violet"
+              title={t('profile.language')}
+              caption={LANGUAGE_NAMES[language]}
+              onPress={() => router.navigate('/settings/language')}
+            />
+            {extraScreens?.map(({ name, title }) => (
+              <LinkRow
+                key={name}
+                glyph="construct"
+                tone="neutral"
+                title={title}
+                onPress={() => router.navigate(`/extras/${name}`)}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import { useRef, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { SquareButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Affix, AmountField, FormCheckbox, FormField } from '@/components/ui/form-field';
+import { layout } from '@/components/ui/layout';
+import { Money } from '@/components/ui/money';
+import { SPACE } from '@/constants/theme';
+import type { Item } from '@/contract/records';
+import { useShop } from '@/hooks/use-shop';
+import { BLANK_LINE, type OrderDraft } from '@/lib/order-draft';
+import { draftLineAmount } from '@/lib/order-entry';
+import { amountText } from '@/lib/typed-number';
+
+import { ItemOffers } from './item-offers';
+
+interface Props {
+  index: number;
+  /** Saved items are offered under one line at a time. */
+  offering: boolean;
+  onOffer(index: number | null): void;
+  onRemove?(index: number): void;
+}
+
+export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { format } = useShop();
+  const { control, getValues, setValue, setFocus } = useFormContext<OrderDraft>();
+  const at = `lines.${index}` as const;
+  // For a moment after a line is removed, its card outlives its value.
+  const line = useWatch({ control, name: at }) ?? BLANK_LINE;
+  const amount = draftLineAmount(line, format.currency);
+  const prefilledPrice = useRef<string | null>(null);
+  const typingPrice = useRef(false);
+
+  function link(item: Item | null): void {
+    setValue(`${at}.itemId`, item?.id ?? null);
+    setValue(`${at}.unit`, item?.unit ?? null);
+    setValue(`${at}.lastPrice`, null);
+  }
+
+  function prefillPrice(item: Item | null): void {
+    prefilledPrice.current = item && amountText(item.defaultPrice, format.currency);
+    setValue(`${at}.unitPrice`, prefilledPrice.current ?? '', { shouldDirty: true });
+  }
+
+  function pick(item: Item): void {
+    setValue(`${at}.name`, item.name, { shouldDirty: true });
+    link(item);
+    prefillPrice(item);
+    onOffer(null);
+  }
+
+  function recognise(item: Item): void {
+    if (getValues(`${at}.itemId`)) return;
+    link(item);
+    if (!getValues(`${at}.unitPrice`) && !typingPrice.current) prefillPrice(item);
+  }
+
+  // "Cake" on the way to "Cake box" must not leave the cake's price behind.
+  function rename(): void {
+    onOffer(index);
+    if (!getValues(`${at}.itemId`)) return;
+    link(null);
+    if (getValues(`${at}.unitPrice`) === prefilledPrice.current) prefillPrice(null);
+  }
+
+  return (
+    <Card>
+      <FormField
+        name={`${at}.name`}
+        label={t('editor.item')}
+        placeholder={t('editor.itemHint')}
+        returnKeyType="next"
+        onFocus={() => onOffer(index)}
+        onChangeText={rename}
+        onSubmitEditing={() => setFocus(`${at}.qty`)}
+        beside={
+          onRemove && (
+            <SquareButton
+              label={t('editor.removeLine', { position: index + 1 })}
+              glyph="trash-outline"
+              tone="red"
+              onPress={() => onRemove(index)}
+            />
+          )
+        }
+      />
+      {offering && <ItemOffers typed={line.name} onPick={pick} onRecognise={recognise} />}
+      <View style={styles.figures}>
+        <FormField
+          name={`${at}.qty`}
+          label={t('editor.quantity')}
+          inputMode="decimal"
+          returnKeyType="next"
+          selectTextOnFocus
+          after={line.unit && <Affix>{line.unit}</Affix>}
+          onSubmitEditing={() => setFocus(`${at}.unitPrice`)}
+          style={styles.quantity}
+        />
+        <AmountField
+          name={`${at}.unitPrice`}
+          label={t('editor.unitPrice')}
+          onFocus={() => (typingPrice.current = true)}
+          onBlur={() => (typingPrice.current = false)}
+          style={styles.price}
+        />
+      </View>
+      {line.lastPrice !== null && (
+        <Banner
+          tone="amber"
+          glyph="pricetag"
+          message={t('editor.priceChanged', { amount: format.money(line.lastPrice) })}
+        />
+      )}
+      {line.name.trim() !== '' && (
+        <View style={[layout.flow, layout.apart]}>
+          {!line.itemId && (
+            <View style={styles.choice}>
+              <FormCheckbox name={`${at}.saveItem`} label={t('editor.saveItem')} />
+            </View>
+          )}
+          <View style={layout.atEnd}>{amount !== null && <Money amount={amount} />}</View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: SPACE.md },
+  quantity: { flex: 2 },
+  price: { flex: 3 },
+  choice: { flexGrow: 1, flexBasis: 200 },
+});

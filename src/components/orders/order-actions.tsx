@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { layout } from '@/components/ui/layout';
+import { useQuestion } from '@/components/ui/question';
+import { goBack } from '@/components/ui/screen';
+import type { Order } from '@/db/repos/order-detail';
+import { removeOrder } from '@/db/repos/orders';
+import { useShop } from '@/hooks/use-shop';
+import { useUndoable } from '@/hooks/use-undoable';
+import { orderLabel } from '@/lib/order-number';
+
+export function OrderActions({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { format } = useShop();
+  const { ask, dialog } = useQuestion();
+  const undoable = useUndoable();
+  const number = orderLabel(order);
+
+  async function remove(): Promise<void> {
+    const customer = order.customerName ?? t('orders.unknownCustomer');
+    const whose = t('orders.deleteBody', { customer, total: format.money(order.total) });
+    const revenue = t('orders.deletePaymentsBody', { paid: format.money(order.paid) });
+    const sure = await ask({
+      title: t('orders.deleteTitle', { number }),
+      body: order.paid > 0 ? `${whose} ${revenue}` : whose,
+      yes: t('common.delete'),
+      destructive: true,
+    });
+    if (!sure) return;
+    if (await undoable(t('orders.deleted', { number }), (tx) => removeOrder(tx, order.id)))
+      goBack();
+  }
+
+  return (
+    <View style={layout.flow}>
+      <Button
+        label={t('orders.repeat')}
+        glyph="repeat"
+        look="tinted"
+        style={layout.grow}
+        onPress={() => router.navigate(`/orders/new?repeat=${order.id}`)}
+      />
+      <Button
+        label={t('common.delete')}
+        glyph="trash-outline"
+        look="tinted"
+        tone="red"
+        style={layout.grow}
+        onPress={remove}
+      />
+      {dialog}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { Money } from '@/components/ui/money';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import type { OrderSummary } from '@/db/repos/order-lists';
+import { useShop } from '@/hooks/use-shop';
+import { dayOf } from '@/lib/days';
+import { orderLabel } from '@/lib/order-number';
+import { isOverdue } from '@/lib/status';
+
+import { PAYMENT_TONE, STATUS_LOOK } from './order-look';
+
+export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useShop();
+  const { status, paymentStatus, flaw } = order;
+  return (
+    <>
+      <Badge label={t(`status.${status}`)} tone={STATUS_LOOK[status].tone} />
+      <Badge label={t(`status.${paymentStatus}`)} tone={PAYMENT_TONE[paymentStatus]} />
+      {isOverdue(order, today) && <Badge label={t('status.overdue')} tone="red" />}
+      {flaw && <Badge label={t(`orders.${flaw}`)} tone="red" />}
+    </>
+  );
+}
+
+interface Props {
+  order: OrderSummary;
+  withoutBadges?: boolean;
+}
+
+export function OrderRow({ order, withoutBadges }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { format, today } = useShop();
+  // While an order is open, when it is due matters more than when it was taken.
+  const when =
+    order.dueDate && order.status !== 'Delivered'
+      ? t('orders.due', { day: format.nearDay(order.dueDate, today) })
+      : format.nearDay(dayOf(order.createdAt), today);
+  return (
+    <Row
+      {...STATUS_LOOK[order.status]}
+      title={order.customerName ?? t('orders.unknownCustomer')}
+      caption={`#${orderLabel(order)} · ${when}`}
+      figure={<Money amount={order.total} />}
+      captionFigure={
+        order.balance > 0 && (
+          <Text variant="label" ink="amber">
+            {t('money.balanceOf', { amount: format.money(order.balance) })}
+          </Text>
+        )
+      }
+      onPress={() => router.navigate(`/orders/${order.id}`)}
+    >
+      {!withoutBadges && <OrderBadges order={order} />}
+    </Row>
+  );
+}
+
+export const renderOrderRow = (order: OrderSummary): ReactNode => <OrderRow order={order} />;

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { DayField } from '@/components/ui/day-field';
+import { AmountField, FormField } from '@/components/ui/form-field';
+import { layout } from '@/components/ui/layout';
+import { useDiscardQuestion } from '@/components/ui/question';
+import { Sheet } from '@/components/ui/sheet';
+import type { Payment } from '@/contract/records';
+import type { OrderSummary } from '@/db/repos/order-lists';
+import { removePayment, savePayment } from '@/db/repos/payments';
+import { useServices } from '@/hooks/use-services';
+import { useShop } from '@/hooks/use-shop';
+import { useSubmit } from '@/hooks/use-submit';
+import { useUndoable } from '@/hooks/use-undoable';
+import { paymentFields } from '@/lib/forms';
+import { orderLabel } from '@/lib/order-number';
+import { amountText } from '@/lib/typed-number';
+import { showNotice } from '@/stores/notice';
+
+import { MethodField } from './method-field';
+
+interface Props {
+  order: OrderSummary;
+  /** The payment to correct. Without it the sheet adds one, for the whole balance. */
+  payment?: Payment;
+  onClose(): void;
+}
+
+export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { book, device } = useServices();
+  const { format, today } = useShop();
+  const undoable = useUndoable();
+  const { mayDiscard, dialog } = useDiscardQuestion();
+  const [id] = useState(() => payment?.id ?? device.newId());
+
+  const amount = payment?.amount ?? order.balance;
+  const form = useForm({
+    resolver: zodResolver(paymentFields(format.currency)),
+    defaultValues: {
+      amount: amount > 0 ? amountText(amount, format.currency) : '',
+      method: payment?.method ?? 'cash',
+      paidAt: payment?.paidAt ?? today,
+      note: payment?.note ?? '',
+    },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+
+  const { submit, problem } = useSubmit(form, async (entry) => {
+    await book.write((tx) => savePayment(tx, { ...entry, id, orderId: order.id }));
+    device.haptics.success();
+    showNotice({ message: t('payments.saved', { amount: format.money(entry.amount) }) });
+    onClose();
+  });
+
+  function remove(): void {
+    onClose();
+    void undoable(t('payments.deleted', { amount: format.money(amount) }), (tx) =>
+      removePayment(tx, id),
+    );
+  }
+
+  async function dismiss(): Promise<void> {
+    if (!isDirty || (await mayDiscard())) onClose();
+  }
+
+  const footer = (
+    <>
+      {problem !== undefined && <Banner tone="red" message={problem} />}
+      <View style={layout.flow}>
+        {payment && <Button label={t('common.delete')} look="tinted" tone="red" onPress={remove} />}
+        <Button label={t('common.save')} style={layout.grow} onPress={submit} />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t(payment ? 'payments.edit' : 'payments.add')}
+      subtitle={`#${orderLabel(order)} · ${order.customerName ?? t('orders.unknownCustomer')}`}
+      footer={footer}
+      onClose={dismiss}
+    >
+      <FormProvider {...form}>
+        <AmountField
+          name="amount"
+          label={t('payments.amount')}
+          hint={t('money.balanceOf', { amount: format.money(order.balance) })}
+          onSubmitEditing={submit}
+        />
+        <MethodField name="method" />
+        <Controller
+          name="paidAt"
+          render={({ field: { value, onChange } }) => (
+            <DayField label={t('payments.date')} value={value} max={today} onChange={onChange} />
+          )}
+        />
+        <FormField name="note" label={t('payments.note')} placeholder={t('common.optional')} />
+      </FormProvider>
+      {dialog}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { FormScreen } from '@/components/ui/form-screen';
+import { Loaded } from '@/components/ui/loaded';
+import { useQuestion } from '@/components/ui/question';
+import { Section } from '@/components/ui/section';
+import { RECORD_SHAPES, type Profile } from '@/contract/records';
+import { readCurrencyTies, readProfile, saveProfile } from '@/db/repos/profile';
+import { useSnapshot } from '@/hooks/use-live';
+import { useServices } from '@/hooks/use-services';
+import { useShop } from '@/hooks/use-shop';
+import { currencyObstacle, type CurrencyTies } from '@/lib/currency';
+
+import { BusinessCard } from './business-card';
+
+const EXAMPLE_AMOUNT = 1500;
+
+export function ProfileScreen(): ReactNode {
+  const answer = useSnapshot(async (db) => {
+    const profile = await readProfile(db);
+    return profile && { profile, ties: await readCurrencyTies(db) };
+  });
+  return <Loaded answer={answer}>{(stored) => <ProfileEditor {...stored} />}</Loaded>;
+}
+
+function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies }): ReactNode {
+  const { t } = useTranslation();
+  const { book } = useServices();
+  const example = useShop().format.count(EXAMPLE_AMOUNT);
+  const { ask, dialog } = useQuestion();
+  const form = useForm({ defaultValues: profile, resolver: zodResolver(RECORD_SHAPES.profile) });
+
+  async function save(edited: Profile): Promise<void | false> {
+    const mustAsk =
+      currencyObstacle(profile.currency, edited.currency, ties) === 'currencyUnconfirmed';
+    const question = {
+      title: t('profile.changeCurrencyTitle', { code: edited.currency }),
+      body: t('profile.changeCurrencyBody', {
+        before: `${profile.currency} ${example}`,
+        after: `${edited.currency} ${example}`,
+      }),
+      yes: t('profile.changeCurrency'),
+    };
+    if (mustAsk && !(await ask(question))) return false;
+    await book.write((tx) => saveProfile(tx, edited, { currencyConfirmed: mustAsk }));
+  }
+
+  return (
+    <FormScreen form={form} title={t('profile.title')} onSave={save}>
+      <BusinessCard currencyLocked={ties.synced} />
+      <Section title={t('profile.receipts')}>
+        <Card>
+          <FormField
+            name="receiptFooter"
+            label={t('profile.receiptFooter')}
+            placeholder={t('profile.receiptFooterHint')}
+            multiline
+          />
+        </Card>
+      </Section>
+      {dialog}
+    </FormScreen>
+  );
+}

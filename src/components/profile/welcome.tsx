@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { BrandPanel } from '@/components/ui/brand-panel';
+import { RowCard } from '@/components/ui/card';
+import { LinkRow } from '@/components/ui/row';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
+import { LANGUAGES, type Language } from '@/contract/records';
+import { i18n, LANGUAGE_NAMES } from '@/i18n';
+
+const MARK = require('../../../assets/mark.png');
+
+/** The first screen. It favours no language: each choice speaks its own. */
+export function Welcome({ onChoose }: { onChoose(language: Language): void }): ReactNode {
+  return (
+    <Screen>
+      <ScrollBody>
+        <View style={styles.top}>
+          <BrandPanel>
+            <View style={styles.brand}>
+              <Image aria-hidden source={MARK} style={styles.mark} />
+              <Text role="heading" variant="figure" ink="onHero">
+                Kadebook
+              </Text>
+            </View>
+          </BrandPanel>
+        </View>
+        <RowCard>
+          {LANGUAGES.map((language) => (
+            <LinkRow
+              key={language}
+              aria-label={LANGUAGE_NAMES[language]}
+              title={LANGUAGE_NAMES[language]}
+              caption={i18n.t('profile.tagline', { lng: language })}
+              onPress={() => onChoose(language)}
+            />
+          ))}
+        </RowCard>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingTop: SPACE.lg },
+  brand: { alignItems: 'center', paddingTop: SPACE.xl, paddingBottom: SPACE.huge + SPACE.lg },
+  // The picture has the wide margin that Android's icon masks need.
+  mark: { width: 220, height: 220, marginBottom: -SPACE.xxl },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TextRole } from '@/constants/typography';
+import { useShop } from '@/hooks/use-shop';
+
+import { Text, type Ink } from './text';
+
+interface Props {
+  amount: number;
+  variant?: TextRole;
+  ink?: Ink;
+}
+
+function fittingFigure(text: string): TextRole {
+  if (text.length > 14) return 'headline';
+  return text.length > 11 ? 'title' : 'figure';
+}
+
+/** Never cut short: its neighbours give way, and a long headline figure steps down in size. */
+export function Money({ amount, variant = 'strong', ink }: Props): ReactNode {
+  const text = useShop().format.money(amount);
+  const isFigure = variant === 'figure';
+  return (
+    <Text
+      variant={isFigure ? fittingFigure(text) : variant}
+      ink={ink}
+      maxFontSizeMultiplier={isFigure ? 1.1 : undefined}
+      style={styles.money}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ money: { fontVariant: ['tabular-nums'], flexShrink: 0 } });

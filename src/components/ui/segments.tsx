@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { CORNER, DEPTH, SIZE, SPACE } from '@/constants/theme';
+import { themed } from '@/hooks/use-scheme';
+
+import { layout } from './layout';
+import { SliderMark, usePlaces } from './slider-mark';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+interface Props<T> {
+  label: string;
+  options: readonly T[];
+  nameOf(option: T): string;
+  value: T;
+  onChange(option: T): void;
+}
+
+/** One choice of a few, on a track with a sliding thumb. It scrolls when crowded. */
+export function Segments<T extends string>({
+  label,
+  options,
+  nameOf,
+  value,
+  onChange,
+}: Props<T>): ReactNode {
+  const styles = useStyles();
+  const [places, measure] = usePlaces();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={layout.grow}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        <SliderMark place={places[value]} style={styles.mark}>
+          <View style={styles.thumb} />
+        </SliderMark>
+        {options.map((option) => (
+          <Tappable
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onLayout={measure(option)}
+            onPress={() => onChange(option)}
+            style={styles.option}
+          >
+            <Text variant="label" ink={option === value ? 'brand' : 'neutral'}>
+              {nameOf(option)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((scheme) => ({
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRadius: CORNER.control,
+    backgroundColor: scheme.track,
+  },
+  options: { flexGrow: 1, flexDirection: 'row' },
+  mark: { top: 0, bottom: 0, padding: 3 },
+  thumb: {
+    flex: 1,
+    borderRadius: CORNER.control - 3,
+    backgroundColor: scheme.thumb,
+    boxShadow: DEPTH.card,
+  },
+  option: {
+    flexGrow: 1,
+    minWidth: SIZE.target,
+    minHeight: SIZE.target,
+    paddingHorizontal: SPACE.sm + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { MOTION } from '@/constants/theme';
+import { useWiring } from '@/hooks/use-services';
+
+const MovingPressable = Animated.createAnimatedComponent(Pressable);
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** A surface that shrinks and ticks under the thumb. */
+export function Tappable({ style, onPress, disabled, role = 'button', ...rest }: Props): ReactNode {
+  const { haptics } = useWiring().device;
+  const [pressed, setPressed] = useState(false);
+  const still = useReducedMotion();
+  return (
+    <MovingPressable
+      {...rest}
+      role={role}
+      disabled={disabled}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={[
+        style,
+        {
+          opacity: disabled ? 0.5 : pressed ? 0.85 : 1,
+          transform: [{ scale: pressed && !still ? MOTION.pressScale : 1 }],
+          transitionProperty: 'transform',
+          transitionDuration: MOTION.press,
+          transitionTimingFunction: 'ease-out',
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  customerCount,
+  customersPage,
+  customersWithPhone,
+  readCustomer,
+  recogniseCustomer,
+} from '@/db/repos/customers';
+import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
+import { itemCount, itemsPage } from '@/db/repos/items';
+import { readOrder } from '@/db/repos/order-detail';
+import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
+import { takingsPage, tallyTakings } from '@/db/repos/payments';
+import { readProfile } from '@/db/repos/profile';
+import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
+import type { Db, Page } from '@/db/sql';
+import { readLocalState, type Topic } from '@/db/transaction';
+
+/** A read, and the topics whose change makes its answer stale. */
+export interface LiveQuery<Args extends unknown[], Result> {
+  name: string;
+  topics: readonly Topic[];
+  read(db: Db, ...args: Args): Promise<Result>;
+}
+
+function live<Args extends unknown[], Result>(
+  name: string,
+  read: (db: Db, ...args: Args) => Promise<Result>,
+  topics: readonly Topic[],
+): LiveQuery<Args, Result> {
+  return { name, read, topics };
+}
+
+// An order's figures come from all of these, and its row shows the customer's name.
+const ORDERS: Topic[] = ['order', 'orderStatus', 'orderLine', 'payment', 'customer'];
+const ORDERS_AND_ITEMS: Topic[] = [...ORDERS, 'item'];
+
+export const queries = {
+  profile: live('profile', readProfile, ['profile']),
+  localState: live('localState', readLocalState, ['localState']),
+  periodFigures: live('periodFigures', readPeriodFigures, ORDERS),
+  standing: live('standing', readStanding, ORDERS),
+  attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),
+  order: live('order', readOrder, ORDERS_AND_ITEMS),
+  orders: live('orders', ordersPage, ORDERS),
+  orderCount: live('orderCount', orderCount, ORDERS),
+  orderTally: live('orderTally', tallyOrders, ORDERS),
+  takings: live('takings', takingsPage, ORDERS),
+  takingsTally: live('takingsTally', tallyTakings, ORDERS),
+  customer: live('customer', readCustomer, ORDERS),
+  customers: live('customers', customersPage, ORDERS),
+  customerCount: live('customerCount', customerCount, ORDERS),
+  customersWithPhone: live('customersWithPhone', customersWithPhone, ORDERS),
+  recognisedCustomer: live('recognisedCustomer', recogniseCustomer, ORDERS),
+  items: live('items', itemsPage, ['item']),
+  itemCount: live('itemCount', itemCount, ['item']),
+  suggestedCustomers: live('suggestedCustomers', suggestCustomers, ORDERS),
+  suggestedItems: live('suggestedItems', suggestItems, ORDERS_AND_ITEMS),
+  suggestedRepeats: live('suggestedRepeats', suggestRepeats, ORDERS),
+};

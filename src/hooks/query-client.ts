@@ -1,0 +1,41 @@
+import { QueryClient, queryOptions, type QueryFilters } from '@tanstack/react-query';
+
+import type { Book } from '@/db/book';
+import type { Topic } from '@/db/transaction';
+
+import type { LiveQuery } from './queries';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+export function optionsFor<Args extends unknown[], Result>(
+  book: Book,
+  query: LiveQuery<Args, Result>,
+  ...args: Args
+) {
+  return queryOptions({
+    queryKey: [query.name, ...args] as unknown[],
+    queryFn: () => book.read((db) => query.read(db, ...args)),
+    meta: { topics: query.topics },
+  });
+}
+
+/** A cache in which an answer stays fresh until the book announces one of its topics. */
+export function queryClientFor(book: Book): QueryClient {
+  const client = new QueryClient({
+    // The default mode would pause local reads while the phone is offline.
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+  });
+  book.onChange(async (changed) => {
+    const stale: QueryFilters = {
+      predicate: ({ meta }) => meta?.topics.some((topic) => changed.has(topic)) ?? false,
+    };
+    // A list caught between two pages would otherwise finish, half old, and count as fresh.
+    await client.cancelQueries({ ...stale, type: 'inactive' });
+    await client.invalidateQueries(stale);
+  });
+  return client;
+}

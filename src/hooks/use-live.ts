@@ -1,0 +1,76 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
+
+import type { Db, Page } from '@/db/sql';
+
+import type { LiveQuery } from './queries';
+import { optionsFor } from './query-client';
+import { useServices } from './use-services';
+
+export interface Answer<T> {
+  /** Undefined until the first answer. */
+  data: T | undefined;
+  failed: boolean;
+  retry(): void;
+}
+
+/** Follows every write while its screen is showing. A hidden screen catches up when it returns. */
+export function useLive<Args extends unknown[], Result>(
+  query: LiveQuery<Args, Result>,
+  ...args: Args
+): Answer<Result> {
+  const { book } = useServices();
+  const { data, isError, refetch } = useQuery({
+    ...optionsFor(book, query, ...args),
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return { data, failed: isError, retry: () => void refetch() };
+}
+
+/** Reads once, past the cache. Forms start from this, so they never start from an old answer. */
+export function useSnapshot<T>(read: (db: Db) => Promise<T>): Answer<T> {
+  const { book } = useServices();
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['snapshot', useId()],
+    queryFn: () => book.read(read),
+    gcTime: 0,
+  });
+  return { data, failed: isError, retry: () => void refetch() };
+}
+
+export interface PagedAnswer<Row> extends Answer<Row[]> {
+  loadMore(): void;
+  /** Changes when the rows answer another question, so that a list can return to its top. */
+  question: string;
+}
+
+const PAGE_SIZE = 40;
+
+export function useLivePages<Filter, Row>(
+  query: LiveQuery<[Filter, Page], Row[]>,
+  filter: Filter,
+): PagedAnswer<Row> {
+  const { book } = useServices();
+  const focused = useIsFocused();
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [query.name, filter],
+    queryFn: ({ pageParam: offset }) =>
+      book.read((db) => query.read(db, filter, { offset, limit: PAGE_SIZE })),
+    initialPageParam: 0,
+    getNextPageParam: (rows, _, offset) => (rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    meta: { topics: query.topics },
+    subscribed: focused,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: data?.pages.flat(),
+    failed: isError,
+    retry: () => void refetch(),
+    loadMore() {
+      if (focused && hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+    question: JSON.stringify(filter),
+  };
+}

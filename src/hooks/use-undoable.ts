@@ -1,0 +1,25 @@
+import { problemOf } from '@/contract/problems';
+import type { Reversal } from '@/db/book';
+import type { Tx } from '@/db/transaction';
+import { showNotice } from '@/stores/notice';
+
+import { useServices } from './use-services';
+import { useProblemText } from './use-shop';
+
+type Undoable = (message: string, change: (tx: Tx) => Promise<Reversal>) => Promise<boolean>;
+
+/** Makes a change and offers Undo, or says why it was not made. Resolves to whether it was. */
+export function useUndoable(): Undoable {
+  const { book } = useServices();
+  const explain = useProblemText();
+
+  const report = (error: unknown): false => {
+    showNotice({ message: explain(problemOf(error).code), isProblem: true });
+    return false;
+  };
+  return (message, change) =>
+    book.write(change).then((reversal) => {
+      showNotice({ message, undo: () => void book.write(reversal).catch(report) });
+      return true;
+    }, report);
+}

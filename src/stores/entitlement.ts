@@ -1,0 +1,3 @@
+import { keptStore } from './kept-store';
+
+export const useEntitlement = keptStore('entitlement', { proUnlocked: false });
