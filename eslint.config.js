@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 /** The folders of `src`, top to bottom. Each imports only from its own row and the rows below. */
 const layers = [

@@ -1,0 +1,17 @@
+import type { Device } from '@/contract/device';
+import { phone } from '@/device';
+
+import { MonthGrid } from './month-grid';
+
+const nothing = (): void => undefined;
+
+/** The phone's device, with a stand-in for each ability that a browser lacks. */
+export const browserDevice: Device = {
+  ...phone,
+  secrets: {
+    get: async (key) => localStorage.getItem(key),
+    set: async (key, value) => localStorage.setItem(key, value),
+  },
+  haptics: { tap: nothing, success: nothing },
+  calendar: { kind: 'inline', View: MonthGrid },
+};
