@@ -3,7 +3,7 @@ const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/(dev|server)/dist
 
 const inNode = (name) => ({
   displayName: name,
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/zone-environment.js',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   moduleNameMapper,
   modulePathIgnorePatterns,

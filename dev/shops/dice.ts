@@ -1,4 +1,4 @@
-import { randomLcg } from 'd3-random';
+import seedrandom from 'seedrandom';
 
 export interface Dice {
   chance(probability: number): boolean;
@@ -10,7 +10,7 @@ export interface Dice {
 }
 
 export function seededDice(seed: number): Dice {
-  const random = randomLcg(seed);
+  const random = seedrandom(String(seed));
   const at = <T>(values: readonly T[], fraction: number): T =>
     values[Math.floor(fraction * values.length)] as T;
   return {

@@ -1,0 +1,7 @@
+export const WHEN_UNLOCKED_THIS_DEVICE_ONLY = 'this device only';
+
+export const keychain = new Map();
+
+export const getItemAsync = async (key) => keychain.get(key)?.value ?? null;
+export const setItemAsync = async (key, value, options) =>
+  void keychain.set(key, { value, ...options });
