@@ -1,6 +1,7 @@
 import type { Device } from '@/contract/device';
 import { phone } from '@/device';
 
+import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
 
 const nothing = (): void => undefined;
@@ -14,4 +15,5 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
+  files: browserFiles,
 };

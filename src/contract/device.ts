@@ -36,6 +36,17 @@ export type Calendar =
   | { kind: 'dialog'; pick(request: DayRequest): Promise<Day | null> }
   | { kind: 'inline'; View: ComponentType<InlineCalendarProps> };
 
+/** A file that is made on the phone, piece by piece, to be handed to another app. */
+export interface OutgoingFile {
+  append(bytes: Uint8Array): void;
+  /** Opens the system's share sheet, which does not tell whether the owner cancelled. */
+  share(): Promise<void>;
+}
+
+export interface Files {
+  create(name: string, mimeType: string): OutgoingFile;
+}
+
 /** The phone's abilities. An entry point hands one in. */
 export interface Device {
   openDatabase(): Promise<SqlConnection>;
@@ -43,4 +54,5 @@ export interface Device {
   secrets: Secrets;
   haptics: Haptics;
   calendar: Calendar;
+  files: Files;
 }

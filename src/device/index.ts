@@ -4,6 +4,7 @@ import type { Device } from '@/contract/device';
 
 import { phoneCalendar } from './calendar';
 import { openPhoneDatabase } from './database';
+import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneSecrets } from './secrets';
 
@@ -13,4 +14,5 @@ export const phone: Device = {
   secrets: phoneSecrets,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
+  files: phoneFiles,
 };

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Files } from '@/contract/device';
+
+let outbox: Directory | undefined;
+let openSheet: Promise<void> | undefined;
+
+/** Emptied once a run, not after each share: the other app may still be reading the file. */
+function emptiedOutbox(): Directory {
+  const folder = new Directory(Paths.cache, 'outbox');
+  if (folder.exists) folder.delete();
+  return folder;
+}
+
+export const phoneFiles: Files = {
+  create(name, mimeType) {
+    outbox ??= emptiedOutbox();
+    const file = new File(outbox, randomUUID(), name);
+    file.create({ intermediates: true });
+    return {
+      append: (bytes) => file.write(bytes, { append: true }),
+      // expo-sharing throws on a second call while its sheet is open.
+      share: () =>
+        (openSheet ??= shareAsync(file.uri, { mimeType, dialogTitle: name }).finally(() => {
+          openSheet = undefined;
+        })),
+    };
+  },
+};
