@@ -1,0 +1,28 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { API_ERROR_STATUS, type ApiErrorCode, codeOfIssues } from '@/contract/api';
+
+import { DatabaseUnavailable } from '../db/database';
+import { Refusal } from '../refusal';
+
+type Failure = Error & Pick<FastifyError, 'statusCode' | 'validation'>;
+
+function codeOf(error: Failure): ApiErrorCode {
+  const { validation, statusCode = 500 } = error;
+  if (error instanceof Refusal) return error.code;
+  if (error instanceof DatabaseUnavailable) return 'unavailable';
+  if (validation) return codeOfIssues(validation);
+  if (statusCode === 413) return 'too_large';
+  if (statusCode === 415) return 'unsupported_media_type';
+  return statusCode < 500 ? 'invalid_request' : 'internal';
+}
+
+export function sendError(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
+  const code = codeOf(error);
+  const status = API_ERROR_STATUS[code];
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (error instanceof Refusal && error.retryAfterSeconds) {
+    reply.header('retry-after', error.retryAfterSeconds);
+  }
+  reply.code(status).send({ error: code });
+}
