@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { readPort } from '../server/src/config';
 import { startDevServer } from './server/start';
 import { TEST_LOGINS, TEST_PASSWORD } from './server/test-logins';
+import { readPort } from '../server/src/config';
 
 async function main(): Promise<void> {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;

@@ -1,15 +1,15 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
+import { provideDatabase } from './databases';
+import { planRoute } from './plan-route';
+import { TEST_LOGINS, TEST_PASSWORD } from './test-logins';
 import { changePlan, insertAccount } from '../../server/src/accounts/accounts';
 import { hashSecret } from '../../server/src/accounts/secrets';
 import { buildApp } from '../../server/src/app';
 import type { Database } from '../../server/src/db/database';
 import { openDatabase } from '../../server/src/db/open';
 import type { Mailer } from '../../server/src/mailer';
-import { provideDatabase } from './databases';
-import { planRoute } from './plan-route';
-import { TEST_LOGINS, TEST_PASSWORD } from './test-logins';
 
 const PAGES_ON_THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 

@@ -1,11 +1,11 @@
+import type { Account, Plan } from '@/contract/api';
 import { eq, getTableColumns } from 'drizzle-orm';
 
-import type { Account, Plan } from '@/contract/api';
 
+import { forgetAttempts } from './throttle';
 import { nowInMicroseconds } from '../db/clock';
 import { type Connection, type Database, LONG_DEADLINE_MS } from '../db/database';
 import { accounts } from '../db/schema';
-import { forgetAttempts } from './throttle';
 
 export type StoredAccount = typeof accounts.$inferSelect;
 

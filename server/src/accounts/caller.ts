@@ -1,12 +1,12 @@
+import type { Account } from '@/contract/api';
 import { and, eq, gt } from 'drizzle-orm';
 
-import type { Account } from '@/contract/api';
 
+import { toAccount } from './accounts';
+import { fingerprint } from './secrets';
 import { now, nowInMicroseconds } from '../db/clock';
 import type { Database } from '../db/database';
 import { accounts, tokens } from '../db/schema';
-import { toAccount } from './accounts';
-import { fingerprint } from './secrets';
 
 /** Who sent a request, with all that is needed to answer a pull that finds nothing new. */
 export interface Caller {

@@ -1,6 +1,6 @@
+import type { ResetConfirmation } from '@/contract/api';
 import { and, eq, gt } from 'drizzle-orm';
 
-import type { ResetConfirmation } from '@/contract/api';
 
 import { minutesFromNow, now } from '../db/clock';
 import type { Database } from '../db/database';

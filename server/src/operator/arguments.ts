@@ -1,7 +1,7 @@
+import { emailSchema, type Plan } from '@/contract/api';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
-import { emailSchema, type Plan } from '@/contract/api';
 
 export type Command = { email: string } & (
   { name: 'change-plan'; plan: Partial<Plan> } | { name: 'show' | 'reset-code' | 'delete' }

@@ -1,9 +1,9 @@
 import { API_LIMITS } from '@/contract/api';
 
+import type { Command } from './arguments';
 import { changePlan, deleteAccount, findAccount, type StoredAccount } from '../accounts/accounts';
 import { issueResetCode, RESET_CODE_MINUTES } from '../accounts/password-reset';
 import type { Database } from '../db/database';
-import type { Command } from './arguments';
 
 // Swedish writes a time as YYYY-MM-DD HH:MM:SS.
 const inSriLanka = (time: Date): string =>

@@ -1,6 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import {
   loginSchema,
   refreshSchema,
@@ -8,6 +5,9 @@ import {
   resetConfirmSchema,
   resetRequestSchema,
 } from '@/contract/api';
+import type { FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
 
 import { issueResetCode, resetCodeMail, resetPassword } from '../accounts/password-reset';
 import { login, logout, refresh, register } from '../accounts/sign-ins';

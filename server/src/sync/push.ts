@@ -1,5 +1,3 @@
-import { eq, sql } from 'drizzle-orm';
-
 import {
   API_LIMITS,
   checkRows,
@@ -9,6 +7,8 @@ import {
   type SizedRow,
   supersedes,
 } from '@/contract/api';
+import { eq, sql } from 'drizzle-orm';
+
 
 import { lockAccount } from '../accounts/accounts';
 import type { Connection, Database } from '../db/database';
