@@ -1,7 +1,6 @@
 import type { Account, Plan } from '@/contract/api';
 import { eq, getTableColumns } from 'drizzle-orm';
 
-
 import { forgetAttempts } from './throttle';
 import { nowInMicroseconds } from '../db/clock';
 import { type Connection, type Database, LONG_DEADLINE_MS } from '../db/database';

@@ -1,11 +1,11 @@
 import type { Account } from '@/contract/api';
-import { and, eq, gt } from 'drizzle-orm';
-
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { toAccount } from './accounts';
 import { fingerprint } from './secrets';
 import { now, nowInMicroseconds } from '../db/clock';
-import type { Database } from '../db/database';
+import type { Connection, Database } from '../db/database';
+import { perConnection } from '../db/per-connection';
 import { accounts, tokens } from '../db/schema';
 
 /** Who sent a request, with all that is needed to answer a pull that finds nothing new. */
@@ -16,26 +16,30 @@ export interface Caller {
   serverTime: number;
 }
 
+/** Nearly every request asks this, so it is built and planned only once. */
+const callerQuery = perConnection((db: Connection) => {
+  const { id, email, proUnlocked, cloudExpiresAt, lastStamp } = accounts;
+  return db
+    .select({
+      account: { id, email, proUnlocked, cloudExpiresAt },
+      signInId: tokens.signInId,
+      lastStamp,
+      nowInMicroseconds,
+    })
+    .from(tokens)
+    .innerJoin(accounts, eq(accounts.id, tokens.accountId))
+    .where(
+      and(eq(tokens.accessHash, sql.placeholder('accessHash')), gt(tokens.accessExpiresAt, now)),
+    )
+    .prepare('find_caller');
+});
+
 export async function findCaller(
   database: Database,
   accessToken: string,
 ): Promise<Caller | undefined> {
-  const { id, email, proUnlocked, cloudExpiresAt, lastStamp } = accounts;
-  const [found] = await database.run((db) =>
-    db
-      .select({
-        account: { id, email, proUnlocked, cloudExpiresAt },
-        signInId: tokens.signInId,
-        lastStamp,
-        nowInMicroseconds,
-      })
-      .from(tokens)
-      .innerJoin(accounts, eq(accounts.id, tokens.accountId))
-      .where(and(eq(tokens.accessHash, fingerprint(accessToken)), gt(tokens.accessExpiresAt, now)))
-      // Nearly every request asks this, and a named statement is planned once for each connection.
-      .prepare('find_caller')
-      .execute(),
-  );
+  const accessHash = fingerprint(accessToken);
+  const [found] = await database.run((db) => callerQuery(db).execute({ accessHash }));
   return (
     found && {
       account: toAccount(found.account),

@@ -1,7 +1,6 @@
 import type { ResetConfirmation } from '@/contract/api';
 import { and, eq, gt } from 'drizzle-orm';
 
-
 import { minutesFromNow, now } from '../db/clock';
 import type { Database } from '../db/database';
 import { accounts, resetCodes, tokens } from '../db/schema';

@@ -2,7 +2,6 @@ import { API_LIMITS } from '@/contract/api';
 import { hash, verify } from '@node-rs/argon2';
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
-
 /** The library's algorithm is argon2id unless told otherwise. Memory is in KiB. */
 const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 

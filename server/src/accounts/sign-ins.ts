@@ -1,7 +1,6 @@
 import type { Credentials, SignIn } from '@/contract/api';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 
-
 import { minutesFromNow, now } from '../db/clock';
 import type { Connection, Database } from '../db/database';
 import { accounts, tokens } from '../db/schema';

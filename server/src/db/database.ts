@@ -2,7 +2,9 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { userInfo } from 'node:os';
-import { DatabaseError, Pool } from 'pg';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
+
+import { perConnection } from './per-connection';
 
 export type Connection = PgDatabase<NodePgQueryResultHKT>;
 type Work<T> = (connection: Connection) => PromiseLike<T>;
@@ -46,6 +48,9 @@ function withUser(databaseUrl: string): string {
   return url.href;
 }
 
+// Drizzle is handed one connection: given the pool, it leaks a connection whose BEGIN fails.
+const drizzleOver = perConnection((client: PoolClient) => drizzle({ client }));
+
 export function connectDatabase(databaseUrl: string, poolSize?: number): Database {
   const pool = new Pool({
     connectionString: withUser(databaseUrl),
@@ -60,7 +65,6 @@ export function connectDatabase(databaseUrl: string, poolSize?: number): Databas
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  // Drizzle is handed one connection: given the pool, it leaks a connection whose BEGIN fails.
   async function run<T>(work: Work<T>, deadlineMs = WORK_DEADLINE_MS): Promise<T> {
     const client = await pool.connect().catch((cause: Error) => {
       throw new DatabaseUnavailable(cause);
@@ -68,7 +72,7 @@ export function connectDatabase(databaseUrl: string, poolSize?: number): Databas
     const deadline = setTimeout(() => client.end(), deadlineMs);
     let isSuspect = false;
     try {
-      return await work(drizzle({ client }));
+      return await work(drizzleOver(client));
     } catch (error) {
       if (!(error instanceof DrizzleQueryError)) throw error;
       isSuspect = true;

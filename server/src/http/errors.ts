@@ -1,7 +1,6 @@
 import { API_ERROR_STATUS, type ApiErrorCode, codeOfIssues } from '@/contract/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-
 import { DatabaseUnavailable } from '../db/database';
 import { Refusal } from '../refusal';
 

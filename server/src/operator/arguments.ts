@@ -2,7 +2,6 @@ import { emailSchema, type Plan } from '@/contract/api';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
-
 export type Command = { email: string } & (
   { name: 'change-plan'; plan: Partial<Plan> } | { name: 'show' | 'reset-code' | 'delete' }
 );

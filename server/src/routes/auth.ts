@@ -8,7 +8,6 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-
 import { issueResetCode, resetCodeMail, resetPassword } from '../accounts/password-reset';
 import { login, logout, refresh, register } from '../accounts/sign-ins';
 import { spendAttempt } from '../accounts/throttle';

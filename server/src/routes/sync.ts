@@ -1,7 +1,6 @@
 import { API_LIMITS, pullQuerySchema, pushSchema } from '@/contract/api';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-
 import type { Database } from '../db/database';
 import { callerOf } from '../http/access';
 import { pull } from '../sync/pull';

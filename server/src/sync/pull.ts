@@ -1,7 +1,6 @@
 import { API_LIMITS, type PullPage, type PullReply } from '@/contract/api';
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-
 import type { Caller } from '../accounts/caller';
 import type { Connection, Database } from '../db/database';
 import { stampRanges } from '../db/schema';

@@ -9,7 +9,6 @@ import {
 } from '@/contract/api';
 import { eq, sql } from 'drizzle-orm';
 
-
 import { lockAccount } from '../accounts/accounts';
 import type { Connection, Database } from '../db/database';
 import { accounts, stampRanges } from '../db/schema';
