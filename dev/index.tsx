@@ -4,6 +4,7 @@ import { phone } from '@/device';
 import { start } from '@/start';
 import { Platform } from 'react-native';
 
+import { keepCoveredScreensLaidOut } from './browser/covered-screens';
 import { browserDevice } from './browser/device';
 import { inOneTabOnly } from './browser/one-tab';
 import { DeveloperTools } from './tools/developer-tools';
@@ -18,5 +19,9 @@ function run(): void {
   });
 }
 
-if (inBrowser) inOneTabOnly(run);
-else run();
+if (inBrowser) {
+  keepCoveredScreensLaidOut();
+  inOneTabOnly(run);
+} else {
+  run();
+}
