@@ -4,9 +4,9 @@ import { phone } from '@/device';
 import { start } from '@/start';
 import { Platform } from 'react-native';
 
-import { keepCoveredScreensLaidOut } from './browser/covered-screens';
 import { browserDevice } from './browser/device';
 import { inOneTabOnly } from './browser/one-tab';
+import { drawAsPhonesDo } from './browser/phone-styles';
 import { DeveloperTools } from './tools/developer-tools';
 import { withFaults } from './tools/faults';
 
@@ -20,7 +20,7 @@ function run(): void {
 }
 
 if (inBrowser) {
-  keepCoveredScreensLaidOut();
+  drawAsPhonesDo();
   inOneTabOnly(run);
 } else {
   run();

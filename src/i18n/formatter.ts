@@ -17,6 +17,8 @@ export interface Formatter {
   day(day: Day): string;
   /** `Tomorrow`, or `15 Jan` within this year. */
   nearDay(day: Day, today: Day): string;
+  /** `Due tomorrow`. */
+  due(day: Day, today: Day): string;
   range(range: DayRange): string;
 }
 
@@ -33,6 +35,14 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     return { year, month: months[month - 1], day: date };
   };
   const fullDay = (day: Day): string => t('calendar.fullDay', partsOf(day));
+  const shortDay = (day: Day, today: Day): string =>
+    day.slice(0, 4) === today.slice(0, 4) ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
+
+  function dayWord(day: Day, today: Day): string | undefined {
+    if (day === today) return t('calendar.today');
+    if (day === addDays(today, 1)) return t('calendar.tomorrow');
+    return day === addDays(today, -1) ? t('calendar.yesterday') : undefined;
+  }
 
   return {
     currency,
@@ -48,13 +58,9 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     },
     count: (value) => digits.format(value),
     day: fullDay,
-    nearDay(day, today) {
-      if (day === today) return t('calendar.today');
-      if (day === addDays(today, 1)) return t('calendar.tomorrow');
-      if (day === addDays(today, -1)) return t('calendar.yesterday');
-      const thisYear = day.slice(0, 4) === today.slice(0, 4);
-      return thisYear ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
-    },
+    nearDay: (day, today) => dayWord(day, today) ?? shortDay(day, today),
+    due: (day, today) =>
+      t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
     range: ({ from, to }) => (from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`),
   };
 }

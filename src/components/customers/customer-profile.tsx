@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AmountLine } from '@/components/ui/amount-line';
 import { Banner } from '@/components/ui/banner';
@@ -33,8 +33,8 @@ export function CustomerProfile({ customer }: { customer: CustomerAccount }): Re
         <Divider />
         <AmountLine label={t('customers.spent')} amount={spent} />
       </FigureCard>
-      {details.length > 0 && (
-        <Card>
+      <Card style={layout.flow}>
+        <View style={[layout.closeStack, styles.details]}>
           {details.map((detail) => (
             <View key={detail}>
               <Text variant="caption" ink="muted">
@@ -43,9 +43,10 @@ export function CustomerProfile({ customer }: { customer: CustomerAccount }): Re
               <Text selectable>{customer[detail] ?? ''}</Text>
             </View>
           ))}
-        </Card>
-      )}
-      <DeleteButton customer={customer} />
+          {details.length === 0 && <Text ink="muted">{t('customers.noDetails')}</Text>}
+        </View>
+        <DeleteButton customer={customer} />
+      </Card>
       {orderCount > 0 && (
         <Section title={t('customers.history')} aside={t('orders.count', { count: orderCount })} />
       )}
@@ -85,9 +86,15 @@ function DeleteButton({
         look="plain"
         tone="red"
         small
+        style={styles.remove}
         onPress={remove}
       />
       {dialog}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 1, flexBasis: 170 },
+  remove: { alignSelf: 'flex-end', marginStart: 'auto' },
+});

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { renderOrderRow } from '@/components/orders/order-row';
+import { OrderRow } from '@/components/orders/order-row';
 import { BlankState } from '@/components/ui/blank-state';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
@@ -32,7 +32,7 @@ export function CustomerScreen(): ReactNode {
           <PagedList
             answer={history}
             lead={<CustomerProfile customer={customer} />}
-            renderRow={renderOrderRow}
+            renderRow={(order) => <OrderRow order={order} withoutName />}
             whenEmpty={
               <BlankState
                 glyph="receipt-outline"

@@ -31,7 +31,9 @@ export function AttentionRow({ order, onCollect }: Props): ReactNode {
     <>
       <OrderRow order={order} withoutBadges />
       <View style={styles.foot}>
-        <OrderBadges order={order} />
+        <View style={styles.badges}>
+          <OrderBadges order={order} />
+        </View>
         {next ? (
           <Button {...button} label={t(`status.mark${next}`)} onPress={() => move(order, next)} />
         ) : (
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.md,
   },
+  badges: { flexGrow: 1, flexBasis: 112, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 });

@@ -31,21 +31,25 @@ export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
 interface Props {
   order: OrderSummary;
   withoutBadges?: boolean;
+  /** In one customer's list, the number takes the place of the name. */
+  withoutName?: boolean;
 }
 
-export function OrderRow({ order, withoutBadges }: Props): ReactNode {
+export function OrderRow({ order, withoutBadges, withoutName }: Props): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
   // While an order is open, when it is due matters more than when it was taken.
   const when =
     order.dueDate && order.status !== 'Delivered'
-      ? t('orders.due', { day: format.nearDay(order.dueDate, today) })
+      ? format.due(order.dueDate, today)
       : format.nearDay(dayOf(order.createdAt), today);
+  const number = orderLabel(order);
+  const name = order.customerName ?? t('orders.unknownCustomer');
   return (
     <Row
       {...STATUS_LOOK[order.status]}
-      title={order.customerName ?? t('orders.unknownCustomer')}
-      caption={`#${orderLabel(order)} · ${when}`}
+      title={withoutName ? t('orders.title', { number }) : name}
+      caption={withoutName ? when : `#${number} · ${when}`}
       figure={<Money amount={order.total} />}
       captionFigure={
         order.balance > 0 && (

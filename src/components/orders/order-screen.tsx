@@ -68,7 +68,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
             <OrderBadges order={order} />
             {dueDate && (
               <Text variant="caption" ink="neutral">
-                {t('orders.due', { day: format.nearDay(dueDate, today) })}
+                {format.due(dueDate, today)}
               </Text>
             )}
           </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandPanel } from '@/components/ui/brand-panel';
 import { RowCard } from '@/components/ui/card';
@@ -14,12 +14,14 @@ const MARK = require('../../../assets/mark.png');
 
 /** The first screen. It favours no language: each choice speaks its own. */
 export function Welcome({ onChoose }: { onChoose(language: Language): void }): ReactNode {
+  // On a small phone the picture gives way, so that the last language needs no scrolling.
+  const isTall = useWindowDimensions().height > 740;
   return (
     <Screen>
       <ScrollBody>
         <View style={styles.top}>
           <BrandPanel>
-            <View style={styles.brand}>
+            <View style={[styles.brand, isTall && styles.roomy]}>
               <Image aria-hidden source={MARK} style={styles.mark} />
               <Text role="heading" variant="figure" ink="onHero">
                 Kadebook
@@ -45,7 +47,8 @@ export function Welcome({ onChoose }: { onChoose(language: Language): void }): R
 
 const styles = StyleSheet.create({
   top: { paddingTop: SPACE.lg },
-  brand: { alignItems: 'center', paddingTop: SPACE.xl, paddingBottom: SPACE.huge + SPACE.lg },
+  brand: { alignItems: 'center', marginTop: -SPACE.xxl, paddingBottom: SPACE.sm },
+  roomy: { marginTop: SPACE.huge, paddingBottom: SPACE.huge * 2 },
   // The picture has the wide margin that Android's icon masks need.
   mark: { width: 220, height: 220, marginBottom: -SPACE.xxl },
 });

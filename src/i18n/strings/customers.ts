@@ -55,4 +55,9 @@ export const customers = {
     ta: 'ஆர்டர்கள் எதுவும் இல்லாதபோது மட்டுமே வாடிக்கையாளரை நீக்கலாம்.',
   },
   deleted: { en: '{{name}} deleted', si: '{{name}} මැකුවා', ta: '{{name}} நீக்கப்பட்டார்' },
+  noDetails: {
+    en: 'No phone or address yet',
+    si: 'දුරකථන අංකයක් හෝ ලිපිනයක් තවම නැත',
+    ta: 'தொலைபேசி, முகவரி இன்னும் இல்லை',
+  },
 };

@@ -28,7 +28,7 @@ export const orders = {
   oldestFirst: { en: 'Oldest first', si: 'පරණ ඒවා මුලින්', ta: 'பழையவை முதலில்' },
   sort: { en: 'Sort by date', si: 'දිනය අනුව පෙළගස්වන්න', ta: 'திகதிப்படி வரிசைப்படுத்து' },
   title: { en: 'Order #{{number}}', si: 'ඇණවුම #{{number}}', ta: 'ஆர்டர் #{{number}}' },
-  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'உரிய திகதி: {{day}}' },
+  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'கெடு: {{day}}' },
   unknownCustomer: { en: 'Unknown customer', si: 'නොදන්නා ගනුදෙනුකරු', ta: 'அறியப்படாத வாடிக்கையாளர்' },
   repeat: { en: 'Repeat', si: 'නැවත ගන්න', ta: 'மீண்டும் எடு' },
   deleteTitle: {

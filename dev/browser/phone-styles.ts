@@ -1,0 +1,18 @@
+import { FACES } from '@/constants/typography';
+
+// On a phone, a screen under another keeps its layout. The router's browser build collapses it,
+// which makes a virtualised list draw every row and lose its place.
+const COVERED_SCREENS = `#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}`;
+
+// A field has one face. A phone draws other scripts with its own fonts; a computer may have none.
+const faces = Object.values(FACES).map(({ regular }) => `'${regular}'`);
+const MIXED_SCRIPTS = `input, textarea { font-family: ${faces.join()} !important; }`;
+
+export function drawAsPhonesDo(): void {
+  const style = document.createElement('style');
+  style.textContent = COVERED_SCREENS + MIXED_SCRIPTS;
+  document.head.append(style);
+}
