@@ -109,7 +109,7 @@ export type SignIn = z.infer<typeof signInSchema>;
 /** Lower case only, so that an id has one spelling and ids sort alike everywhere. */
 const uuidSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
-const rowSchema = z.strictObject({
+export const rowSchema = z.strictObject({
   type: z.enum(RECORD_TYPES),
   id: uuidSchema,
   format: z.int32().positive(),

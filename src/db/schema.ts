@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { SyncRow } from '@/contract/api';
 import type { RecordType } from '@/contract/record-types';
 import type { PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
 import type { Flaw } from '@/lib/order-rules';
@@ -101,6 +102,19 @@ export const orderSummaries = sqliteTable('order_summaries', {
   paymentStatus: text('payment_status').$type<PaymentStatus>().notNull(),
   flaw: text('flaw').$type<Flaw>(),
   attention: text('attention'),
+});
+
+/** This phone's edits that lost to one made elsewhere, until the owner has looked. Never synced. */
+export const replacedEdits = sqliteTable('replaced_edits', {
+  id: text('id').primaryKey(),
+  version: text('version', { mode: 'json' }).$type<SyncRow>().notNull(),
+  replacedAt: integer('replaced_at').notNull(),
+});
+
+/** When something last happened on this phone. Never synced. */
+export const milestones = sqliteTable('milestones', {
+  id: text('id').$type<'onboarded' | 'backedUp' | 'backupPutOff'>().primaryKey(),
+  at: integer('at').notNull(),
 });
 
 /** The records whose latest version the server is not known to hold. */

@@ -12,7 +12,7 @@ import { BATCH_SIZE, type Db } from './sql';
 import { refreshSummaries } from './summaries';
 
 /** What a write changed, and what a live query depends on. */
-export type Topic = RecordType | 'localState';
+export type Topic = RecordType | 'localState' | 'replacedEdit' | 'milestone';
 export type LocalState = typeof localState.$inferSelect;
 
 /** Who is writing, and when. */
@@ -27,6 +27,7 @@ export interface Tx {
   db: Db;
   /** The phone's clock when the write began. */
   now: number;
+  deviceId: string;
   newId(): string;
   local: Readonly<LocalState>;
   setLocal(changes: Partial<LocalState>): Promise<void>;
@@ -35,6 +36,10 @@ export interface Tx {
   /** Stores records that already have their stamps, as they are. */
   store<T extends RecordType>(type: T, records: readonly Stored<T>[]): Promise<void>;
   enqueue(type: RecordType, ids: readonly string[]): Promise<void>;
+  /** Reports a change to a table that holds no records. */
+  announce(topic: Topic): void;
+  /** Refreshes the orders touched so far, which otherwise waits for the end of the write. */
+  refreshOrders(onProgress?: (share: number) => void): Promise<void>;
 }
 
 export async function readLocalState(db: Db): Promise<LocalState> {
@@ -66,6 +71,7 @@ export async function applyChange<R>(
   const tx: Tx = {
     db,
     now: author.now(),
+    deviceId: author.deviceId,
     newId: author.newId,
     local: await readLocalState(db),
 
@@ -114,9 +120,20 @@ export async function applyChange<R>(
           select ${type}, value from json_each(${JSON.stringify(batch)})`);
       }
     },
+
+    announce: (topic) => void topics.add(topic),
+
+    async refreshOrders(onProgress) {
+      const batches = batchesOf([...touchedOrders], BATCH_SIZE);
+      touchedOrders.clear();
+      for (const [index, batch] of batches.entries()) {
+        await refreshSummaries(db, batch);
+        onProgress?.((index + 1) / batches.length);
+      }
+    },
   };
 
   const result = await change(tx);
-  for (const batch of batchesOf([...touchedOrders], BATCH_SIZE)) await refreshSummaries(db, batch);
+  await tx.refreshOrders();
   return { result, topics };
 }

@@ -48,6 +48,11 @@ export const records: string[] = [
   `create index summaries_needing_attention on order_summaries (attention, ${listOrder})
     where attention is not null`,
 
+  `create table replaced_edits (id text primary key, version text not null,
+    replaced_at integer not null) strict`,
+
+  'create table milestones (id text primary key, at integer not null) strict',
+
   `create table sync_queue (type text not null, id text not null, primary key (type, id))
     strict, without rowid`,
 

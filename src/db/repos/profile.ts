@@ -10,6 +10,7 @@ import { recordById } from '../record-tables';
 import { localState } from '../schema';
 import type { Db } from '../sql';
 import type { Tx } from '../transaction';
+import { markMilestone, readMilestones } from './milestones';
 
 /** Null until onboarding is done. */
 export async function readProfile(db: Db): Promise<Profile | null> {
@@ -35,9 +36,17 @@ export async function saveProfile(
   { currencyConfirmed = false } = {},
 ): Promise<void> {
   const { code } = currencyOf(profile.currency);
-  const before = (await readProfile(tx.db))?.currency ?? code;
-  const obstacle = currencyObstacle(before, code, await readCurrencyTies(tx.db));
+  const before = await readProfile(tx.db);
+  const obstacle = currencyObstacle(before?.currency ?? code, code, await readCurrencyTies(tx.db));
   const overcome = obstacle === 'currencyUnconfirmed' && currencyConfirmed;
   if (obstacle && !overcome) throw new Refusal(obstacle, 'currency');
   await tx.save('profile', [{ ...profile, id: PROFILE_ID }]);
+  const first = !before && (await recordById(tx.db, 'profile', PROFILE_ID));
+  if (first) await markMilestone(tx, 'onboarded', first.updatedAt);
+}
+
+/** Whether the profile is still the very version that onboarding made on this phone. */
+export async function isAsOnboarded(db: Db): Promise<boolean> {
+  const profile = await recordById(db, 'profile', PROFILE_ID);
+  return profile !== undefined && profile.updatedAt === (await readMilestones(db)).onboarded;
 }

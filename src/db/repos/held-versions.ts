@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm';
+
+import type { RowVersion } from '@/contract/api';
+import type { RecordType } from '@/contract/record-types';
+
+import { RECORD_TABLES } from '../record-tables';
+import { isOneOf, type Db } from '../sql';
+
+export interface HeldVersion extends RowVersion {
+  deleted: boolean;
+  queued: boolean;
+}
+
+/** Which version of each of these records the phone holds, without reading their contents. */
+export async function heldVersions(
+  db: Db,
+  type: RecordType,
+  records: readonly { id: string }[],
+): Promise<Map<string, HeldVersion>> {
+  const table = RECORD_TABLES[type];
+  const { id, updatedAt, deviceId, deleted } = table;
+  const queued = sql`exists (select 1 from sync_queue q
+    where q.type = ${type} and q.id = ${table}.id)`.mapWith(Boolean);
+  const ids = records.map((record) => record.id);
+  const held = await db
+    .select({ id, updatedAt, deviceId, deleted, queued })
+    .from(table)
+    .where(isOneOf(id, ids));
+  return new Map(held.map((version) => [version.id, version]));
+}

@@ -1,0 +1,41 @@
+import type { RowVersion } from '@/contract/api';
+import type { RecordType } from '@/contract/record-types';
+import { RECORD_SHAPES, type RecordData, type Stamp, type Stored } from '@/contract/records';
+
+/** Set by the app, never chosen by the owner. */
+const BOOKKEEPING = [
+  'createdAt',
+  'itemId',
+  'knownPayments',
+  'number',
+  'orderId',
+  'position',
+  'statusChangedAt',
+] as const;
+
+export type OwnersField<T extends RecordType> = Exclude<
+  keyof RecordData<T> & string,
+  (typeof BOOKKEEPING)[number]
+>;
+
+/** Whether `later` was made by someone who had `earlier` in front of them. */
+export function hasSeen(later: Stamp, earlier: RowVersion): boolean {
+  return (later.seen[earlier.deviceId] ?? -1) >= earlier.updatedAt;
+}
+
+export function differingFields<T extends RecordType>(
+  type: T,
+  a: RecordData<T>,
+  b: RecordData<T>,
+): OwnersField<T>[] {
+  const fields = Object.keys(RECORD_SHAPES[type].shape).filter(
+    (field) => !BOOKKEEPING.some((own) => own === field),
+  ) as OwnersField<T>[];
+  return fields.filter((field) => JSON.stringify(a[field]) !== JSON.stringify(b[field]));
+}
+
+/** Two phones that both delivered an order, or both deleted it, have nothing to settle. */
+export function disagree<T extends RecordType>(type: T, a: Stored<T>, b: Stored<T>): boolean {
+  if (a.deleted || b.deleted) return a.deleted !== b.deleted;
+  return differingFields(type, a, b).length > 0;
+}
