@@ -1,7 +1,7 @@
 import type { Day, Language } from '@/contract/records';
 import { HOME_CURRENCY, type Currency } from '@/lib/currency';
 import { addDays } from '@/lib/days';
-import type { DayRange } from '@/lib/periods';
+import { isAllTime, type DayRange } from '@/lib/periods';
 import { decimalParts, quantityText } from '@/lib/typed-number';
 
 import { i18n } from '.';
@@ -55,6 +55,9 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
       const thisYear = day.slice(0, 4) === today.slice(0, 4);
       return thisYear ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
     },
-    range: ({ from, to }) => (from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`),
+    range({ from, to }) {
+      if (isAllTime({ from, to })) return t('calendar.allTime');
+      return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
+    },
   };
 }

@@ -10,23 +10,45 @@ export interface DayRange {
   to: Day;
 }
 
+/** Every day that a record can carry, so that no mistyped date falls outside it. */
+const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
+
+function whole(unit: 'month' | 'year', within: dayjs.Dayjs): DayRange {
+  return { from: dayOf(within.startOf(unit)), to: dayOf(within.endOf(unit)) };
+}
+
 const NAMED_PERIODS = {
   today: (today) => ({ from: today, to: today }),
   week: (today) => ({ from: addDays(today, -6), to: today }),
-  month: (today) => ({
-    from: dayOf(dayjs(today).startOf('month')),
-    to: dayOf(dayjs(today).endOf('month')),
-  }),
+  month: (today) => whole('month', dayjs(today)),
+  lastMonth: (today) => whole('month', dayjs(today).subtract(1, 'month')),
+  year: (today) => whole('year', dayjs(today)),
+  allTime: () => ALL_TIME,
 } satisfies Record<string, (today: Day) => DayRange>;
 
 /** A named period moves with the calendar; a custom one stays where it was put. */
 export type Period = { name: keyof typeof NAMED_PERIODS } | { name: 'custom'; range: DayRange };
 
+export const EVERY_PERIOD: readonly Period['name'][] = [
+  'today',
+  'week',
+  'month',
+  'lastMonth',
+  'year',
+  'allTime',
+  'custom',
+];
+
 export function daysOf(period: Period, today: Day): DayRange {
   return period.name === 'custom' ? period.range : NAMED_PERIODS[period.name](today);
 }
 
+/** Its ends are not dates to show to anyone. */
+export function isAllTime({ from, to }: DayRange): boolean {
+  return from === ALL_TIME.from && to === ALL_TIME.to;
+}
+
 /** From `start` up to, but not including, `end`. */
 export function instantsOf({ from, to }: DayRange): { start: number; end: number } {
-  return { start: startOfDay(from), end: startOfDay(addDays(to, 1)) };
+  return { start: startOfDay(from), end: dayjs(to).add(1, 'day').startOf('day').valueOf() };
 }

@@ -35,6 +35,27 @@ test('seven days end today, and a month runs to its last day', () => {
   expect(monthOf('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
 });
 
+test('last month and this year are whole, also from the 31st and across New Year', () => {
+  const lastMonth = (today) => daysOf({ name: 'lastMonth' }, today);
+  expect(lastMonth('2028-03-31')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect(lastMonth('2027-01-01')).toEqual({ from: '2026-12-01', to: '2026-12-31' });
+  expect(daysOf({ name: 'year' }, '2027-06-15')).toEqual({ from: '2027-01-01', to: '2027-12-31' });
+});
+
+test('all time holds every record, whatever its date, and is shown by its name', async () => {
+  const allTime = daysOf({ name: 'allTime' }, '2027-01-15');
+  const shop = await openShop();
+  await shop.pay(await shop.place(), 1000, { paidAt: '0027-01-15' });
+  shop.clock.time = Date.parse('2099-01-01');
+  await shop.pay(await shop.place(), 500, { paidAt: '2099-01-01' });
+
+  expect(await shop.read(readPeriodFigures, allTime)).toMatchObject({
+    revenue: rupees(1500),
+    orderValue: rupees(6000),
+  });
+  expect(formatterFor('en', LKR).range(allTime)).toBe('All time');
+});
+
 test.each([
   ['America/Los_Angeles', '2027-03-14', 23],
   ['America/Los_Angeles', '2027-11-07', 25],

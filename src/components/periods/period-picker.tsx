@@ -6,10 +6,11 @@ import { DayField } from '@/components/ui/day-field';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
 import { useShop } from '@/hooks/use-shop';
-import { daysOf, type DayRange, type Period } from '@/lib/periods';
+import { daysOf, EVERY_PERIOD, type DayRange, type Period } from '@/lib/periods';
 
 interface Props {
-  options: readonly Period['name'][];
+  /** Every period, unless given. */
+  options?: readonly Period['name'][];
   value: Period;
   onChange(period: Period): void;
 }
@@ -20,11 +21,16 @@ export function usePeriodName(period: Period): string {
   return period.name === 'custom' ? format.range(period.range) : t(`calendar.${period.name}`);
 }
 
-export function PeriodPicker({ options, value, onChange }: Props): ReactNode {
+export function PeriodPicker({ options = EVERY_PERIOD, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { today } = useShop();
   // The range being chosen, while its sheet is open.
   const [range, setRange] = useState<DayRange | null>(null);
+
+  function pick(name: Period['name']): void {
+    if (name !== 'custom') return onChange({ name });
+    setRange(daysOf(value.name === 'allTime' ? { name: 'year' } : value, today));
+  }
 
   function show(chosen: DayRange): void {
     onChange({ name: 'custom', range: chosen });
@@ -38,9 +44,7 @@ export function PeriodPicker({ options, value, onChange }: Props): ReactNode {
         options={options}
         nameOf={(name) => t(`calendar.${name}`)}
         value={value.name}
-        onChange={(name) =>
-          name === 'custom' ? setRange(daysOf(value, today)) : onChange({ name })
-        }
+        onChange={pick}
       />
       {range && (
         <Sheet
