@@ -55,7 +55,10 @@ function checked<T extends RecordType>(type: T, record: Unstamped<T>): Required<
   return { ...data, id: record.id, deleted: record.deleted ?? false } as Required<Unstamped<T>>;
 }
 
-function orderIdOf(type: RecordType, record: { id: string; orderId?: string }): string | undefined {
+export function orderIdOf(
+  type: RecordType,
+  record: { id: string; orderId?: string },
+): string | undefined {
   return type === 'order' || type === 'orderStatus' ? record.id : record.orderId;
 }
 

@@ -60,14 +60,16 @@ export async function customerCount(db: Db): Promise<number> {
   return row?.all ?? 0;
 }
 
+export const accountColumns = {
+  ...getTableColumns(customers),
+  orderCount: sql<number>`(select count(*) ${ofOrders})`,
+  spent: sql<number>`(select coalesce(sum(s.total), 0) ${ofOrders})`,
+  outstanding,
+};
+
 export async function readCustomer(db: Db, id: string): Promise<CustomerAccount | null> {
   const [customer] = await db
-    .select({
-      ...getTableColumns(customers),
-      orderCount: sql<number>`(select count(*) ${ofOrders})`,
-      spent: sql<number>`(select coalesce(sum(s.total), 0) ${ofOrders})`,
-      outstanding,
-    })
+    .select(accountColumns)
     .from(customers)
     .where(and(eq(customers.id, id), isShown));
   return customer ?? null;

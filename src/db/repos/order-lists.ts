@@ -39,7 +39,7 @@ export interface OrderListing extends OrderFilter {
   oldestFirst?: boolean;
 }
 
-const BY_DATE = [summaries.createdAt, summaries.number, summaries.twin];
+export const BY_DATE = [summaries.createdAt, summaries.number, summaries.twin];
 // Fewer digits than this are an order number, not part of a phone number.
 const PHONE_DIGITS = 7;
 // Up to this many matching orders are quicker to sort than to find by walking through the dates.
