@@ -1,6 +1,7 @@
 import type { Device } from '@/contract/device';
 import { phone } from '@/device';
 
+import { pickBrowserFile } from './file-picker';
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
 
@@ -9,6 +10,7 @@ const nothing = (): void => undefined;
 /** The phone's device, with a stand-in for each ability that a browser lacks. */
 export const browserDevice: Device = {
   ...phone,
+  pickFile: pickBrowserFile,
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { FilePicker } from './picked-file';
 import type { Day, Language } from './records';
 
 export type SqlValue = string | number | null;
@@ -51,6 +52,7 @@ export interface Files {
 export interface Device {
   openDatabase(): Promise<SqlConnection>;
   newId(): string;
+  pickFile: FilePicker;
   secrets: Secrets;
   haptics: Haptics;
   calendar: Calendar;

@@ -4,6 +4,7 @@ import type { Device } from '@/contract/device';
 
 import { phoneCalendar } from './calendar';
 import { openPhoneDatabase } from './database';
+import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneSecrets } from './secrets';
@@ -11,6 +12,7 @@ import { phoneSecrets } from './secrets';
 export const phone: Device = {
   openDatabase: openPhoneDatabase,
   newId: randomUUID,
+  pickFile: pickPhoneFile,
   secrets: phoneSecrets,
   haptics: phoneHaptics,
   calendar: phoneCalendar,

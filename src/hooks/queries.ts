@@ -1,3 +1,4 @@
+import { isBackupDue } from '@/db/repos/backup-due';
 import {
   customerCount,
   customersPage,
@@ -7,10 +8,12 @@ import {
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
 import { itemCount, itemsPage } from '@/db/repos/items';
+import { readMilestones } from '@/db/repos/milestones';
 import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
+import { replacedEditCount, replacedEditsPage } from '@/db/repos/replaced-edits';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
@@ -37,6 +40,14 @@ const ORDERS_AND_ITEMS: Topic[] = [...ORDERS, 'item'];
 export const queries = {
   profile: live('profile', readProfile, ['profile']),
   localState: live('localState', readLocalState, ['localState']),
+  milestones: live('milestones', readMilestones, ['milestone']),
+  backupDue: live('backupDue', isBackupDue, ['milestone', 'order']),
+  replacedEdits: live('replacedEdits', replacedEditsPage, [
+    ...ORDERS_AND_ITEMS,
+    'profile',
+    'replacedEdit',
+  ]),
+  replacedEditCount: live('replacedEditCount', replacedEditCount, ['replacedEdit']),
   periodFigures: live('periodFigures', readPeriodFigures, ORDERS),
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),

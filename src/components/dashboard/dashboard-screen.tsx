@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupPrompt } from '@/components/export/backup-prompt';
 import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { PeriodPicker, usePeriodName } from '@/components/periods/period-picker';
+import { ReplacedEditsPointer } from '@/components/replaced-edits/replaced-edits-pointer';
 import { TrialBanner } from '@/components/trial/trial-banner';
 import { AddButton } from '@/components/ui/add-button';
 import { BlankState } from '@/components/ui/blank-state';
@@ -62,6 +64,7 @@ function Figures(): ReactNode {
   const range = daysOf(period, today);
   const figures = useLive(queries.periodFigures, range).data;
   const standing = useLive(queries.standing).data;
+  const replaced = useLive(queries.replacedEditCount).data ?? 0;
   if (!figures || !standing) return null;
 
   return (
@@ -75,17 +78,22 @@ function Figures(): ReactNode {
           outstanding={standing.outstanding}
         />
         <TrialBanner />
+        <BackupPrompt />
       </View>
       {standing.hasOrders && (
         <Section title={t('dashboard.ordersTaken')} aside={periodName}>
           <StatusCounts range={range} counts={figures.statusCounts} />
         </Section>
       )}
-      {standing.attentionCount > 0 && (
+      {standing.attentionCount + replaced > 0 && (
         <Section
           title={t('dashboard.attention')}
-          aside={t('orders.count', { count: standing.attentionCount })}
-        />
+          aside={
+            standing.attentionCount > 0 && t('orders.count', { count: standing.attentionCount })
+          }
+        >
+          {replaced > 0 && <ReplacedEditsPointer count={replaced} />}
+        </Section>
       )}
     </View>
   );

@@ -11,6 +11,8 @@ import { useShop } from '@/hooks/use-shop';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 
+import { TransferSection } from './transfer-section';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { profile } = useShop();
@@ -46,6 +48,7 @@ export function MoreScreen(): ReactNode {
             ))}
           </RowCard>
         </Section>
+        <TransferSection />
       </ScrollBody>
     </Screen>
   );

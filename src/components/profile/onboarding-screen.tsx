@@ -4,6 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RestoreRow } from '@/components/restore/restore-row';
+import { RowCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
@@ -70,6 +72,9 @@ export function OnboardingScreen(): ReactNode {
         onChange={setLanguage}
       />
       <BusinessCard autoFocus />
+      <RowCard>
+        <RestoreRow />
+      </RowCard>
     </FormScreen>
   );
 }

@@ -5,12 +5,16 @@ import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
+import { exporting } from './exporting';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
 import { payments } from './payments';
 import { problems } from './problems';
 import { profile } from './profile';
+import { progress } from './progress';
+import { replaced } from './replaced';
+import { restore } from './restore';
 import { shell } from './shell';
 import { status } from './status';
 import { trial } from './trial';
@@ -22,12 +26,16 @@ export const STRINGS = {
   customers,
   dashboard,
   editor,
+  exporting,
   items,
   money,
   orders,
   payments,
   problems,
   profile,
+  progress,
+  replaced,
+  restore,
   shell,
   status,
   trial,

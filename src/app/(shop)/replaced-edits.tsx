@@ -1,0 +1,1 @@
+export { ReplacedEditsScreen as default } from '@/components/replaced-edits/replaced-edits-screen';

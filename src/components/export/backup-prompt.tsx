@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { markMilestone } from '@/db/repos/milestones';
+import { queries } from '@/hooks/queries';
+import { useLive } from '@/hooks/use-live';
+import { useServices } from '@/hooks/use-services';
+import { useShop } from '@/hooks/use-shop';
+
+export function BackupPrompt(): ReactNode {
+  const { t } = useTranslation();
+  const { book } = useServices();
+  const isDue = useLive(queries.backupDue, useShop().today).data;
+  const hasCloudSync = useLive(queries.localState).data?.accountId !== null;
+  if (!isDue || hasCloudSync) return null;
+
+  const putOff = (): void =>
+    void book.write((tx) => markMilestone(tx, 'backupPutOff')).catch(console.warn);
+  return (
+    <Card>
+      <View style={layout.line}>
+        <IconTile glyph="shield-outline" tone="neutral" />
+        <Text variant="caption" ink="neutral">
+          {t('exporting.prompt')}
+        </Text>
+      </View>
+      <View style={[layout.flow, layout.atEnd]}>
+        <Button label={t('exporting.notNow')} look="plain" tone="neutral" small onPress={putOff} />
+        <Button
+          label={t('exporting.backUp')}
+          look="tinted"
+          small
+          onPress={() => router.navigate('/export')}
+        />
+      </View>
+    </Card>
+  );
+}

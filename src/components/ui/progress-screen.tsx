@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER, SPACE } from '@/constants/theme';
+import type { JobProgress } from '@/hooks/use-long-job';
+import { themed } from '@/hooks/use-scheme';
+
+import { BlankState } from './blank-state';
+import { layout } from './layout';
+import { Screen } from './screen';
+import { Text } from './text';
+
+/** A page for work that holds the whole book, during which nothing else can be done. */
+export function ProgressScreen({ title, share }: JobProgress): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const percent = Math.round(share * 100);
+  return (
+    <Screen>
+      <View style={styles.middle}>
+        <BlankState glyph="hourglass-outline" title={title} body={t('progress.keepOpen')}>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={title}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={styles.track}
+          >
+            <View style={[styles.bar, { width: `${percent}%` }]} />
+          </View>
+          <Text aria-hidden variant="label" ink="neutral" style={styles.figure}>
+            {`${percent}%`}
+          </Text>
+        </BlankState>
+      </View>
+    </Screen>
+  );
+}
+
+interface Props {
+  progress: JobProgress | null;
+  children: ReactNode;
+}
+
+/**
+ * Covers its children while there is progress to show, and leaves their state alone. It is no
+ * modal, because iOS would close a share sheet together with the modal under it.
+ */
+export function BehindProgress({ progress, children }: Props): ReactNode {
+  return (
+    <View style={layout.fill}>
+      <View aria-hidden={progress !== null} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      {progress && (
+        <View style={StyleSheet.absoluteFill}>
+          <ProgressScreen {...progress} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((scheme) => ({
+  middle: { flex: 1, justifyContent: 'center', paddingBottom: SPACE.huge },
+  track: {
+    width: '100%',
+    maxWidth: 320,
+    height: SPACE.sm,
+    borderRadius: CORNER.round,
+    overflow: 'hidden',
+    backgroundColor: scheme.border,
+  },
+  bar: { height: '100%', borderRadius: CORNER.round, backgroundColor: scheme.ink.brand },
+  figure: { fontVariant: ['tabular-nums'] },
+}));

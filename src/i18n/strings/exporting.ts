@@ -1,0 +1,36 @@
+export const exporting = {
+  yourRecords: { en: 'Your records', si: 'ඔබේ දත්ත', ta: 'உங்கள் பதிவுகள்' },
+  title: { en: 'Export', si: 'නිර්යාත කරන්න', ta: 'ஏற்றுமதி' },
+  summary: {
+    en: 'Spreadsheets and a full backup',
+    si: 'පැතුරුම්පත් සහ සම්පූර්ණ උපස්ථයක්',
+    ta: 'விரிதாள்களும் முழுக் காப்புப்பிரதியும்',
+  },
+  backup: { en: 'Backup', si: 'උපස්ථය', ta: 'காப்புப்பிரதி' },
+  fullBackup: { en: 'Full backup', si: 'සම්පූර්ණ උපස්ථය', ta: 'முழுக் காப்புப்பிரதி' },
+  backupHolds: {
+    en: 'Your whole shop. Keep it somewhere other than this phone.',
+    si: 'ඔබේ මුළු ව්‍යාපාරයම. මෙම දුරකථනයෙන් පිටත තබා ගන්න.',
+    ta: 'உங்கள் முழுக் கடையும். இந்தத் தொலைபேசிக்கு வெளியே வையுங்கள்.',
+  },
+  lastBackup: { en: 'Last made: {{day}}', si: 'අවසන් වරට: {{day}}', ta: 'கடைசியாக: {{day}}' },
+  neverBackedUp: { en: 'None made yet', si: 'තවම සාදා නැත', ta: 'இன்னும் எடுக்கவில்லை' },
+  sheets: { en: 'Spreadsheets', si: 'පැතුරුම්පත්', ta: 'விரிதாள்கள்' },
+  lines: { en: 'Order lines', si: 'ඇණවුම්වල අයිතම', ta: 'ஆர்டர்களின் பொருட்கள்' },
+  linesHold: { en: 'What was sold', si: 'විකිණූ දේ', ta: 'விற்றவை' },
+  wholeList: { en: 'The whole list', si: 'මුළු ලැයිස්තුව', ta: 'முழுப் பட்டியல்' },
+  zip: { en: 'Share all as one zip', si: 'සියල්ල zip ලෙස බෙදාගන්න', ta: 'அனைத்தையும் zip ஆகப் பகிர்' },
+  working: { en: 'Preparing your file', si: 'ගොනුව සකසමින්', ta: 'கோப்பு தயாராகிறது' },
+  failed: {
+    en: "Couldn't share the file. Check that the phone has free space, then try again",
+    si: 'ගොනුව බෙදාගත නොහැකි විය. දුරකථනයේ ඉඩ තිබේදැයි බලා නැවත උත්සාහ කරන්න',
+    ta: 'கோப்பைப் பகிர முடியவில்லை. தொலைபேசியில் இடம் உள்ளதா எனப் பார்த்து மீண்டும் முயலுங்கள்',
+  },
+  prompt: {
+    en: 'Your recent orders are only on this phone. A backup keeps them safe if it is lost.',
+    si: 'ඔබේ අලුත් ඇණවුම් ඇත්තේ මෙම දුරකථනයේ පමණයි. එය නැති වුවත් උපස්ථයකින් ඒවා රැකේ.',
+    ta: 'அண்மைய ஆர்டர்கள் இந்தத் தொலைபேசியில் மட்டுமே உள்ளன. காப்புப்பிரதி அவற்றைப் பாதுகாக்கும்.',
+  },
+  backUp: { en: 'Back up now', si: 'උපස්ථ කරන්න', ta: 'பிரதி எடு' },
+  notNow: { en: 'Not now', si: 'පසුව', ta: 'பின்னர்' },
+};

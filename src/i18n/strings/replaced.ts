@@ -1,0 +1,45 @@
+export const replaced = {
+  title: { en: 'Replaced edits', si: 'යටපත් වූ වෙනස්කම්', ta: 'மாற்றப்பட்ட திருத்தங்கள்' },
+  count_one: {
+    en: 'Another phone replaced {{count, number}} of your edits',
+    si: 'වෙනත් දුරකථනයකින් ඔබේ වෙනස්කම් {{count, number}}ක් යටපත් විය',
+    ta: 'உங்கள் {{count, number}} திருத்தத்தை வேறு தொலைபேசி மாற்றியது',
+  },
+  count_other: {
+    en: 'Another phone replaced {{count, number}} of your edits',
+    si: 'වෙනත් දුරකථනයකින් ඔබේ වෙනස්කම් {{count, number}}ක් යටපත් විය',
+    ta: 'உங்கள் {{count, number}} திருத்தங்களை வேறு தொலைபேசி மாற்றியது',
+  },
+  why: {
+    en: 'These were changed both here and on another phone, and the other change was kept. Put yours back if it is the right one.',
+    si: 'මේවා මෙහිදීත් වෙනත් දුරකථනයකදීත් වෙනස් කර ඇති අතර, තබා ගත්තේ අනෙක් වෙනසයි. නිවැරදි ඔබේ එක නම් එය නැවත යොදන්න.',
+    ta: 'இவை இங்கும் வேறு தொலைபேசியிலும் மாற்றப்பட்டன; மற்ற மாற்றமே வைக்கப்பட்டது. உங்களுடையதே சரியென்றால் திரும்ப வையுங்கள்.',
+  },
+  yours: { en: 'You had', si: 'ඔබ යෙදූ දේ', ta: 'உங்களுடையது' },
+  now: { en: 'It is now', si: 'දැන් ඇති දේ', ta: 'இப்போது' },
+  putBack: { en: 'Put mine back', si: 'නැවත යොදන්න', ta: 'திரும்ப வை' },
+  dismiss: { en: 'Leave as it is', si: 'මෙලෙසම තබන්න', ta: 'அப்படியே விடு' },
+  isBack: {
+    en: 'Your edit is back',
+    si: 'ඔබේ වෙනස නැවත යොදන ලදී',
+    ta: 'உங்கள் திருத்தம் திரும்ப வைக்கப்பட்டது',
+  },
+  dismissed: { en: 'Left as it is', si: 'එලෙසම තබන ලදී', ta: 'அப்படியே விடப்பட்டது' },
+  sameAgain: {
+    en: 'This now reads as you had it.',
+    si: 'මෙය දැන් ඔබ යෙදූ ලෙසම ඇත.',
+    ta: 'இது இப்போது நீங்கள் எழுதியபடியே உள்ளது.',
+  },
+  none: { en: 'Nothing to check', si: 'පරීක්ෂා කිරීමට කිසිවක් නැත', ta: 'சரிபார்க்க எதுவும் இல்லை' },
+  noneBody: {
+    en: 'If another phone replaces something that you changed here, you will see both here.',
+    si: 'ඔබ මෙහි කළ වෙනසක් වෙනත් දුරකථනයකින් යටපත් වුවහොත්, දෙකම මෙහි පෙන්වයි.',
+    ta: 'நீங்கள் திருத்தியதை வேறு தொலைபேசி மாற்றினால், இரண்டும் இங்கே தெரியும்.',
+  },
+  payment: { en: 'Payment of {{amount}}', si: '{{amount}} ක ගෙවීම', ta: '{{amount}} கொடுப்பனவு' },
+  deleted: { en: 'Deleted', si: 'මකා ඇත', ta: 'நீக்கப்பட்டது' },
+  bankDetails: { en: 'Bank details', si: 'බැංකු විස්තර', ta: 'வங்கி விவரங்கள்' },
+  empty: { en: 'Nothing', si: 'කිසිවක් නැත', ta: 'எதுவுமில்லை' },
+  yes: { en: 'Yes', si: 'ඔව්', ta: 'ஆம்' },
+  no: { en: 'No', si: 'නැත', ta: 'இல்லை' },
+};
