@@ -1,7 +1,7 @@
 import type { Day, Language } from '@/contract/records';
 import { HOME_CURRENCY, type Currency } from '@/lib/currency';
 import { addDays } from '@/lib/days';
-import type { DayRange } from '@/lib/periods';
+import { isAllTime, type DayRange } from '@/lib/periods';
 import { decimalParts, quantityText } from '@/lib/typed-number';
 
 import { i18n } from '.';
@@ -61,6 +61,9 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     nearDay: (day, today) => dayWord(day, today) ?? shortDay(day, today),
     due: (day, today) =>
       t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
-    range: ({ from, to }) => (from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`),
+    range({ from, to }) {
+      if (isAllTime({ from, to })) return t('calendar.allTime');
+      return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
+    },
   };
 }
