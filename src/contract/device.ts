@@ -14,6 +14,13 @@ export interface SqlConnection {
 export interface Secrets {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** Whether the phone has a network at all. It says nothing of whether the server answers. */
+export interface Network {
+  isOnline(): Promise<boolean>;
+  onChange(listener: (online: boolean) => void): void;
 }
 
 export interface Haptics {
@@ -54,6 +61,7 @@ export interface Device {
   newId(): string;
   pickFile: FilePicker;
   secrets: Secrets;
+  network: Network;
   haptics: Haptics;
   calendar: Calendar;
   files: Files;

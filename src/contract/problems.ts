@@ -1,3 +1,5 @@
+import { BackendError } from './backend';
+
 /** Why something was not accepted. The interface translates these; nothing matches on a message. */
 export const PROBLEM_CODES = [
   'nameRequired',
@@ -41,6 +43,23 @@ export const PROBLEM_CODES = [
   'recordGone',
   'changedSince',
   'writeFailed',
+  'otherAccount',
+  'accountCurrency',
+  'updateToSync',
+  'purchaseFailed',
+  // Spelled as the API spells them.
+  'offline',
+  'timeout',
+  'unavailable',
+  'unauthorized',
+  'plan_inactive',
+  'storage_full',
+  'too_many_requests',
+  'invalid_email',
+  'email_taken',
+  'invalid_password',
+  'invalid_credentials',
+  'invalid_code',
 ] as const;
 
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
@@ -66,9 +85,21 @@ export function asProblemCode(message: string | undefined): ProblemCode {
   return PROBLEM_CODES.find((code) => code === message) ?? 'writeFailed';
 }
 
-/** What to tell the owner about anything that a write threw. */
+const FIELD_AT_FAULT: Partial<Record<ProblemCode, string>> = {
+  invalid_email: 'email',
+  email_taken: 'email',
+  invalid_password: 'password',
+  invalid_credentials: 'password',
+  invalid_code: 'code',
+};
+
+/** What to tell the owner about anything that a write or a call to the server threw. */
 export function problemOf(error: unknown): Problem {
   if (error instanceof Refusal) return error;
+  if (error instanceof BackendError) {
+    const code = PROBLEM_CODES.find((known) => known === error.code) ?? 'unavailable';
+    return { code, field: FIELD_AT_FAULT[code] };
+  }
   console.warn(error);
   return { code: 'writeFailed' };
 }

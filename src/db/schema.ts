@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { SyncRow } from '@/contract/api';
+import type { PulledRow, SyncRow } from '@/contract/api';
+import type { ProblemCode } from '@/contract/problems';
 import type { RecordType } from '@/contract/record-types';
 import type { PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
 import type { Flaw } from '@/lib/order-rules';
@@ -121,6 +122,32 @@ export const milestones = sqliteTable('milestones', {
 export const syncQueue = sqliteTable('sync_queue', {
   type: text('type').$type<RecordType>().notNull(),
   id: text('id').notNull(),
+});
+
+/** The pages of a pull that is not complete yet. */
+export const stagedPages = sqliteTable('staged_pages', {
+  id: integer('id').primaryKey(),
+  rowCount: integer('row_count').notNull(),
+  rows: text('rows', { mode: 'json' }).$type<PulledRow[]>().notNull(),
+});
+
+/** Rows that the server refused, or that this phone could not read. */
+export const setAside = sqliteTable('set_aside', {
+  id: text('id').primaryKey(),
+  reason: text('reason').$type<'refused' | 'unreadable'>().notNull(),
+  row: text('row', { mode: 'json' }).$type<PulledRow>().notNull(),
+});
+
+/** A single row: who is signed in, and how syncing stands. */
+export const syncState = sqliteTable('sync_state', {
+  userId: text('user_id'),
+  email: text('email'),
+  /** A first pull from the records' account has been applied. */
+  joined: flag('joined'),
+  /** The server's stamp of the last row that was applied or staged. */
+  lastPulledAt: integer('last_pulled_at'),
+  lastSyncedAt: integer('last_synced_at'),
+  lastError: text('last_error').$type<ProblemCode>(),
 });
 
 /** A single row of what belongs to this phone alone. */

@@ -12,7 +12,7 @@ import { BATCH_SIZE, type Db } from './sql';
 import { refreshSummaries } from './summaries';
 
 /** What a write changed, and what a live query depends on. */
-export type Topic = RecordType | 'localState' | 'replacedEdit' | 'milestone';
+export type Topic = RecordType | 'localState' | 'syncState' | 'replacedEdit' | 'milestone';
 export type LocalState = typeof localState.$inferSelect;
 
 /** Who is writing, and when. */

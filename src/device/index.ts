@@ -7,6 +7,7 @@ import { openPhoneDatabase } from './database';
 import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
+import { phoneNetwork } from './network';
 import { phoneSecrets } from './secrets';
 
 export const phone: Device = {
@@ -14,6 +15,7 @@ export const phone: Device = {
   newId: randomUUID,
   pickFile: pickPhoneFile,
   secrets: phoneSecrets,
+  network: phoneNetwork,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
   files: phoneFiles,

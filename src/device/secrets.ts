@@ -1,4 +1,9 @@
-import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 
 import type { Secrets } from '@/contract/device';
 
@@ -8,4 +13,5 @@ const options = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 export const phoneSecrets: Secrets = {
   get: (key) => getItemAsync(key, options),
   set: (key, value) => setItemAsync(key, value, options),
+  remove: (key) => deleteItemAsync(key, options),
 };

@@ -82,3 +82,8 @@ export function createHttpBackend(serverUrl: string): Backend {
     },
   };
 }
+
+/** A release sends nothing in the clear: given any other address, it has no server. */
+export function httpsBackend(serverUrl = ''): Backend | undefined {
+  return /^https:\/\/\S+$/i.test(serverUrl) ? createHttpBackend(serverUrl) : undefined;
+}

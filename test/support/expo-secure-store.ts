@@ -5,3 +5,4 @@ export const keychain = new Map();
 export const getItemAsync = async (key) => keychain.get(key)?.value ?? null;
 export const setItemAsync = async (key, value, options) =>
   void keychain.set(key, { value, ...options });
+export const deleteItemAsync = async (key) => void keychain.delete(key);

@@ -55,6 +55,12 @@ export const records: string[] = [
 
   `create table sync_queue (type text not null, id text not null, primary key (type, id))
     strict, without rowid`,
+  `create table staged_pages (id integer primary key, row_count integer not null,
+    rows text not null) strict`,
+  'create table set_aside (id text primary key, reason text not null, row text not null) strict',
+  `create table sync_state (user_id text, email text, joined integer not null,
+    last_pulled_at integer, last_synced_at integer, last_error text) strict`,
+  'insert into sync_state (joined) values (false)',
 
   `create table local_state (next_order_no integer not null, orders_created_count integer not null,
     account_id text, clock_offset integer not null) strict`,

@@ -1,10 +1,9 @@
-import { sql } from 'drizzle-orm';
-
 import type { RowVersion } from '@/contract/api';
 import type { RecordType } from '@/contract/record-types';
 
 import { RECORD_TABLES } from '../record-tables';
 import { isOneOf, type Db } from '../sql';
+import { isQueued } from './queued-rows';
 
 export interface HeldVersion extends RowVersion {
   deleted: boolean;
@@ -19,8 +18,7 @@ export async function heldVersions(
 ): Promise<Map<string, HeldVersion>> {
   const table = RECORD_TABLES[type];
   const { id, updatedAt, deviceId, deleted } = table;
-  const queued = sql`exists (select 1 from sync_queue q
-    where q.type = ${type} and q.id = ${table}.id)`.mapWith(Boolean);
+  const queued = isQueued(type).mapWith(Boolean);
   const ids = records.map((record) => record.id);
   const held = await db
     .select({ id, updatedAt, deviceId, deleted, queued })

@@ -6,7 +6,7 @@ import { orderProblem } from '@/lib/order-rules';
 import { searchKey } from '@/lib/search-key';
 import { isOneStep } from '@/lib/status';
 
-import { amend, stillThere } from '../amend';
+import { amend, stillThere, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
 import { recordById } from '../record-tables';
 import type { Tx } from '../transaction';
@@ -63,7 +63,7 @@ async function saveLines(
   let nextPosition = Math.max(-1, ...before.map((line) => line.position)) + 1;
   const lines = (await linkItems(tx, entries)).map(({ lineId, itemId = null, ...line }) => {
     const kept = before.find(({ id }) => id === lineId);
-    const { id, position } = kept ?? { id: tx.newId(), position: nextPosition++ };
+    const { id, position } = kept ?? { id: lineId ?? tx.newId(), position: nextPosition++ };
     return { ...line, id, position, orderId, itemId };
   });
   const removed = before.filter((old) => !lines.some(({ id }) => id === old.id));
@@ -98,7 +98,8 @@ export async function reviseOrder(tx: Tx, id: string, entry: OrderEntry): Promis
   enforceRules({ lines, discount, deliveryFee, paid });
 
   const customerId = await customerIdFor(tx, entry.buyer);
-  await amend(tx, 'order', id, { customerId, discount, deliveryFee, dueDate, notes });
+  // Editing an order that a payment brought back is the owner's word that it stays.
+  await amend(tx, 'order', id, { customerId, discount, deliveryFee, dueDate, notes, ...UNDELETED });
   await saveLines(tx, id, lines, await linesOf(tx.db, id));
 }
 
@@ -111,9 +112,14 @@ export async function moveOrder(tx: Tx, id: string, from: Status, to: Status): P
   return (undo) => moveOrder(undo, id, to, from);
 }
 
-/** Lines and payments are left as they are; they are hidden with their order. */
-export async function removeOrder(tx: Tx, id: string): Promise<Reversal> {
+/**
+ * Lines and payments are left as they are; they are hidden with their order. `paidShown` is what
+ * the owner was told would leave the revenue.
+ */
+export async function removeOrder(tx: Tx, id: string, paidShown?: number): Promise<Reversal> {
+  const paid = (await readSummary(tx.db, id))?.paid ?? 0;
+  if (paid > (paidShown ?? paid)) throw new Refusal('changedSince');
   const knownPayments = (await paymentsOf(tx.db, id)).map((payment) => payment.id);
   await amend(tx, 'order', id, { deleted: true, knownPayments });
-  return (undo) => amend(undo, 'order', id, { deleted: false, knownPayments: [] });
+  return (undo) => amend(undo, 'order', id, UNDELETED);
 }

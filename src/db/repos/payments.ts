@@ -7,7 +7,7 @@ import type { PaymentEntry } from '@/lib/forms';
 import type { OrderNumber } from '@/lib/order-number';
 import type { DayRange } from '@/lib/periods';
 
-import { amend, stillThere } from '../amend';
+import { amend, stillThere, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
 import { recordById } from '../record-tables';
 import { customers, orderSummaries, payments } from '../schema';
@@ -40,7 +40,7 @@ export async function removePayment(tx: Tx, id: string): Promise<Reversal> {
   stillThere(await readSummary(tx.db, payment.orderId));
   await tx.save('payment', [{ ...payment, deleted: true }]);
   // A deleted order that is shown only for this payment's sake must not vanish with it.
-  await amend(tx, 'order', payment.orderId, { deleted: false, knownPayments: [] });
+  await amend(tx, 'order', payment.orderId, UNDELETED);
   return async (undo) => savePayment(undo, stillThere(await recordById(undo.db, 'payment', id)));
 }
 

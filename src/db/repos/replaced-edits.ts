@@ -40,19 +40,26 @@ async function orderHeading(db: Db, id: string): Promise<ReplacedEdit['order']> 
   return record ? ((await readSummary(db, id)) ?? { number: record.number, twin: 0 }) : null;
 }
 
+export async function customerNamesIn(
+  db: Db,
+  versions: readonly Stored<RecordType>[],
+): Promise<Record<string, string>> {
+  const ids = versions.flatMap((one) => ('customerId' in one ? one.customerId : []));
+  const customers = await recordsById(db, 'customer', ids);
+  return Object.fromEntries([...customers].map(([id, { name }]) => [id, name]));
+}
+
 async function describe(db: Db, kept: Kept): Promise<ReplacedEdit> {
   const { type, record: ours } = versionIn(kept);
   const current = stillThere(await recordById(db, type, ours.id));
   const orderId = orderIdOf(type, ours);
-  const customerIds = [ours, current].flatMap((one) => ('customerId' in one ? one.customerId : []));
-  const customers = await recordsById(db, 'customer', customerIds);
   return {
     id: kept.id,
     type,
     ours,
     current,
     order: orderId ? await orderHeading(db, orderId) : null,
-    customerNames: Object.fromEntries([...customers].map(([id, { name }]) => [id, name])),
+    customerNames: await customerNamesIn(db, [ours, current]),
   };
 }
 

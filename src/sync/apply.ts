@@ -1,0 +1,68 @@
+import { API_LIMITS, type PulledRow, type PullPage } from '@/contract/api';
+import { Refusal } from '@/contract/problems';
+import { mergeRows } from '@/db/merge';
+import { raiseCounters } from '@/db/repos/counters';
+import { isAsOnboarded, readCurrencyTies, readProfile } from '@/db/repos/profile';
+import { clearAside, putAside, setAsidePage } from '@/db/repos/set-aside';
+import { takeStagedPage } from '@/db/repos/staged-pages';
+import { readSyncState, setSyncState } from '@/db/repos/sync-state';
+import type { Tx } from '@/db/transaction';
+
+import type { SyncRun } from './run';
+
+/** Merges the staged pages and the last one in one write, so that no screen sees half of them. */
+export async function applyPull(
+  tx: Tx,
+  run: SyncRun,
+  stagedRows: number,
+  lastPage: PullPage,
+): Promise<void> {
+  const { joined, setAsideCount } = await readSyncState(tx.db);
+  const total = stagedRows + lastPage.rows.length;
+  if (joined && total + setAsideCount === 0) return;
+
+  const { hasAmounts } = await readCurrencyTies(tx.db);
+  let ordersArrived = false;
+
+  async function profileWinsIn(rows: readonly PulledRow[]): Promise<boolean> {
+    const currency = rows.find(({ type }) => type === 'profile')?.data.currency;
+    if (typeof currency !== 'string') return false;
+    const differs = currency !== ((await readProfile(tx.db))?.currency ?? currency);
+    if (differs && hasAmounts) throw new Refusal('accountCurrency');
+    return differs || !joined || isAsOnboarded(tx.db);
+  }
+
+  async function merge(rows: readonly PulledRow[]): Promise<void> {
+    const profileWins = await profileWinsIn(rows);
+    const { taken, unreadable } = await mergeRows(tx, rows, { source: 'server', profileWins });
+    if (unreadable.some(({ reason }) => reason === 'newerFormat'))
+      throw new Refusal('updateToSync');
+    await clearAside(tx, rows);
+    await putAside(
+      tx,
+      'unreadable',
+      unreadable.flatMap(({ index }) => rows[index] ?? []),
+    );
+    ordersArrived ||= taken > 0 && rows.some(({ type }) => type === 'order');
+  }
+
+  if (setAsideCount > 0) {
+    // The app may have been updated since it could not read these.
+    const aside = await setAsidePage(tx.db, { offset: 0, limit: setAsideCount });
+    await merge(aside.flatMap(({ reason, row }) => (reason === 'unreadable' ? row : [])));
+  }
+
+  for (let done = 0; done < stagedRows;) {
+    if (total > API_LIMITS.pullRows) run.report({ step: 'applying', share: done / total });
+    const rows = await takeStagedPage(tx);
+    if (!rows) throw new Error('A staged page is missing');
+    await merge(rows);
+    await tx.refreshOrders();
+    done += rows.length;
+  }
+  await merge(lastPage.rows);
+
+  if (ordersArrived) await raiseCounters(tx);
+  if (!joined) await tx.setLocal({ accountId: run.userId });
+  await setSyncState(tx, { joined: true, lastPulledAt: lastPage.lastPulledAt });
+}
