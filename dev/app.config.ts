@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   android: { package: app.android?.package },
   web: { output: 'single', favicon: '../assets/icon.png' },
   plugins: [['expo-router', { sitemap: false }]],
+  extra: { serverPort: process.env.PORT || 3000 },
   // The routes are the root project's, which generates their types.
   experiments: { ...app.experiments, typedRoutes: false },
 };

@@ -7,14 +7,22 @@ import { Platform } from 'react-native';
 import { browserDevice } from './browser/device';
 import { inOneTabOnly } from './browser/one-tab';
 import { drawAsPhonesDo } from './browser/phone-styles';
+import { devBackend } from './purchases/dev-backend';
+import { localPurchases } from './purchases/local-purchases';
+import { devServerUrl } from './server-address';
 import { DeveloperTools } from './tools/developer-tools';
 import { withFaults } from './tools/faults';
 
 const inBrowser = Platform.OS === 'web';
+// Opening the preview at /?no-store shows the screens of a release, which has no store yet.
+const withoutStore = inBrowser && location.search.includes('no-store');
 
 function run(): void {
   start({
     device: withFaults(inBrowser ? browserDevice : phone),
+    backend: devBackend(devServerUrl()),
+    purchases: withoutStore ? undefined : localPurchases(phone.network),
+    supportContact: 'help@kadebook.test',
     extraScreens: [{ name: 'developer', title: 'Developer tools', Screen: DeveloperTools }],
   });
 }

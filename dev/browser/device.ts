@@ -14,6 +14,7 @@ export const browserDevice: Device = {
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),
+    remove: async (key) => localStorage.removeItem(key),
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },

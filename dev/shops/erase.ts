@@ -1,10 +1,8 @@
-import * as schema from '@/db/schema';
+import { eraseRecords } from '@/db/repos/belonging';
 import type { Tx } from '@/db/transaction';
 
-/** Empties every table, leaving no tombstones. */
+/** Leaves the database as after a fresh install. */
 export async function eraseShop(tx: Tx): Promise<void> {
-  for (const table of Object.values(schema)) {
-    if (table !== schema.localState) await tx.db.delete(table);
-  }
-  await tx.setLocal({ nextOrderNo: 1, ordersCreatedCount: 0, accountId: null });
+  await eraseRecords(tx);
+  await tx.setLocal({ nextOrderNo: 1, ordersCreatedCount: 0 });
 }

@@ -5,17 +5,16 @@ import { Field } from '@/components/ui/field';
 import { useQuestion } from '@/components/ui/question';
 import { orderCount } from '@/db/repos/order-lists';
 import { useServices } from '@/hooks/use-services';
-import { useEntitlement } from '@/stores/entitlement';
+import { notePlan } from '@/stores/entitlement';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
+import { useTestStore } from '../purchases/test-store';
 import { eraseShop } from '../shops/erase';
 import { DEMO_SHOP, generateShop, shopOfSize, type ShopPlan } from '../shops/generate';
 
 export function ShopLoader(): ReactNode {
-  const { book } = useServices();
-  const client = useQueryClient();
+  const { book, cloud } = useServices();
   const { ask, dialog } = useQuestion();
   const [size, setSize] = useState('10000');
   const [seed, setSeed] = useState('1');
@@ -34,6 +33,7 @@ export function ShopLoader(): ReactNode {
 
     const progress = (done: number): void => setStatus({ busy: true, message: `${done} orders…` });
     progress(0);
+    await cloud?.signOut();
     const message = await book
       .write(async (tx) => {
         await eraseShop(tx);
@@ -41,9 +41,9 @@ export function ShopLoader(): ReactNode {
       })
       .then(() => `Loaded ${plan?.orders ?? 0} orders`, String);
     useUnfinishedOrder.setState({ order: null });
-    useEntitlement.setState({ proUnlocked: plan !== undefined });
+    useTestStore.setState({ proUnlocked: plan !== undefined, awaitsRestore: false });
+    notePlan('store', useTestStore.getState());
     setStatus({ busy: false, message });
-    await client.invalidateQueries();
   }
 
   const button = { look: 'tinted', disabled: status.busy } as const;

@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@/contract/record-types';
 import { isBackupDue } from '@/db/repos/backup-due';
 import {
   customerCount,
@@ -14,7 +15,9 @@ import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/o
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
 import { replacedEditCount, replacedEditsPage } from '@/db/repos/replaced-edits';
+import { setAsidePage } from '@/db/repos/set-aside';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
+import { pendingCount, readSyncState } from '@/db/repos/sync-state';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
 
@@ -36,6 +39,7 @@ function live<Args extends unknown[], Result>(
 // An order's figures come from all of these, and its row shows the customer's name.
 const ORDERS: Topic[] = ['order', 'orderStatus', 'orderLine', 'payment', 'customer'];
 const ORDERS_AND_ITEMS: Topic[] = [...ORDERS, 'item'];
+const SYNCING: Topic[] = [...RECORD_TYPES, 'syncState'];
 
 export const queries = {
   profile: live('profile', readProfile, ['profile']),
@@ -48,6 +52,9 @@ export const queries = {
     'replacedEdit',
   ]),
   replacedEditCount: live('replacedEditCount', replacedEditCount, ['replacedEdit']),
+  syncState: live('syncState', readSyncState, SYNCING),
+  pendingCount: live('pendingCount', pendingCount, SYNCING),
+  setAside: live('setAside', (db, _: null, page: Page) => setAsidePage(db, page), ['syncState']),
   periodFigures: live('periodFigures', readPeriodFigures, ORDERS),
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),

@@ -1,7 +1,10 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { Backend } from '@/contract/backend';
 import type { Device } from '@/contract/device';
+import type { Purchases } from '@/contract/purchases';
 import type { Book } from '@/db/book';
+import type { Cloud } from '@/sync/cloud';
 
 /** A screen that an entry point adds to More. */
 export interface ExtraScreen {
@@ -13,11 +16,17 @@ export interface ExtraScreen {
 /** What an entry point hands in. */
 export interface Wiring {
   device: Device;
+  backend?: Backend;
+  purchases?: Purchases;
+  /** Whom owners ask for a plan while there is no store: an email address or a phone number. */
+  supportContact?: string;
   extraScreens?: ExtraScreen[];
 }
 
 export interface Services extends Wiring {
   book: Book;
+  /** Missing in a build that has no server. */
+  cloud?: Cloud;
 }
 
 export const WiringContext = createContext<Wiring | null>(null);
@@ -34,4 +43,11 @@ export function useServices(): Services {
   const services = use(ServicesContext);
   if (!services) throw new Error('A screen was rendered before start-up finished');
   return services;
+}
+
+/** For the parts that are shown only in a build with a server. */
+export function useCloud(): Cloud {
+  const { cloud } = useServices();
+  if (!cloud) throw new Error('This build has no server');
+  return cloud;
 }

@@ -6,17 +6,20 @@ import { showNotice } from '@/stores/notice';
 import { useServices } from './use-services';
 import { useProblemText } from './use-shop';
 
+export function useProblemNotice(): (error: unknown) => false {
+  const explain = useProblemText();
+  return (error) => {
+    showNotice({ message: explain(problemOf(error).code), isProblem: true });
+    return false;
+  };
+}
+
 type Undoable = (message: string, change: (tx: Tx) => Promise<Reversal>) => Promise<boolean>;
 
 /** Makes a change and offers Undo, or says why it was not made. Resolves to whether it was. */
 export function useUndoable(): Undoable {
   const { book } = useServices();
-  const explain = useProblemText();
-
-  const report = (error: unknown): false => {
-    showNotice({ message: explain(problemOf(error).code), isProblem: true });
-    return false;
-  };
+  const report = useProblemNotice();
   return (message, change) =>
     book.write(change).then((reversal) => {
       showNotice({ message, undo: () => void book.write(reversal).catch(report) });

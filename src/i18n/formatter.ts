@@ -1,6 +1,8 @@
+import dayjs from 'dayjs';
+
 import type { Day, Language } from '@/contract/records';
 import { HOME_CURRENCY, type Currency } from '@/lib/currency';
-import { addDays } from '@/lib/days';
+import { addDays, dayOf } from '@/lib/days';
 import { isAllTime, type DayRange } from '@/lib/periods';
 import { decimalParts, quantityText } from '@/lib/typed-number';
 
@@ -19,6 +21,8 @@ export interface Formatter {
   nearDay(day: Day, today: Day): string;
   /** `Due tomorrow`. */
   due(day: Day, today: Day): string;
+  /** `Today, 14:05`. */
+  moment(time: number, today: Day): string;
   range(range: DayRange): string;
 }
 
@@ -43,6 +47,7 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     if (day === addDays(today, 1)) return t('calendar.tomorrow');
     return day === addDays(today, -1) ? t('calendar.yesterday') : undefined;
   }
+  const nearDay = (day: Day, today: Day): string => dayWord(day, today) ?? shortDay(day, today);
 
   return {
     currency,
@@ -58,7 +63,8 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     },
     count: (value) => digits.format(value),
     day: fullDay,
-    nearDay: (day, today) => dayWord(day, today) ?? shortDay(day, today),
+    nearDay,
+    moment: (time, today) => `${nearDay(dayOf(time), today)}, ${dayjs(time).format('HH:mm')}`,
     due: (day, today) =>
       t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
     range({ from, to }) {

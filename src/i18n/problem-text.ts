@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { API_LIMITS } from '@/contract/api';
 import { LIMITS } from '@/contract/limits';
 import type { ProblemCode } from '@/contract/problems';
 import { TRIAL_ORDERS } from '@/lib/trial';
@@ -13,7 +14,10 @@ export function problemText(
   code: ProblemCode,
   typed = '',
 ): string {
-  const limits = Object.entries(LIMITS).map(([name, limit]) => [name, format.count(limit)]);
+  const limits = Object.entries({ ...LIMITS, ...API_LIMITS }).map(([name, limit]) => [
+    name,
+    format.count(limit),
+  ]);
   const number = /\d+,\d+/.exec(typed)?.[0] ?? '';
   return t(`problems.${code}`, {
     replace: {

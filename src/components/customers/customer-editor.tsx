@@ -4,17 +4,19 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Card } from '@/components/ui/card';
 import { AddressField, NotesField, PhoneField } from '@/components/ui/contact-fields';
 import { FormCheckbox, FormField } from '@/components/ui/form-field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Loaded } from '@/components/ui/loaded';
 import type { Customer } from '@/contract/records';
+import { rebaseEdit } from '@/db/rebase';
 import { readCustomer, saveCustomer } from '@/db/repos/customers';
 import { queries } from '@/hooks/queries';
 import { useLive, useSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
-import { customerFields } from '@/lib/forms';
+import { customerFields, type CustomerEntry } from '@/lib/forms';
 
 export function EditCustomerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -24,7 +26,7 @@ export function EditCustomerScreen(): ReactNode {
 
 export function CustomerEditor({ customer }: { customer?: Customer }): ReactNode {
   const { t } = useTranslation();
-  const { book, device } = useServices();
+  const { device } = useServices();
   const [id] = useState(() => customer?.id ?? device.newId());
   const form = useForm({
     resolver: zodResolver(customerFields),
@@ -38,13 +40,13 @@ export function CustomerEditor({ customer }: { customer?: Customer }): ReactNode
   });
   const phone = useWatch({ control: form.control, name: 'phone' }) ?? '';
   const other = useLive(queries.customersWithPhone, phone).data?.find((known) => known.id !== id);
+  const { save, dialog } = useCarefulSave<CustomerEntry>(
+    (db, typed) => rebaseEdit(db, 'customer', customer, typed),
+    (tx, entry) => saveCustomer(tx, id, entry),
+  );
 
   return (
-    <FormScreen
-      form={form}
-      title={t(customer ? 'customers.edit' : 'customers.new')}
-      onSave={(entry) => book.write((tx) => saveCustomer(tx, id, entry))}
-    >
+    <FormScreen form={form} title={t(customer ? 'customers.edit' : 'customers.new')} onSave={save}>
       <Card>
         <FormField
           name="name"
@@ -57,6 +59,7 @@ export function CustomerEditor({ customer }: { customer?: Customer }): ReactNode
         <NotesField />
         {customer?.saved === false && <FormCheckbox name="saved" label={t('customers.keep')} />}
       </Card>
+      {dialog}
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncStoppedBanner } from '@/components/account/sync-stopped-banner';
 import { BackupPrompt } from '@/components/export/backup-prompt';
 import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
@@ -78,6 +79,7 @@ function Figures(): ReactNode {
           outstanding={standing.outstanding}
         />
         <TrialBanner />
+        <SyncStoppedBanner />
         <BackupPrompt />
       </View>
       {standing.hasOrders && (

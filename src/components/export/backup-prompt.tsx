@@ -18,7 +18,8 @@ export function BackupPrompt(): ReactNode {
   const { t } = useTranslation();
   const { book } = useServices();
   const isDue = useLive(queries.backupDue, useShop().today).data;
-  const hasCloudSync = useLive(queries.localState).data?.accountId !== null;
+  const sync = useLive(queries.syncState).data;
+  const hasCloudSync = !sync || (sync.userId !== null && sync.lastError === null);
   if (!isDue || hasCloudSync) return null;
 
   const putOff = (): void =>

@@ -4,12 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Card } from '@/components/ui/card';
 import { AmountField, FormCheckbox, FormField } from '@/components/ui/form-field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Loaded } from '@/components/ui/loaded';
 import { useQuestion } from '@/components/ui/question';
-import type { Item } from '@/contract/records';
+import type { Item, RecordData } from '@/contract/records';
+import { rebaseEdit } from '@/db/rebase';
 import { readItem, removeItem, saveItem } from '@/db/repos/items';
 import { useSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
@@ -26,7 +28,7 @@ export function EditItemScreen(): ReactNode {
 
 export function ItemEditor({ item }: { item?: Item }): ReactNode {
   const { t } = useTranslation();
-  const { book, device } = useServices();
+  const { device } = useServices();
   const { currency } = useShop().format;
   const { ask, dialog } = useQuestion();
   const undoable = useUndoable();
@@ -41,6 +43,10 @@ export function ItemEditor({ item }: { item?: Item }): ReactNode {
       active: item?.active ?? true,
     },
   });
+  const saving = useCarefulSave<RecordData<'item'>>(
+    (db, typed) => rebaseEdit(db, 'item', item, typed),
+    (tx, entry) => saveItem(tx, id, entry),
+  );
 
   async function remove(): Promise<boolean> {
     const sure = await ask({
@@ -56,7 +62,7 @@ export function ItemEditor({ item }: { item?: Item }): ReactNode {
     <FormScreen
       form={form}
       title={t(item ? 'items.edit' : 'items.new')}
-      onSave={(entry) => book.write((tx) => saveItem(tx, id, entry))}
+      onSave={saving.save}
       onDelete={item && remove}
     >
       <Card>
@@ -71,6 +77,7 @@ export function ItemEditor({ item }: { item?: Item }): ReactNode {
         <FormCheckbox name="active" label={t('items.active')} hint={t('items.activeHint')} />
       </Card>
       {dialog}
+      {saving.dialog}
     </FormScreen>
   );
 }

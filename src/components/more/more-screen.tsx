@@ -11,6 +11,7 @@ import { useShop } from '@/hooks/use-shop';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 
+import { AccountSection } from './account-section';
 import { TransferSection } from './transfer-section';
 
 export function MoreScreen(): ReactNode {
@@ -49,6 +50,7 @@ export function MoreScreen(): ReactNode {
           </RowCard>
         </Section>
         <TransferSection />
+        <AccountSection />
       </ScrollBody>
     </Screen>
   );

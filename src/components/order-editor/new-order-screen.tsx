@@ -22,7 +22,7 @@ import type { Currency } from '@/lib/currency';
 import { blankDraft, draftToRepeat, isBlankDraft, type OrderDraft } from '@/lib/order-draft';
 import type { OrderEntry } from '@/lib/order-entry';
 import { mayCreateOrder } from '@/lib/trial';
-import { useEntitlement } from '@/stores/entitlement';
+import { currentEntitlement, useEntitlement } from '@/stores/entitlement';
 import { useUnfinishedOrder, type UnfinishedOrder } from '@/stores/unfinished-order';
 
 import { OrderEditor } from './order-editor';
@@ -101,7 +101,7 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
   }
 
   async function save(entry: OrderEntry): Promise<void> {
-    await book.write((tx) => placeOrder(tx, id, entry, useEntitlement.getState()));
+    await book.write((tx) => placeOrder(tx, id, entry, currentEntitlement()));
     keepUnfinished(null);
     await client.prefetchQuery(optionsFor(book, queries.order, id));
   }

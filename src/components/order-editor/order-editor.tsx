@@ -33,7 +33,7 @@ interface Props {
   paid?: number;
   /** Keeps the draft as it is typed, which makes leaving safe. */
   onDraft?(draft: OrderDraft): void;
-  onSave(entry: OrderEntry): Promise<void>;
+  onSave(entry: OrderEntry): Promise<void | false>;
   onDone?(): void;
   /** Shown above the fields. */
   children?: ReactNode;

@@ -31,8 +31,8 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
       destructive: true,
     });
     if (!sure) return;
-    if (await undoable(t('orders.deleted', { number }), (tx) => removeOrder(tx, order.id)))
-      goBack();
+    const message = t('orders.deleted', { number });
+    if (await undoable(message, (tx) => removeOrder(tx, order.id, order.paid))) goBack();
   }
 
   return (

@@ -4,6 +4,7 @@ import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { DayField } from '@/components/ui/day-field';
@@ -12,13 +13,14 @@ import { layout } from '@/components/ui/layout';
 import { useDiscardQuestion } from '@/components/ui/question';
 import { Sheet } from '@/components/ui/sheet';
 import type { Payment } from '@/contract/records';
+import { rebaseEdit } from '@/db/rebase';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { removePayment, savePayment } from '@/db/repos/payments';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import { useSubmit } from '@/hooks/use-submit';
 import { useUndoable } from '@/hooks/use-undoable';
-import { paymentFields } from '@/lib/forms';
+import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
 import { amountText } from '@/lib/typed-number';
 import { showNotice } from '@/stores/notice';
@@ -34,7 +36,7 @@ interface Props {
 
 export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { book, device } = useServices();
+  const { device } = useServices();
   const { format, today } = useShop();
   const undoable = useUndoable();
   const { mayDiscard, dialog } = useDiscardQuestion();
@@ -52,8 +54,12 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
   });
   const { isDirty } = useFormState({ control: form.control });
 
+  const saving = useCarefulSave<PaymentEntry>(
+    (db, typed) => rebaseEdit(db, 'payment', payment, typed),
+    (tx, entry) => savePayment(tx, { ...entry, id, orderId: order.id }),
+  );
   const { submit, problem } = useSubmit(form, async (entry) => {
-    await book.write((tx) => savePayment(tx, { ...entry, id, orderId: order.id }));
+    if ((await saving.save(entry)) === false) return;
     device.haptics.success();
     showNotice({ message: t('payments.saved', { amount: format.money(entry.amount) }) });
     onClose();
@@ -104,6 +110,7 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
         <FormField name="note" label={t('payments.note')} placeholder={t('common.optional')} />
       </FormProvider>
       {dialog}
+      {saving.dialog}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HaveAccountRow, ShopNotHereYet } from '@/components/account/returning-owner';
 import { RestoreRow } from '@/components/restore/restore-row';
 import { RowCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -35,7 +36,7 @@ const stay = (): void => undefined;
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { book } = useServices();
+  const { book, cloud } = useServices();
   const language = usePreferences((state) => state.language);
   const [welcomed, setWelcomed] = useState(false);
   const form = useForm({ defaultValues: NEW_SHOP, resolver: zodResolver(RECORD_SHAPES.profile) });
@@ -71,8 +72,10 @@ export function OnboardingScreen(): ReactNode {
         value={language}
         onChange={setLanguage}
       />
+      <ShopNotHereYet />
       <BusinessCard autoFocus />
       <RowCard>
+        {cloud && <HaveAccountRow />}
         <RestoreRow />
       </RowCard>
     </FormScreen>

@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Card } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Loaded } from '@/components/ui/loaded';
 import { useQuestion } from '@/components/ui/question';
 import { Section } from '@/components/ui/section';
+import { PROFILE_ID } from '@/contract/record-types';
 import { RECORD_SHAPES, type Profile } from '@/contract/records';
+import { rebaseEdit } from '@/db/rebase';
 import { readCurrencyTies, readProfile, saveProfile } from '@/db/repos/profile';
 import { useSnapshot } from '@/hooks/use-live';
-import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import { currencyObstacle, type CurrencyTies } from '@/lib/currency';
 
@@ -30,10 +32,14 @@ export function ProfileScreen(): ReactNode {
 
 function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies }): ReactNode {
   const { t } = useTranslation();
-  const { book } = useServices();
   const example = useShop().format.count(EXAMPLE_AMOUNT);
   const { ask, dialog } = useQuestion();
   const form = useForm({ defaultValues: profile, resolver: zodResolver(RECORD_SHAPES.profile) });
+  const saving = useCarefulSave<Profile>(
+    (db, typed) => rebaseEdit(db, 'profile', { ...profile, id: PROFILE_ID }, typed),
+    // With amounts stored, a change of currency gets this far only after a yes.
+    (tx, entry) => saveProfile(tx, entry, { currencyConfirmed: ties.hasAmounts }),
+  );
 
   async function save(edited: Profile): Promise<void | false> {
     const mustAsk =
@@ -47,7 +53,7 @@ function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies
       yes: t('profile.changeCurrency'),
     };
     if (mustAsk && !(await ask(question))) return false;
-    await book.write((tx) => saveProfile(tx, edited, { currencyConfirmed: mustAsk }));
+    return saving.save(edited);
   }
 
   return (
@@ -64,6 +70,7 @@ function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies
         </Card>
       </Section>
       {dialog}
+      {saving.dialog}
     </FormScreen>
   );
 }

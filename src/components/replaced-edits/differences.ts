@@ -18,8 +18,9 @@ export interface Words {
   format: Formatter;
 }
 
+type Versions = Omit<ReplacedEdit, 'id' | 'order'>;
 type Field = { [T in RecordType]: OwnersField<T> }[RecordType];
-type Show<Value> = (value: Value, words: Words, edit: ReplacedEdit) => string;
+type Show<Value> = (value: Value, words: Words, edit: Versions) => string;
 type Wording = readonly [label: ParseKeys, show: Show<never>];
 
 const text: Show<string> = (value) => value;
@@ -61,7 +62,7 @@ const FIELD_WORDING: Record<Field, Wording> & Record<string, Wording> = {
 };
 
 /** Where this phone's version and the current one differ, as the forms would put it. */
-export function differencesIn(edit: ReplacedEdit, words: Words): Difference[] {
+export function differencesIn(edit: Versions, words: Words): Difference[] {
   const { type, ours, current } = edit;
   const { t } = words;
   const compare = (label: ParseKeys, show: (version: Stored<RecordType>) => string) => ({

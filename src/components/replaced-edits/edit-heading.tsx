@@ -7,7 +7,7 @@ import type { ReplacedEdit } from '@/db/repos/replaced-edits';
 import { useShop } from '@/hooks/use-shop';
 import { orderLabel } from '@/lib/order-number';
 
-const KINDS = {
+export const RECORD_LOOKS = {
   profile: { glyph: 'storefront', tone: 'brand', name: 'profile.title' },
   customer: { glyph: 'person', tone: 'violet', name: 'editor.customer' },
   item: { glyph: 'pricetag', tone: 'amber', name: 'editor.item' },
@@ -22,7 +22,7 @@ export function EditHeading({ edit }: { edit: ReplacedEdit }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
   const { type, current, order } = edit;
-  const { name: kind, ...look } = KINDS[type];
+  const { name: kind, ...look } = RECORD_LOOKS[type];
   const payment =
     type === 'payment' &&
     'amount' in current &&

@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { SyncHold } from '@/components/account/sync-hold';
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { queries } from '@/hooks/queries';
 import { optionsFor } from '@/hooks/query-client';
@@ -48,14 +49,16 @@ function OpenShop(): ReactNode {
   const today = useCurrentDay();
   return (
     <ShopContext value={{ profile, format, today }}>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={profile !== null}>
-          <Stack.Screen name="(shop)" />
-        </Stack.Protected>
-        <Stack.Protected guard={profile === null}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
+      <SyncHold>
+        <Stack screenOptions={useStackOptions()}>
+          <Stack.Protected guard={profile !== null}>
+            <Stack.Screen name="(shop)" />
+          </Stack.Protected>
+          <Stack.Protected guard={profile === null}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </SyncHold>
       <NoticeBar />
     </ShopContext>
   );

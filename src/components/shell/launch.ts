@@ -8,9 +8,13 @@ import { openBook, type Book } from '@/db/book';
 import { queries } from '@/hooks/queries';
 import { optionsFor, queryClientFor } from '@/hooks/query-client';
 import type { Services, Wiring } from '@/hooks/use-services';
-import { useEntitlement } from '@/stores/entitlement';
+import { useConnection } from '@/stores/connection';
+import { notePlan, useKnownPlans } from '@/stores/entitlement';
 import { usePreferences } from '@/stores/preferences';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
+import { createCloud, type Cloud } from '@/sync/cloud';
+
+import { keepInTouch } from './keep-in-touch';
 
 const DEVICE_ID_KEY = 'kadebook.device-id';
 
@@ -31,6 +35,18 @@ async function openShopBook(device: Device): Promise<Book> {
   return openBook(connection, { deviceId, now: () => Date.now(), newId: device.newId });
 }
 
+function cloudFor({ backend, device }: Wiring, book: Book): Cloud | undefined {
+  if (!backend) return undefined;
+  return createCloud({
+    book,
+    backend,
+    secrets: device.secrets,
+    now: () => Date.now(),
+    onAccount: (account) => notePlan('account', account),
+    onActivity: (activity) => useConnection.setState({ activity }),
+  });
+}
+
 export interface Launched {
   services: Services;
   client: QueryClient;
@@ -42,13 +58,15 @@ async function prepare(wiring: Wiring): Promise<Launched> {
     openShopBook(wiring.device),
     // The system's fonts will do if ours fail.
     loadAsync({ ...FONT_FILES, ...Ionicons.font }).catch(console.warn),
-    ...[usePreferences, useEntitlement, useUnfinishedOrder].map((store) =>
+    ...[usePreferences, useKnownPlans, useUnfinishedOrder].map((store) =>
       store.persist.rehydrate(),
     ),
   ]);
   const client = queryClientFor(book);
   await client.fetchQuery(optionsFor(book, queries.profile));
-  return { services: { ...wiring, book }, client };
+  const services = { ...wiring, book, cloud: cloudFor(wiring, book) };
+  keepInTouch(services);
+  return { services, client };
 }
 
 const launches = new WeakMap<Wiring, Promise<Launched>>();

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OtherWays } from '@/components/purchases/other-ways';
+import { ProCard } from '@/components/purchases/plan-cards';
 import { Banner } from '@/components/ui/banner';
-import { BlankState } from '@/components/ui/blank-state';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useProblemText } from '@/hooks/use-shop';
 
 export function Paywall(): ReactNode {
@@ -13,8 +15,12 @@ export function Paywall(): ReactNode {
     <Screen>
       <Header title={t('trial.paywallTitle')} />
       <ScrollBody>
-        <BlankState glyph="sparkles" title={explain('trialEnded')} body={t('trial.paywallBody')} />
+        <Text role="heading" variant="headline">
+          {explain('trialEnded')}
+        </Text>
+        <ProCard />
         <Banner tone="green" glyph="shield-checkmark" message={t('trial.recordsStay')} />
+        <OtherWays />
       </ScrollBody>
     </Screen>
   );

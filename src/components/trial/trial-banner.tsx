@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ export function TrialBanner(): ReactNode {
       glyph="gift"
       tone={left > RUNNING_LOW ? 'brand' : 'amber'}
       message={`${t('trial.title')}: ${t('trial.left', { left, all: TRIAL_ORDERS })}`}
+      action={{ label: t('trial.getPro'), onPress: () => router.navigate('/purchases') }}
     />
   );
 }

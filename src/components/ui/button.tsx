@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CORNER, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useScheme } from '@/hooks/use-scheme';
@@ -20,6 +20,10 @@ interface Props extends Action {
   tone?: Tone;
   small?: boolean;
   disabled?: boolean;
+  /** Disables the button, and says why on it. */
+  unavailable?: string;
+  /** Its work is under way, so it ignores presses. */
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
   accessibilityHint?: string;
 }
@@ -30,21 +34,33 @@ export function Button({
   look = 'filled',
   tone = 'brand',
   small,
+  busy,
+  unavailable,
+  disabled,
   style,
   ...rest
 }: Props): ReactNode {
   const scheme = useScheme();
-  const ink = look === 'filled' ? 'onFill' : tone;
-  const ground = { filled: scheme.ink[tone], tinted: scheme.tint[tone], plain: undefined }[look];
+  const ink = unavailable ? 'muted' : look === 'filled' ? 'onFill' : tone;
+  const words = unavailable ? `${label} · ${unavailable}` : label;
+  const grounds = { filled: scheme.ink[tone], tinted: scheme.tint[tone], plain: undefined };
+  const backgroundColor = unavailable ? scheme.tint.neutral : grounds[look];
   return (
     <Tappable
       {...rest}
-      aria-label={label}
-      style={[styles.button, small && styles.small, { backgroundColor: ground }, style]}
+      aria-label={words}
+      aria-busy={busy}
+      disabled={disabled || busy || !!unavailable}
+      faded={!!disabled}
+      style={[styles.button, small && styles.small, { backgroundColor }, style]}
     >
-      {glyph && <Icon glyph={glyph} ink={ink} size={small ? 16 : 20} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={scheme.ink[ink]} />
+      ) : (
+        glyph && <Icon glyph={glyph} ink={ink} size={small ? 16 : 20} />
+      )}
       <Text variant={small ? 'label' : 'strong'} ink={ink} centered>
-        {label}
+        {words}
       </Text>
     </Tappable>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { useSubmit } from '@/hooks/use-submit';
 import { Banner } from './banner';
 import { Button } from './button';
 import { layout } from './layout';
+import { OnlineButton } from './online-button';
 import { useDiscardQuestion } from './question';
 import { Footer, goBack, Header, Screen } from './screen';
 
@@ -25,6 +26,7 @@ interface Props<Typed extends FieldValues, Entry> {
   summary?: ReactNode;
   /** Leaving does not ask, because nothing is lost by it. */
   leavesFreely?: boolean;
+  needsNetwork?: boolean;
   /** Resolves to false to stay on the form. */
   onSave(entry: Entry): Promise<void | false>;
   /** Resolves to whether the record was deleted. */
@@ -65,6 +67,7 @@ export function FormScreen<Typed extends FieldValues, Entry>(
     finishUnless((await onSave(entry)) === false),
   );
   const remove = async (): Promise<void> => finishUnless(!(await onDelete?.()));
+  const Save = props.needsNetwork ? SendButton : Button;
 
   return (
     <FormProvider {...form}>
@@ -93,7 +96,7 @@ export function FormScreen<Typed extends FieldValues, Entry>(
             {problem !== undefined && <Banner tone="red" message={problem} />}
             <View style={layout.flow}>
               {summary}
-              <Button label={saveLabel ?? t('common.save')} onPress={submit} style={styles.save} />
+              <Save label={saveLabel ?? t('common.save')} onPress={submit} style={styles.save} />
             </View>
           </Footer>
         </KeyboardStickyView>
@@ -101,6 +104,10 @@ export function FormScreen<Typed extends FieldValues, Entry>(
       </Screen>
     </FormProvider>
   );
+}
+
+function SendButton(props: ComponentProps<typeof Button>): ReactNode {
+  return <OnlineButton {...props} busy={useFormState().isSubmitting} />;
 }
 
 function LeaveGuard({ isFinished }: { isFinished(): boolean }): ReactNode {

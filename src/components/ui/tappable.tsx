@@ -9,11 +9,20 @@ const MovingPressable = Animated.createAnimatedComponent(Pressable);
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Whether being disabled dims it. */
+  faded?: boolean;
   onPress(): void;
 }
 
 /** A surface that shrinks and ticks under the thumb. */
-export function Tappable({ style, onPress, disabled, role = 'button', ...rest }: Props): ReactNode {
+export function Tappable({
+  style,
+  onPress,
+  disabled,
+  faded = !!disabled,
+  role = 'button',
+  ...rest
+}: Props): ReactNode {
   const { haptics } = useWiring().device;
   const [pressed, setPressed] = useState(false);
   const still = useReducedMotion();
@@ -31,7 +40,7 @@ export function Tappable({ style, onPress, disabled, role = 'button', ...rest }:
       style={[
         style,
         {
-          opacity: disabled ? 0.5 : pressed ? 0.85 : 1,
+          opacity: faded ? 0.5 : pressed ? 0.85 : 1,
           transform: [{ scale: pressed && !still ? MOTION.pressScale : 1 }],
           transitionProperty: 'transform',
           transitionDuration: MOTION.press,

@@ -1,6 +1,8 @@
 import type { Language } from '@/contract/records';
 
+import { account } from './account';
 import { calendar } from './calendar';
+import { cloudProblems } from './cloud-problems';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
@@ -13,14 +15,17 @@ import { payments } from './payments';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
+import { purchases } from './purchases';
 import { replaced } from './replaced';
 import { restore } from './restore';
 import { shell } from './shell';
 import { status } from './status';
+import { sync } from './sync';
 import { trial } from './trial';
 
 /** Each string stands beside its translations, and the type refuses one that lacks any. */
 export const STRINGS = {
+  account,
   calendar,
   common,
   customers,
@@ -31,12 +36,14 @@ export const STRINGS = {
   money,
   orders,
   payments,
-  problems,
+  problems: { ...problems, ...cloudProblems },
   profile,
   progress,
   replaced,
   restore,
+  purchases,
   shell,
   status,
+  sync,
   trial,
 } satisfies Record<string, Record<string, Record<Language, string>>>;

@@ -1,0 +1,117 @@
+export const account = {
+  title: { en: 'Account and sync', si: 'ගිණුම සහ සමමුහූර්තය', ta: 'கணக்கும் ஒத்திசைவும்' },
+  summary: {
+    en: 'Back up, and use a second phone',
+    si: 'උපස්ථය සහ දෙවන දුරකථනයක්',
+    ta: 'காப்புப்பிரதி, இரண்டாவது தொலைபேசி',
+  },
+  pitch: {
+    en: 'Your shop, safe on every phone',
+    si: 'ඔබේ කඩය සෑම දුරකථනයකම සුරක්ෂිතව',
+    ta: 'உங்கள் கடை, எல்லாத் தொலைபேசியிலும் பாதுகாப்பாக',
+  },
+  pitchBody: {
+    en: 'With an account and the Cloud plan, your records are backed up as you work. Without one, Kadebook works just the same.',
+    si: 'ගිණුමක් සහ ක්ලවුඩ් සැලසුම ඇති විට ඔබ වැඩ කරන අතරේම වාර්තා උපස්ථ වේ. ඒවා නැතිවත් Kadebook ක්‍රියා කරයි.',
+    ta: 'கணக்கும் கிளவுட் திட்டமும் இருந்தால், வேலை செய்யும்போதே பதிவுகள் காப்புப்பிரதி ஆகும். அவை இல்லாமலும் Kadebook இயங்கும்.',
+  },
+  noServer: {
+    en: 'This Kadebook has no cloud sync',
+    si: 'මෙම Kadebook හි ක්ලවුඩ් සමමුහූර්තය නැත',
+    ta: 'இந்த Kadebook இல் கிளவுட் ஒத்திசைவு இல்லை',
+  },
+  noServerBody: {
+    en: 'Your records are on this phone only, so save a backup now and then.',
+    si: 'ඔබේ වාර්තා ඇත්තේ මෙම දුරකථනයේ පමණි. ඉඳහිට උපස්ථයක් සුරකින්න.',
+    ta: 'பதிவுகள் இந்தத் தொலைபேசியில் மட்டுமே உள்ளன. அவ்வப்போது காப்புப்பிரதி எடுங்கள்.',
+  },
+  signIn: { en: 'Sign in', si: 'පිවිසෙන්න', ta: 'உள்நுழை' },
+  signInBody: {
+    en: 'Use the same account on each of your phones.',
+    si: 'ඔබේ සෑම දුරකථනයකම එකම ගිණුම භාවිත කරන්න.',
+    ta: 'உங்கள் ஒவ்வொரு தொலைபேசியிலும் அதே கணக்கைப் பயன்படுத்துங்கள்.',
+  },
+  create: { en: 'Create account', si: 'ගිණුමක් සාදන්න', ta: 'கணக்கை உருவாக்கு' },
+  createBody: {
+    en: 'Use an email that you can open, in case you forget the password.',
+    si: 'මුරපදය අමතක වුවහොත් අවශ්‍ය වන නිසා ඔබට විවෘත කළ හැකි ඊමේල් ලිපිනයක් දෙන්න.',
+    ta: 'கடவுச்சொல் மறந்தால் தேவைப்படும் என்பதால், நீங்கள் திறக்கக்கூடிய மின்னஞ்சலைத் தாருங்கள்.',
+  },
+  forgot: { en: 'Forgot password', si: 'මුරපදය අමතකයි', ta: 'கடவுச்சொல் மறந்துவிட்டது' },
+  forgotBody: {
+    en: 'We will email you a code for setting a new one.',
+    si: 'අලුත් මුරපදයක් දැමීමට කේතයක් ඊමේල් කරන්නෙමු.',
+    ta: 'புதியதை அமைப்பதற்கான குறியீட்டை மின்னஞ்சலில் அனுப்புவோம்.',
+  },
+  sendCode: { en: 'Send code', si: 'කේතය එවන්න', ta: 'குறியீட்டை அனுப்பு' },
+  sendAgain: { en: 'Send a new code', si: 'අලුත් කේතයක් එවන්න', ta: 'புதிய குறியீட்டை அனுப்பு' },
+  reset: { en: 'Set new password', si: 'අලුත් මුරපදය දමන්න', ta: 'புதிய கடவுச்சொல்லை அமை' },
+  resetBody: {
+    en: 'If this email has an account, a code is on its way. Look in Spam too.',
+    si: 'මෙම ඊමේල් ලිපිනයට ගිණුමක් ඇත්නම් කේතයක් ලැබේවි. Spam ෆෝල්ඩරයත් බලන්න.',
+    ta: 'இந்த மின்னஞ்சலுக்குக் கணக்கு இருந்தால் குறியீடு வரும். Spam பகுதியையும் பாருங்கள்.',
+  },
+  email: { en: 'Email', si: 'ඊමේල්', ta: 'மின்னஞ்சல்' },
+  password: { en: 'Password', si: 'මුරපදය', ta: 'கடவுச்சொல்' },
+  newPassword: { en: 'New password', si: 'අලුත් මුරපදය', ta: 'புதிய கடவுச்சொல்' },
+  passwordHint: {
+    en: 'At least {{least}} characters',
+    si: 'අවම අකුරු {{least}}ක්',
+    ta: 'குறைந்தது {{least}} எழுத்துகள்',
+  },
+  showPassword: { en: 'Show password', si: 'මුරපදය පෙන්වන්න', ta: 'கடவுச்சொல்லைக் காட்டு' },
+  hidePassword: { en: 'Hide password', si: 'මුරපදය සඟවන්න', ta: 'கடவுச்சொல்லை மறை' },
+  code: { en: 'Code', si: 'කේතය', ta: 'குறியீடு' },
+  haveOne: {
+    en: 'I already have an account',
+    si: 'මට දැනටමත් ගිණුමක් ඇත',
+    ta: 'என்னிடம் ஏற்கனவே கணக்கு உள்ளது',
+  },
+  haveOneHint: {
+    en: 'Bring your shop to this phone',
+    si: 'ඔබේ කඩය මෙම දුරකථනයට ගෙන එන්න',
+    ta: 'உங்கள் கடையை இந்தத் தொலைபேசிக்குக் கொண்டுவாருங்கள்',
+  },
+  useAnother: { en: 'Use another account', si: 'වෙනත් ගිණුමක් භාවිත කරන්න', ta: 'வேறு கணக்கைப் பயன்படுத்து' },
+  noShopYet: {
+    en: '{{email}} has no shop yet. Set one up here, and it will sync.',
+    si: '{{email}} ගිණුමේ තවම කඩයක් නැත. මෙහි එකක් සාදන්න; එය සමමුහූර්ත වේවි.',
+    ta: '{{email}} கணக்கில் இன்னும் கடை இல்லை. இங்கே ஒன்றை அமையுங்கள்; அது ஒத்திசையும்.',
+  },
+  signOut: { en: 'Sign out', si: 'ගිණුමෙන් ඉවත් වන්න', ta: 'வெளியேறு' },
+  signOutTitle: {
+    en: 'Sign out with changes waiting?',
+    si: 'වෙනස්කම් ඉතිරිව තිබියදී ඉවත් වන්නද?',
+    ta: 'மாற்றங்கள் காத்திருக்கையில் வெளியேறவா?',
+  },
+  signOutBody: {
+    en: 'They stay on this phone, but are not backed up until you sign in again.',
+    si: 'ඒවා මෙම දුරකථනයේ පවතී, නමුත් නැවත පිවිසෙන තුරු උපස්ථ නොවේ.',
+    ta: 'அவை இந்தத் தொலைபேசியில் இருக்கும்; மீண்டும் உள்நுழையும் வரை காப்புப்பிரதி ஆகாது.',
+  },
+  signedOut: {
+    en: 'Signed out. Your records stay on this phone.',
+    si: 'ඉවත් විය. ඔබේ වාර්තා මෙම දුරකථනයේ පවතී.',
+    ta: 'வெளியேறினீர்கள். பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
+  },
+  delete: {
+    en: 'Delete cloud data and account',
+    si: 'ක්ලවුඩ් දත්ත සහ ගිණුම මකන්න',
+    ta: 'கிளவுட் தரவையும் கணக்கையும் நீக்கு',
+  },
+  deleteTitle: {
+    en: 'Delete the account for good?',
+    si: 'ගිණුම සදහටම මකන්නද?',
+    ta: 'கணக்கை நிரந்தரமாக நீக்கவா?',
+  },
+  deleteBody: {
+    en: "{{email}}, its plans and all its records are erased from our server. This can't be undone. The records on this phone stay.",
+    si: '{{email}} ගිණුම, එහි සැලසුම් සහ සියලු වාර්තා අපේ සේවාදායකයෙන් මැකේ. මෙය ආපසු හැරවිය නොහැක. මෙම දුරකථනයේ වාර්තා පවතී.',
+    ta: '{{email}} கணக்கும் அதன் திட்டங்களும் எல்லாப் பதிவுகளும் எங்கள் சேவையகத்திலிருந்து அழிக்கப்படும். இதை மீளப்பெற முடியாது. இந்தத் தொலைபேசியின் பதிவுகள் இருக்கும்.',
+  },
+  deleted: {
+    en: 'The account is deleted. Your records stay on this phone.',
+    si: 'ගිණුම මකා දමන ලදී. ඔබේ වාර්තා මෙම දුරකථනයේ පවතී.',
+    ta: 'கணக்கு நீக்கப்பட்டது. பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
+  },
+};

@@ -1,0 +1,108 @@
+export const sync = {
+  title: { en: 'Sync', si: 'සමමුහූර්තය', ta: 'ஒத்திசைவு' },
+  now: { en: 'Sync now', si: 'දැන් සමමුහූර්ත කරන්න', ta: 'இப்போது ஒத்திசை' },
+  syncing: { en: 'Syncing…', si: 'සමමුහූර්ත වෙමින්…', ta: 'ஒத்திசைகிறது…' },
+  stopped: { en: 'Syncing has stopped', si: 'සමමුහූර්තය නැවතී ඇත', ta: 'ஒத்திசைவு நின்றுவிட்டது' },
+  notStarted: { en: 'Not syncing yet', si: 'තවම සමමුහූර්ත නොවේ', ta: 'இன்னும் ஒத்திசையவில்லை' },
+  waiting: { en: 'Waiting to sync', si: 'සමමුහූර්ත වීමට ඇත', ta: 'ஒத்திசைவுக்குக் காத்திருக்கிறது' },
+  upToDate: { en: 'Up to date', si: 'යාවත්කාලීනයි', ta: 'எல்லாம் ஒத்திசைந்துள்ளது' },
+  lastSynced: { en: 'Last synced', si: 'අවසන් වරට', ta: 'கடைசியாக' },
+  never: { en: 'Never', si: 'තවම නැත', ta: 'இதுவரை இல்லை' },
+  pending: { en: 'Changes waiting', si: 'යැවීමට ඇති වෙනස්කම්', ta: 'காத்திருக்கும் மாற்றங்கள்' },
+  seePlan: { en: 'See the Cloud plan', si: 'ක්ලවුඩ් සැලසුම බලන්න', ta: 'கிளவுட் திட்டத்தைப் பார்' },
+  stoppedWithChanges: {
+    en: 'Syncing has stopped, with changes waiting',
+    si: 'සමමුහූර්තය නැවතී ඇත; යැවීමට වෙනස්කම් ඇත',
+    ta: 'ஒத்திசைவு நின்றுவிட்டது; மாற்றங்கள் காத்திருக்கின்றன',
+  },
+  see: { en: 'See why', si: 'බලන්න', ta: 'பார்' },
+  bringingShop: {
+    en: 'Bringing your shop to this phone',
+    si: 'ඔබේ කඩය මෙම දුරකථනයට ගෙන එමින්',
+    ta: 'உங்கள் கடையை இந்தத் தொலைபேசிக்குக் கொண்டுவருகிறது',
+  },
+  whose: {
+    en: "What about this phone's records?",
+    si: 'මෙම දුරකථනයේ වාර්තාවලට කුමක් කරන්නද?',
+    ta: 'இந்தத் தொலைபேசியின் பதிவுகளை என்ன செய்வது?',
+  },
+  copy: {
+    en: 'Copy them into this account',
+    si: 'ඒවා මෙම ගිණුමට පිටපත් කරන්න',
+    ta: 'இந்தக் கணக்குக்குப் பிரதிசெய்',
+  },
+  removeHint: {
+    en: "To see only this account's shop, save a backup and remove the records from this phone. To leave all as it is, sign out.",
+    si: 'මෙම ගිණුමේ කඩය පමණක් බැලීමට, උපස්ථයක් සුරැක වාර්තා දුරකථනයෙන් ඉවත් කරන්න. සියල්ල මෙලෙසම තැබීමට ගිණුමෙන් ඉවත් වන්න.',
+    ta: 'இந்தக் கணக்கின் கடையை மட்டும் பார்க்க, காப்புப்பிரதி எடுத்துப் பதிவுகளைத் தொலைபேசியிலிருந்து அகற்றுங்கள். அப்படியே விட, கணக்கிலிருந்து வெளியேறுங்கள்.',
+  },
+  saveBackup: { en: 'Save a backup', si: 'උපස්ථයක් සුරකින්න', ta: 'காப்புப்பிரதி எடு' },
+  backupSaved: {
+    en: 'I have saved a backup',
+    si: 'මම උපස්ථයක් සුරැකුවා',
+    ta: 'காப்புப்பிரதி எடுத்துவிட்டேன்',
+  },
+  remove: {
+    en: 'Remove from this phone',
+    si: 'මෙම දුරකථනයෙන් ඉවත් කරන්න',
+    ta: 'தொலைபேசியிலிருந்து அகற்று',
+  },
+  removeTitle: {
+    en: 'Remove every record from this phone?',
+    si: 'සියලු වාර්තා මෙම දුරකථනයෙන් ඉවත් කරන්නද?',
+    ta: 'எல்லாப் பதிவுகளையும் இந்தத் தொலைபேசியிலிருந்து அகற்றவா?',
+  },
+  removeBody: {
+    en: 'Whatever has not been synced will then be in your backup alone.',
+    si: 'සමමුහූර්ත නොවූ දේ ඉන්පසු තිබෙන්නේ ඔබේ උපස්ථයේ පමණි.',
+    ta: 'ஒத்திசையாதவை அதன்பின் உங்கள் காப்புப்பிரதியில் மட்டுமே இருக்கும்.',
+  },
+  setAside: { en: 'Not synced', si: 'සමමුහූර්ත නොවූ දේ', ta: 'ஒத்திசையாதவை' },
+  setAsideCount_one: {
+    en: "{{count, number}} record couldn't be synced",
+    si: 'වාර්තා {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
+    ta: '{{count, number}} பதிவை ஒத்திசைக்க முடியவில்லை',
+  },
+  setAsideCount_other: {
+    en: "{{count, number}} records couldn't be synced",
+    si: 'වාර්තා {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
+    ta: '{{count, number}} பதிவுகளை ஒத்திசைக்க முடியவில்லை',
+  },
+  setAsideBody: {
+    en: 'These are kept, and tried again at every sync. Everything else syncs as usual.',
+    si: 'මේවා සුරැකී ඇති අතර සෑම සමමුහූර්තයකදීම නැවත උත්සාහ කෙරේ. අන් සියල්ල සුපුරුදු ලෙස සමමුහූර්ත වේ.',
+    ta: 'இவை பாதுகாக்கப்பட்டு, ஒவ்வொரு ஒத்திசைவிலும் மீண்டும் முயலப்படும். மற்றவை வழமைபோல் ஒத்திசையும்.',
+  },
+  nothingAside: {
+    en: 'Every record has gone through.',
+    si: 'සියලු වාර්තා සමමුහූර්ත වී ඇත.',
+    ta: 'எல்லாப் பதிவுகளும் ஒத்திசைந்துவிட்டன.',
+  },
+  record: { en: 'A record', si: 'වාර්තාවක්', ta: 'ஒரு பதிவு' },
+  refused: {
+    en: "Our server didn't accept it. It is safe on this phone.",
+    si: 'අපේ සේවාදායකය එය පිළිගත්තේ නැත. එය මෙම දුරකථනයේ සුරක්ෂිතයි.',
+    ta: 'எங்கள் சேவையகம் இதை ஏற்கவில்லை. இது இந்தத் தொலைபேசியில் பாதுகாப்பாக உள்ளது.',
+  },
+  unreadable: {
+    en: "It came from another phone and can't be read here. Updating Kadebook may help.",
+    si: 'එය වෙනත් දුරකථනයකින් ලැබුණු අතර මෙහි කියවිය නොහැක. Kadebook යාවත්කාලීන කර බලන්න.',
+    ta: 'வேறு தொலைபேசியிலிருந்து வந்த இதை இங்கே வாசிக்க முடியவில்லை. Kadebook ஐப் புதுப்பித்துப் பாருங்கள்.',
+  },
+  clashTitle: {
+    en: 'Changed on another phone',
+    si: 'වෙනත් දුරකථනයකින් වෙනස් කර ඇත',
+    ta: 'வேறு தொலைபேசியில் மாற்றப்பட்டது',
+  },
+  clashBody: {
+    en: 'While you were typing, another phone changed the same thing.',
+    si: 'ඔබ ලියන අතරතුර වෙනත් දුරකථනයක් එම දේම වෙනස් කළා.',
+    ta: 'நீங்கள் எழுதும்போது வேறொரு தொலைபேசி அதையே மாற்றியுள்ளது.',
+  },
+  clash: {
+    en: '{{label}}: {{current}} there, {{ours}} here',
+    si: '{{label}}: එහි {{current}}, මෙහි {{ours}}',
+    ta: '{{label}}: அங்கே {{current}}, இங்கே {{ours}}',
+  },
+  saveMine: { en: 'Save mine', si: 'මගේ දේ සුරකින්න', ta: 'என்னுடையதைச் சேமி' },
+};
