@@ -19,9 +19,6 @@ import { authRoutes } from './routes/auth';
 import { healthRoute } from './routes/health';
 import { syncRoutes } from './routes/sync';
 
-/** For each account, or each address before sign-in. Every copy of the server counts by itself. */
-export const REQUESTS_PER_MINUTE = 6000;
-
 export interface AppOptions {
   /** Closed with the app. */
   database: Database;
@@ -30,10 +27,12 @@ export interface AppOptions {
   certificate?: { cert: Buffer; key: Buffer };
   /** The addresses whose `X-Forwarded-For` is believed. */
   proxies?: string[];
+  /** For each account, or each address before sign-in. Every copy counts by itself. */
+  requestsPerMinute?: number;
 }
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { database, mailer } = options;
+  const { database, mailer, requestsPerMinute = 6000 } = options;
   const app: FastifyInstance = Fastify({
     https: options.certificate ?? null,
     trustProxy: options.proxies ?? false,
@@ -61,7 +60,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     hook: 'preParsing',
-    max: REQUESTS_PER_MINUTE,
+    max: requestsPerMinute,
     timeWindow: 60_000,
     keyGenerator: ({ caller, ip }) => caller?.account.id ?? subscriberAddress(ip),
     errorResponseBuilder: () => new Refusal('too_many_requests'),

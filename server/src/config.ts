@@ -7,7 +7,7 @@ import type { SmtpSettings } from './mailer';
 
 type Environment = Record<string, string | undefined>;
 
-export interface Config extends Pick<AppOptions, 'logLevel' | 'certificate' | 'proxies'> {
+export interface Config extends Omit<AppOptions, 'database' | 'mailer'> {
   databaseUrl: string;
   poolSize: number;
   host: string;
@@ -57,6 +57,7 @@ const settingsSchema = z.object({
     })
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'silent'], 'must be info, warn or silent').default('info'),
 });
 
@@ -90,15 +91,12 @@ function readSmtp({ SMTP_URL: url, MAIL_FROM: from }: Settings): Config['smtp'] 
 }
 
 function chooseHost({ HOST, TLS_CERT_FILE, TLS_PROXY }: Settings): string {
-  // A proxy on this machine is no reason to take plain HTTP from the network.
-  const isEncryptedOutside =
-    Boolean(TLS_CERT_FILE) || TLS_PROXY?.some((proxy) => !isLoopback(proxy));
-  if (HOST && !isLoopback(HOST) && !isEncryptedOutside) {
-    throw new Error(
-      'HOST must be a loopback address unless TLS_CERT_FILE is set or TLS_PROXY names another machine',
-    );
+  if (HOST && !isLoopback(HOST) && !TLS_CERT_FILE && !TLS_PROXY) {
+    throw new Error('HOST must be a loopback address unless TLS_CERT_FILE or TLS_PROXY is set');
   }
-  return HOST ?? (isEncryptedOutside ? '0.0.0.0' : '127.0.0.1');
+  // A proxy on this machine is no reason to take plain HTTP from the network.
+  const facesNetwork = TLS_CERT_FILE || TLS_PROXY?.some((proxy) => !isLoopback(proxy));
+  return HOST ?? (facesNetwork ? '0.0.0.0' : '127.0.0.1');
 }
 
 export const readDatabaseUrl = (environment: Environment): string =>
@@ -117,6 +115,7 @@ export function readConfig(environment: Environment): Config {
     host: chooseHost(settings),
     port: settings.PORT,
     smtp: readSmtp(settings),
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     logLevel: settings.LOG_LEVEL,
   };
 }

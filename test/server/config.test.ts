@@ -16,6 +16,7 @@ test('a database address is enough, and empty settings count as unset', () => {
 test.each([
   [{ HOST: '::1' }, '::1'],
   [{ TLS_PROXY: '127.0.0.1, ::1' }, '127.0.0.1'],
+  [{ TLS_PROXY: '127.0.0.1', HOST: '0.0.0.0' }, '0.0.0.0'],
   [{ TLS_PROXY: '192.0.2.0/24' }, '0.0.0.0'],
   [{ TLS_PROXY: '192.0.2.1', HOST: '192.0.2.2' }, '192.0.2.2'],
 ])('with %j it would listen on %s', (settings, host) => {
@@ -38,7 +39,7 @@ test.each([
   [{ PORT: '65536' }, /^PORT must be/],
   [{ DATABASE_POOL_SIZE: '0' }, /^DATABASE_POOL_SIZE must be/],
   [{ HOST: '0.0.0.0' }, /^HOST must be a loopback address unless/],
-  [{ HOST: '::', TLS_PROXY: '127.0.0.1' }, /^HOST must be a loopback address unless/],
+  [{ HOST: '::' }, /^HOST must be a loopback address unless/],
   [{ HOST: 'example.test' }, /^HOST must be an IP address$/],
   [{ TLS_PROXY: 'true' }, /^TLS_PROXY must list the proxy's addresses/],
   [{ TLS_PROXY: '0.0.0.0/0' }, /^TLS_PROXY must list/],
@@ -50,6 +51,7 @@ test.each([
   [{ TLS_CERT_FILE: 'missing.pem', TLS_KEY_FILE: 'missing.pem' }, /ENOENT/],
   [{ SMTP_URL: 'smtps://me:s3cret@mail.example.test' }, /^SMTP_URL and MAIL_FROM must be set/],
   [{ SMTP_URL: 'me:s3cret@mail.example.test' }, /^SMTP_URL must be/],
+  [{ REQUESTS_PER_MINUTE: '0' }, /^REQUESTS_PER_MINUTE must be/],
   [{ LOG_LEVEL: 'loud' }, /^LOG_LEVEL must be/],
 ])('%j is refused in one line that quotes no password', (settings, message) => {
   expect(() => read(settings)).toThrow(message);

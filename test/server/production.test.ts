@@ -9,7 +9,7 @@ import { SMTPServer } from 'smtp-server';
 import { clientOf, withDatabase, withRelease } from './support/hooks';
 import { until } from './support/locks';
 import { bearer, listenOnLoopback, post, refusalOf, startDatabaseLine } from './support/network';
-import { makeRows, outcomeOf, PASSWORD, signUp, subscribe } from './support/shops';
+import { makeRows, outcomeOf, PASSWORD, signUp, subscribe, tally } from './support/shops';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/server/test-logins';
 
 const release = withRelease();
@@ -73,6 +73,19 @@ test('given a certificate, it speaks HTTPS', async () => {
     'response',
   );
   expect(await text(reply)).toBe('{"status":"ok"}');
+});
+
+test('a flood from one account is refused, and holds up neither others nor health checks', async () => {
+  const server = await start({ REQUESTS_PER_MINUTE: '3' });
+  const [flooder, neighbour] = [await signUp(server), await signUp(server)];
+  expect(await tally(5, () => server.getAccount(flooder.accessToken))).toEqual({
+    ok: 3,
+    too_many_requests: 2,
+  });
+  expect(await outcomeOf(server.getAccount(neighbour.accessToken))).toBe('ok');
+  for (let check = 0; check < 5; check += 1) {
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+  }
 });
 
 test('whatever keeps it from starting is said in one line', async () => {
