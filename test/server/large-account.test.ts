@@ -6,16 +6,12 @@ import { push } from '../../server/src/sync/push';
 
 const server = withServer();
 
-async function shopWithRows(count) {
-  const { account, accessToken } = await subscribe(server);
-  await server.database.query(`
+const storeRows = (count, whichAccounts) =>
+  server.database.query(`
     insert into records
       (account_id, type, id, device_id, stamp, updated_at, format, bytes, deleted, seen, data)
-    select '${account.id}', 'payment', gen_random_uuid(), '${PHONE_A}', n, n, 1, 200, false, '{}', '{}'
-    from generate_series(1, ${count}) as n`);
-  await server.push(accessToken, makeRows(1));
-  return findCaller(server.database, accessToken);
-}
+    select id, 'payment', gen_random_uuid(), '${PHONE_A}', n, n, 1, 200, false, '{}', '{}'
+    from accounts, generate_series(1, ${count}) as n where ${whichAccounts} order by n`);
 
 /** How many stored rows PostgreSQL reads for the call. */
 async function rowsReadBy(call) {
@@ -37,14 +33,25 @@ async function rowsReadBy(call) {
   return read;
 }
 
-test("syncing reads only what it needs of a shop that has outgrown the planner's statistics", async () => {
-  await server.database.query('alter table records set (autovacuum_enabled = false)');
-  await shopWithRows(5000);
-  await server.database.query('analyze records');
-  const caller = await shopWithRows(20_000);
-  const rows = makeRows(200);
+test.each([1, 100])(
+  'syncing reads only what it needs of a shop that grew large after %i others',
+  async (others) => {
+    // The planner's statistics are taken before the shop exists, and never again.
+    await server.database.query(`
+    truncate accounts cascade;
+    alter table records set (autovacuum_enabled = false);
+    insert into accounts (email, password_hash) select n, '' from generate_series(1, ${others}) as n`);
+    await storeRows(10_000 / others, 'true');
+    await server.database.query('analyze records');
 
-  expect(await rowsReadBy((database) => push(database, caller.account.id, rows))).toBe(0);
-  expect(await rowsReadBy((database) => push(database, caller.account.id, rows))).toBe(200);
-  expect(await rowsReadBy((database) => pull(database, caller, null))).toBeLessThan(1010);
-});
+    const { account, accessToken } = await subscribe(server);
+    await storeRows(20_000, `id = '${account.id}'`);
+    await server.push(accessToken, makeRows(1));
+    const caller = await findCaller(server.database, accessToken);
+    const rows = makeRows(200);
+
+    expect(await rowsReadBy((database) => push(database, caller.account.id, rows))).toBe(0);
+    expect(await rowsReadBy((database) => push(database, caller.account.id, rows))).toBe(200);
+    expect(await rowsReadBy((database) => pull(database, caller, null))).toBeLessThan(1010);
+  },
+);

@@ -28,6 +28,7 @@ export async function startDatabaseLine(databaseUrl: string) {
 
   const url = new URL(databaseUrl);
   url.searchParams.delete('host');
+  url.searchParams.delete('port');
   url.host = `127.0.0.1:${await listenOnLoopback(proxy.unref())}`;
   return {
     url: url.href,
