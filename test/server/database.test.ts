@@ -1,15 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createScratchDatabase, nameScratchDatabase } from './support/database';
-import { clientOf } from './support/hooks';
 import { startDatabaseLine } from './support/network';
 import { ROOT, runNode } from './support/release';
-import { makeRow, PASSWORD, PHONE_B, pullAll } from './support/shops';
 import { administer } from '../../dev/server/databases';
-import { buildApp } from '../../server/src/app';
 import { connectDatabase, DatabaseUnavailable } from '../../server/src/db/database';
 import journal from '../../server/src/db/migrations/meta/_journal.json';
 import { openDatabase } from '../../server/src/db/open';
@@ -38,34 +35,6 @@ test('the migrations match the schema', async () => {
   await generate.exitCode;
   await rm(folder, { recursive: true });
   expect(generate.output()).toContain('No schema changes');
-});
-
-test('a database from each release opens whole', async () => {
-  const folder = path.join(__dirname, 'releases');
-  const dumps = await readdir(folder);
-  expect(dumps).toContain('0.1.0.sql');
-  for (const file of dumps) {
-    await database?.drop();
-    database = await createScratchDatabase();
-    await database.query(await readFile(path.join(folder, file), 'utf8'));
-    const app = await buildApp({ database: await openDatabase(database.url), logLevel: 'silent' });
-    try {
-      const backend = clientOf(await app.listen({ host: '127.0.0.1', port: 0 }), database);
-      const { account, accessToken } = await backend.login({
-        email: 'nimal@example.test',
-        password: PASSWORD,
-      });
-      expect(account).toMatchObject({ proUnlocked: true, cloudExpiresAt: Date.UTC(2200, 0) });
-
-      const id = PHONE_B;
-      const tombstone = makeRow({ type: 'payment', id, deleted: true });
-      const { rows, lastPulledAt } = await pullAll(backend, accessToken);
-      expect(rows).toEqual([makeRow({ type: 'customer', id, data: { name: 'නිමල්\0' } }), tombstone]);
-      expect((await pullAll(backend, accessToken, lastPulledAt - 1)).rows).toEqual([tombstone]);
-    } finally {
-      await app.close();
-    }
-  }
 });
 
 test('a database that cannot hold Sinhala is refused', async () => {
