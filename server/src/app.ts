@@ -7,7 +7,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './db/database';
 import { guardRoutes } from './http/access';
 import { subscriberAddress } from './http/address';
-import { sendError } from './http/errors';
+import { refuseUnreadable, sendError } from './http/errors';
 import { acceptOnlyJson } from './http/json-body';
 import { loggerOptions, OneLinePerRequest } from './http/logging';
 import { manageLifetime } from './lifetime';
@@ -42,6 +42,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     bodyLimit: 8 * 1024,
     requestTimeout: 60_000,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
     // That reply is not in our format, and the database stays open until the last request ends.
     return503OnClosing: false,
   });

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { connect } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
 
 import { API_ERROR_STATUS, API_LIMITS, jsonBytes } from '@/contract/api';
 
@@ -71,6 +73,14 @@ test('an unknown or malformed path gets a code', async () => {
   expect(await refusalOf(get('/orders'))).toBe('404 not_found');
   expect(await refusalOf(get('/sync/push'))).toBe('404 not_found');
   expect(await refusalOf(get('/account%zz'))).toBe('400 invalid_request');
+});
+
+test('a request that is not readable as HTTP gets a code', async () => {
+  expect(await refusalOf(get(`/sync/pull?since=${'9'.repeat(20_000)}`))).toBe('413 too_large');
+
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write('GET /account HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer \0\r\n\r\n');
+  expect(await readText(socket)).toMatch(/^HTTP\/1.1 400 .*\r\n\r\n{"error":"invalid_request"}$/s);
 });
 
 test('no mix of wrong values in any body is a fault of the server', async () => {

@@ -1,5 +1,7 @@
 import { API_ERROR_STATUS, type ApiErrorCode, codeOfIssues } from '@/contract/api';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 
 import { DatabaseUnavailable } from '../db/database';
 import { Refusal } from '../refusal';
@@ -24,4 +26,19 @@ export function sendError(error: Failure, request: FastifyRequest, reply: Fastif
     reply.header('retry-after', error.retryAfterSeconds);
   }
   reply.code(status).send({ error: code });
+}
+
+/** Answers what Node could not read as HTTP, for which there is no request or reply. */
+export function refuseUnreadable(error: ConnectionError, socket: Socket): void {
+  const code = error.code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid_request';
+  const status = API_ERROR_STATUS[code];
+  const body = JSON.stringify({ error: code });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }
