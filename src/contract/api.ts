@@ -164,13 +164,14 @@ function faultIn(value: unknown, depth: number): RejectedRow['error'] | undefine
   return undefined;
 }
 
-function checkRow(candidate: unknown): SizedRow | RejectedRow['error'] {
-  const row = rowSchema.safeParse(candidate).data;
-  if (!row) return 'invalid_row';
-  const fault = faultIn(row.data, 1);
+/** The limits come first, because zod would list every fault in a huge row before refusing it. */
+function checkRow(candidate: object): SizedRow | RejectedRow['error'] {
+  const fault = faultIn(candidate, 0);
   if (fault) return fault;
-  const bytes = jsonBytes(row);
-  return bytes > API_LIMITS.rowBytes ? 'row_too_large' : { row, bytes };
+  const bytes = jsonBytes(candidate);
+  if (bytes > API_LIMITS.rowBytes) return 'row_too_large';
+  const row = rowSchema.safeParse(candidate).data;
+  return row ? { row, bytes } : 'invalid_row';
 }
 
 const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
@@ -183,10 +184,10 @@ export function checkRows(candidates: readonly unknown[]): {
   const accepted: SizedRow[] = [];
   const rejected: RejectedRow[] = [];
   for (const candidate of candidates) {
-    const result = checkRow(candidate);
+    const fields: Record<string, unknown> = Object(candidate);
+    const result = checkRow(fields);
     if (typeof result === 'string') {
-      const { type, id } = Object(candidate) as Record<string, unknown>;
-      rejected.push({ type: textOrNull(type), id: textOrNull(id), error: result });
+      rejected.push({ type: textOrNull(fields.type), id: textOrNull(fields.id), error: result });
     } else {
       accepted.push(result);
     }

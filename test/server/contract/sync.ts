@@ -222,7 +222,9 @@ export function describeSync(backend: Backend & BackendControls) {
       const bad = [
         ...invalid,
         [makeRow({ data: nested(API_LIMITS.dataDepth + 1) }), 'row_too_deep'],
+        [makeRow({ seen: nested(API_LIMITS.dataDepth + 1) }), 'row_too_deep'],
         [rowOfBytes(API_LIMITS.rowBytes + 1), 'row_too_large'],
+        [makeRow({ seen: { ...Array(20_000).fill(0) } }), 'row_too_large'],
       ];
       const good = [
         makeRow({ data: nested(API_LIMITS.dataDepth) }),
