@@ -10,6 +10,8 @@ const LOCAL_SERVER = 'postgres://127.0.0.1:5432';
 export function urlOfDatabase(name: string): string {
   const url = new URL(readDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || LOCAL_SERVER }));
   url.pathname = `/${name}`;
+  // `psql` and `pg_dump` would prefer this to the path.
+  url.searchParams.delete('dbname');
   return url.href;
 }
 

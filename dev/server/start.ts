@@ -12,6 +12,7 @@ import { openDatabase } from '../../server/src/db/open';
 import type { Mailer } from '../../server/src/mailer';
 
 const PAGES_ON_THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+const PREVIEW_ON_NETWORK = /^http:\/\/[\d.]+:8081$/;
 
 const consoleMailer: Mailer = async ({ to, subject, text }) => {
   console.log(`Mail to ${to}: ${subject}\n${text}`);
@@ -30,12 +31,18 @@ export async function startDevServer(options: {
   databaseName: string;
   port: number;
   lan?: boolean;
+  mailer?: Mailer;
 }): Promise<FastifyInstance> {
   const database = await openDatabase(await provideDatabase(options.databaseName));
   await addTestLogins(database);
 
-  const app = await buildApp({ database, mailer: consoleMailer, logLevel: 'warn' });
-  await app.register(cors, { origin: PAGES_ON_THIS_MACHINE, methods: ['GET', 'POST', 'DELETE'] });
+  const app = await buildApp({
+    database,
+    mailer: options.mailer ?? consoleMailer,
+    logLevel: 'warn',
+  });
+  const origin = options.lan ? [PAGES_ON_THIS_MACHINE, PREVIEW_ON_NETWORK] : PAGES_ON_THIS_MACHINE;
+  await app.register(cors, { origin, methods: ['GET', 'POST', 'DELETE'] });
   await app.register(planRoute, { database });
   await app.listen({ host: options.lan ? '0.0.0.0' : '127.0.0.1', port: options.port });
   return app;

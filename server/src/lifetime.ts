@@ -31,7 +31,7 @@ function hangUpAfterLastReply(app: FastifyInstance): void {
 export function manageLifetime(app: FastifyInstance, database: Database, outbox?: Outbox): void {
   const sweeper = setInterval(() => {
     sweepExpired(database).catch((err: unknown) => app.log.error({ err }, 'sweep failed'));
-  }, SWEEP_EVERY_MS);
+  }, SWEEP_EVERY_MS).unref();
 
   hangUpAfterLastReply(app);
   app.addHook('onClose', async () => {

@@ -1,6 +1,7 @@
 import { jsonBytes } from '@/contract/api';
 
-import { dump, withRelease, withServer } from './support/hooks';
+import { withRelease, withServer } from './support/hooks';
+import { dump } from './support/scratch-server';
 import { makeRow, outcomeOf, signUp, subscribe } from './support/shops';
 import { readCommand } from '../../server/src/operator/arguments';
 import { runCommand } from '../../server/src/operator/commands';

@@ -3,6 +3,7 @@ import { createHttpBackend } from '@/sync/http-backend';
 import { nameScratchDatabase } from './support/database';
 import { bearer, post, refusalOf, startDatabaseLine } from './support/network';
 import { ROOT, runNode } from './support/release';
+import { startScratchDevServer } from './support/scratch-server';
 import { DAY_MS, makeRows, outcomeOf, pullAll, signUp } from './support/shops';
 import { urlOfDatabase } from '../../dev/server/databases';
 import { startDevServer } from '../../dev/server/start';
@@ -86,9 +87,24 @@ test('the preview may call it and read its refusals, and other sites may not', a
 });
 
 test('it never uses the database that DATABASE_URL names', () => {
-  const DATABASE_URL = 'postgres://owner:pass@db.example.test:6543/kadebook?sslmode=verify-full';
+  const host = 'postgres://owner:pass@db.example.test:6543';
+  const DATABASE_URL = `${host}/kadebook?sslmode=verify-full&dbname=kadebook`;
   jest.replaceProperty(process, 'env', { DATABASE_URL });
-  expect(urlOfDatabase('kadebook_dev')).toBe(DATABASE_URL.replace('/kadebook?', '/kadebook_dev?'));
+  expect(urlOfDatabase('kadebook_dev')).toBe(`${host}/kadebook_dev?sslmode=verify-full`);
+});
+
+test('a scratch one serves a preview on any local port, keeps its mail, and leaves no database', async () => {
+  const server = await startScratchDevServer();
+  try {
+    const [email, origin] = ['free@kadebook.test', 'http://127.0.0.1:49152'];
+    const reply = await post(`${server.url}/auth/reset/request`, { email }, { origin });
+    expect(reply.headers.get('access-control-allow-origin')).toBe(origin);
+    expect(server.lastResetCode(email)).toMatch(/^\d{8}$/);
+  } finally {
+    await server.stop();
+  }
+  const { name } = server.database;
+  expect(await database.query(`select from pg_database where datname = '${name}'`)).toEqual([]);
 });
 
 test('without PostgreSQL it says so in one line, and does not fail the command', async () => {

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 
-import { clientOf, withDatabase, withRelease } from './support/hooks';
+import { withDatabase, withRelease } from './support/hooks';
 import { holdPushes, until, untilWaiting } from './support/locks';
 import { refusalOf, startDatabaseLine } from './support/network';
+import { clientOf } from './support/scratch-server';
 import { idsOf, makeRows, outcomeOf, pullAll, signUp, subscribe, tally } from './support/shops';
 
 const release = withRelease();

@@ -6,9 +6,10 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-import { clientOf, withDatabase, withRelease } from './support/hooks';
+import { withDatabase, withRelease } from './support/hooks';
 import { until } from './support/locks';
 import { bearer, listenOnLoopback, post, refusalOf, startDatabaseLine } from './support/network';
+import { clientOf } from './support/scratch-server';
 import { makeRows, outcomeOf, PASSWORD, signUp, subscribe, tally } from './support/shops';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/server/test-logins';
 

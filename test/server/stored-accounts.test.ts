@@ -1,5 +1,6 @@
-import { dump, withServer } from './support/hooks';
+import { withServer } from './support/hooks';
 import { holdPushes, holdWritesTo, untilWaiting } from './support/locks';
+import { dump } from './support/scratch-server';
 import { makeRows, outcomeOf, PASSWORD, signUp, subscribe } from './support/shops';
 import { fingerprint } from '../../server/src/accounts/secrets';
 import { buildApp } from '../../server/src/app';
