@@ -9,6 +9,7 @@ import { SMTPServer } from 'smtp-server';
 import { withDatabase, withRelease } from './support/hooks';
 import { until } from './support/locks';
 import { bearer, listenOnLoopback, post, refusalOf, startDatabaseLine } from './support/network';
+import { addressOnceListening, ROOT, runNode } from './support/release';
 import { clientOf } from './support/scratch-server';
 import { makeRows, outcomeOf, PASSWORD, signUp, subscribe, tally } from './support/shops';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/server/test-logins';
@@ -61,6 +62,14 @@ test('it has no dev route, no test login and no door for a browser', async () =>
 test('its one dependency is the password hasher, at an exact version', () => {
   const { dependencies } = JSON.parse(readFileSync(inRelease('package.json'), 'utf8'));
   expect(dependencies).toEqual({ '@node-rs/argon2': expect.stringMatching(/^[\d.]+$/) });
+});
+
+test('it also runs from the checkout, on loopback', async () => {
+  const settings = { DATABASE_URL: database.url, PORT: '0' };
+  const server = runNode(ROOT, ['--import=tsx', 'server/src/main.ts'], settings);
+  const url = await addressOnceListening(server);
+  const health = await fetch(`${url}/health`).finally(() => outputOnceStopped(server));
+  expect([new URL(url).hostname, health.status]).toEqual(['127.0.0.1', 200]);
 });
 
 test('given a certificate, it speaks HTTPS', async () => {

@@ -42,7 +42,7 @@ export function runNode(cwd: string, args: string[], settings: Settings): Progra
   };
 }
 
-function addressOnceListening(server: Program): Promise<string> {
+export function addressOnceListening(server: Program): Promise<string> {
   return new Promise((resolve, reject) => {
     server.process.stdout?.on('data', function look() {
       const url = /listening at (\w+:\/\/[\d.:]+)/.exec(server.output())?.[1];
