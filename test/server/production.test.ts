@@ -6,10 +6,12 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-import { clientOf, withDatabase, withRelease } from './support/hooks';
+import { withDatabase, withRelease } from './support/hooks';
 import { until } from './support/locks';
 import { bearer, listenOnLoopback, post, refusalOf, startDatabaseLine } from './support/network';
-import { makeRows, outcomeOf, PASSWORD, signUp, subscribe } from './support/shops';
+import { addressOnceListening, ROOT, runNode } from './support/release';
+import { clientOf } from './support/scratch-server';
+import { makeRows, outcomeOf, PASSWORD, signUp, subscribe, tally } from './support/shops';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/server/test-logins';
 
 const release = withRelease();
@@ -62,6 +64,14 @@ test('its one dependency is the password hasher, at an exact version', () => {
   expect(dependencies).toEqual({ '@node-rs/argon2': expect.stringMatching(/^[\d.]+$/) });
 });
 
+test('it also runs from the checkout, on loopback', async () => {
+  const settings = { DATABASE_URL: database.url, PORT: '0' };
+  const server = runNode(ROOT, ['--import=tsx', 'server/src/main.ts'], settings);
+  const url = await addressOnceListening(server);
+  const health = await fetch(`${url}/health`).finally(() => outputOnceStopped(server));
+  expect([new URL(url).hostname, health.status]).toEqual(['127.0.0.1', 200]);
+});
+
 test('given a certificate, it speaks HTTPS', async () => {
   const { url } = await start({
     TLS_CERT_FILE: 'cert.pem',
@@ -73,6 +83,19 @@ test('given a certificate, it speaks HTTPS', async () => {
     'response',
   );
   expect(await text(reply)).toBe('{"status":"ok"}');
+});
+
+test('a flood from one account is refused, and holds up neither others nor health checks', async () => {
+  const server = await start({ REQUESTS_PER_MINUTE: '3' });
+  const [flooder, neighbour] = [await signUp(server), await signUp(server)];
+  expect(await tally(5, () => server.getAccount(flooder.accessToken))).toEqual({
+    ok: 3,
+    too_many_requests: 2,
+  });
+  expect(await outcomeOf(server.getAccount(neighbour.accessToken))).toBe('ok');
+  for (let check = 0; check < 5; check += 1) {
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+  }
 });
 
 test('whatever keeps it from starting is said in one line', async () => {
