@@ -27,5 +27,5 @@ const onPhone = (platform) => ({
 module.exports = {
   // Generous, because a cold run compiles React Native inside the first test.
   testTimeout: 180_000,
-  projects: [inNode('unit'), inNode('server'), onPhone('android'), onPhone('ios')],
+  projects: [inNode('unit'), inNode('sync'), inNode('server'), onPhone('android'), onPhone('ios')],
 };

@@ -63,6 +63,14 @@ export class Owner {
     await this.tab('Dashboard');
   }
 
+  /** From More, in a shop with orders, to the welcome screen. */
+  async erasePhone(): Promise<void> {
+    await this.tap('Developer tools');
+    await this.tap('Erase everything');
+    await this.tap('Erase');
+    await this.the('button', 'English').waitFor({ timeout: LOADING_TIME_MS });
+  }
+
   /** Fills an empty shop: with the demo's records, unless a size is given. */
   loadShop(size?: { orders: number; seed: number }): Promise<void> {
     return this.inDeveloperTools(async () => {

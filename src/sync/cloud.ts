@@ -3,6 +3,7 @@ import { BackendError } from '@/contract/backend';
 import type { Secrets } from '@/contract/device';
 import type { ProblemCode } from '@/contract/problems';
 import { eraseRecords, forgetPulled, handRecordsTo } from '@/db/repos/belonging';
+import { readProfile } from '@/db/repos/profile';
 import { readSyncState, setSyncState } from '@/db/repos/sync-state';
 
 import { createEngine, type Engine, type EngineParts } from './engine';
@@ -47,8 +48,10 @@ export function createCloud({ secrets, onAccount, ...parts }: CloudParts): Cloud
     const { id: userId, email } = signIn.account;
     await sessions.begin(signIn);
     await changeAccount(async (tx) => {
+      // A phone with no shop has nothing that could belong to the account before.
+      if (!(await readProfile(tx.db))) await eraseRecords(tx);
       // Pages staged by an unfinished first sync may be another account's.
-      if (!tx.local.accountId) await forgetPulled(tx);
+      else if (!tx.local.accountId) await forgetPulled(tx);
       await setSyncState(tx, { userId, email, lastError: null });
     });
     onAccount(signIn.account);

@@ -59,6 +59,13 @@ function OrderPage({ order }: { order: Order }): ReactNode {
       />
       <ScrollBody>
         {flaw && <Banner tone="amber" message={t(`orders.${flaw}Body`)} />}
+        {order.twin > 0 && (
+          <Banner
+            tone="blue"
+            glyph="information-circle"
+            message={t('orders.twinBody', { number: order.number, label: orderLabel(order) })}
+          />
+        )}
         <FigureCard
           label={t('money.balance')}
           amount={balance}

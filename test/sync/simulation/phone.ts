@@ -40,6 +40,7 @@ export async function createPhone({ newId, backend, clock }) {
     /** The app is killed at this many more touches of the disk or the keychain. */
     fuse: Infinity,
     select,
+    rewriteSql: (sql) => sql,
     clock,
     read: (query, ...args) => phone.book.read((db) => query(db, ...args)),
     now: () => clock.time + phone.skew,
@@ -61,7 +62,7 @@ export async function createPhone({ newId, backend, clock }) {
         };
       const query = mortal((sql, params) => {
         if (/^(begin|commit|rollback)/.test(sql)) app.inTransaction = sql.startsWith('begin');
-        return select(sql, params, (statement) => statement.get());
+        return select(phone.rewriteSql(sql), params, (statement) => statement.get());
       });
 
       if (phone.app?.inTransaction) database.run('rollback');
