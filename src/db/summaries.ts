@@ -9,6 +9,7 @@ import { isOneOf, upsert, type Db } from './sql';
 
 const ofLines = sql`from order_lines l where l.order_id = orders.id and not l.deleted`;
 const ofPayments = sql`from payments p where p.order_id = orders.id and not p.deleted`;
+export const orderSubtotal = sql<number>`(select coalesce(sum(l.amount), 0) ${ofLines})`;
 
 /** These orders and their twins, since a newcomer can change which of them is "21-B". */
 function factsAbout(db: Db, orderIds: readonly string[]) {
@@ -23,7 +24,7 @@ function factsAbout(db: Db, orderIds: readonly string[]) {
       deliveryFee: orders.deliveryFee,
       status: orderStatuses.status,
       lineCount: sql<number>`(select count(*) ${ofLines})`,
-      subtotal: sql<number>`(select coalesce(sum(l.amount), 0) ${ofLines})`,
+      subtotal: orderSubtotal,
       paid: sql<number>`(select coalesce(sum(p.amount), 0) ${ofPayments})`,
       twin: sql<number>`(select count(*) from orders o where o.number = orders.number
         and (o.created_at, o.id) < (orders.created_at, orders.id))`,

@@ -33,7 +33,7 @@ async function conflict(type, ours, theirs) {
 
 test.each([
   ['profile', { name: 'Ours' }, { name: 'Theirs' }, ['Name', 'Ours', 'Theirs']],
-  ['customer', { phone: '0771234567' }, { deleted: true }, ['Deleted', 'No', 'Yes']],
+  ['customer', { phone: '0771234567' }, { deleted: true }, ['Kept or deleted', 'Kept', 'Deleted']],
   ['item', { deleted: true }, { unit: 'kg' }, ['Unit', 'Nothing', 'kg']],
   ['order', { dueDate: '2027-01-15' }, { discount: 1 }, ['Due date', '15 Jan 2027', 'Nothing']],
   [

@@ -80,7 +80,9 @@ export function differencesIn(edit: ReplacedEdit, words: Words): Difference[] {
   });
   if (ours.deleted === current.deleted) return differences;
   return [
-    compare('replaced.deleted', ({ deleted }) => yesOrNo(deleted, words, edit)),
+    compare('replaced.keptOrDeleted', ({ deleted }) =>
+      t(deleted ? 'replaced.deleted' : 'replaced.kept'),
+    ),
     ...differences,
   ];
 }

@@ -91,17 +91,21 @@ export function ReplacedEditRow({ edit }: { edit: ReplacedEdit }): ReactNode {
   );
 }
 
+const SIDE_WIDTH = 136;
+
 const useStyles = themed((scheme) => ({
   body: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   difference: { gap: SPACE.xs },
-  sides: { flexDirection: 'row', gap: SPACE.sm },
+  // On a narrow phone the two sides stack, so that no amount or word is broken.
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   side: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: SIDE_WIDTH,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.tile,
     backgroundColor: scheme.inset,
   },
   ours: { backgroundColor: scheme.tint.amber },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexBasis: SIDE_WIDTH },
 }));

@@ -4,11 +4,12 @@ import type { RowVersion } from '@/contract/api';
 import type { RecordType } from '@/contract/record-types';
 
 import { RECORD_TABLES } from '../record-tables';
+import { selectMany } from '../selection';
 import { isOneOf, type Db } from '../sql';
 
 export interface HeldVersion extends RowVersion {
   deleted: boolean;
-  queued: boolean;
+  queued: 0 | 1;
 }
 
 /** Which version of each of these records the phone holds, without reading their contents. */
@@ -19,12 +20,13 @@ export async function heldVersions(
 ): Promise<Map<string, HeldVersion>> {
   const table = RECORD_TABLES[type];
   const { id, updatedAt, deviceId, deleted } = table;
-  const queued = sql`exists (select 1 from sync_queue q
-    where q.type = ${type} and q.id = ${table}.id)`.mapWith(Boolean);
+  const queued = sql<0 | 1>`exists (select 1 from sync_queue q
+    where q.type = ${type} and q.id = ${id})`;
   const ids = records.map((record) => record.id);
-  const held = await db
-    .select({ id, updatedAt, deviceId, deleted, queued })
-    .from(table)
-    .where(isOneOf(id, ids));
+  const held = await selectMany(db, {
+    columns: { id, updatedAt, deviceId, deleted, queued },
+    from: table,
+    where: isOneOf(id, ids),
+  });
   return new Map(held.map((version) => [version.id, version]));
 }

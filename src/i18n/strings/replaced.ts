@@ -37,9 +37,11 @@ export const replaced = {
     ta: 'நீங்கள் திருத்தியதை வேறு தொலைபேசி மாற்றினால், இரண்டும் இங்கே தெரியும்.',
   },
   payment: { en: 'Payment of {{amount}}', si: '{{amount}} ක ගෙවීම', ta: '{{amount}} கொடுப்பனவு' },
-  deleted: { en: 'Deleted', si: 'මකා ඇත', ta: 'நீக்கப்பட்டது' },
+  deleted: { en: 'Deleted', si: 'මකා ඇත', ta: 'நீக்கியது' },
   bankDetails: { en: 'Bank details', si: 'බැංකු විස්තර', ta: 'வங்கி விவரங்கள்' },
   empty: { en: 'Nothing', si: 'කිසිවක් නැත', ta: 'எதுவுமில்லை' },
   yes: { en: 'Yes', si: 'ඔව්', ta: 'ஆம்' },
   no: { en: 'No', si: 'නැත', ta: 'இல்லை' },
+  keptOrDeleted: { en: 'Kept or deleted', si: 'තබා ඇත්ද, මකා ඇත්ද', ta: 'உள்ளதா, நீக்கப்பட்டதா' },
+  kept: { en: 'Kept', si: 'තබා ඇත', ta: 'உள்ளது' },
 };

@@ -25,12 +25,12 @@ export const restore = {
   holds: { en: 'In this backup', si: 'මෙම උපස්ථයේ ඇති දේ', ta: 'இந்தக் காப்புப்பிரதியில்' },
   madeOn: { en: 'Made on {{day}}', si: '{{day}} දින සාදන ලදී', ta: '{{day}} அன்று எடுத்தது' },
   merges: {
-    en: 'Restoring adds what this phone lacks. Newer work here stays as it is.',
-    si: 'මෙම දුරකථනයේ නැති දේ එකතු වේ. මෙහි ඇති අලුත් වැඩ එලෙසම පවතී.',
-    ta: 'இந்தத் தொலைபேசியில் இல்லாதவை சேர்க்கப்படும். இங்குள்ள புதிய மாற்றங்கள் அப்படியே இருக்கும்.',
+    en: 'Restoring brings in what is missing here or newer in the backup. Newer work here stays as it is.',
+    si: 'මෙහි නැති දේ සහ උපස්ථයේ ඇති අලුත් දේ එකතු වේ. මෙහි ඇති අලුත් වැඩ එලෙසම පවතී.',
+    ta: 'இங்கு இல்லாதவையும் காப்புப்பிரதியில் புதியவையும் சேரும். இங்குள்ள புதிய மாற்றங்கள் அப்படியே இருக்கும்.',
   },
   nothingNew: {
-    en: 'This backup has nothing newer than this phone has.',
+    en: 'Nothing in this backup is new to this phone.',
     si: 'මෙම දුරකථනයේ ඇති දේට වඩා අලුත් කිසිවක් මෙම උපස්ථයේ නැත.',
     ta: 'இந்தத் தொலைபேசியில் உள்ளதைவிடப் புதிதாக இதில் எதுவும் இல்லை.',
   },
