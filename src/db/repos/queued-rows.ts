@@ -47,8 +47,8 @@ async function queuedWhere(db: Db, type: RecordType, condition: SQL): Promise<Sy
   return records.map((record) => toRow(type, record as Stored<RecordType>));
 }
 
-export function isQueued(type: RecordType): SQL {
-  return sql`exists (select 1 from sync_queue q
+export function isQueued(type: RecordType): SQL<0 | 1> {
+  return sql<0 | 1>`exists (select 1 from sync_queue q
     where q.type = ${type} and q.id = ${RECORD_TABLES[type]}.id)`;
 }
 
