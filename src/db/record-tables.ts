@@ -30,7 +30,12 @@ const WITH_LOCAL_COLUMNS: { [T in RecordType]: (record: Stored<T>) => TableRow<T
   item: (item) => ({ ...item, nameKey: searchKey(item.name) }),
   order: (order) => order,
   orderStatus: (status) => status,
-  orderLine: (line) => ({ ...line, amount: lineAmount(line) }),
+  orderLine: (line) => ({
+    ...line,
+    amount: lineAmount(line),
+    itemKey: line.itemId ?? searchKey(line.name),
+    soldAt: null,
+  }),
   // Refreshing the order's summary decides whether it counts.
   payment: (payment) => ({ ...payment, counted: false }),
 };

@@ -75,6 +75,10 @@ export const orderLines = sqliteTable('order_lines', {
   position: integer('position').notNull(),
   /** Rounded when the line is stored, so that SQL only ever adds. */
   amount: integer('amount').notNull(),
+  /** The item's id or, for a line that was only typed, its name's search key. */
+  itemKey: text('item_key').notNull(),
+  /** When its order was taken. Null unless both the line and the order are shown. */
+  soldAt: integer('sold_at'),
 });
 
 export const payments = sqliteTable('payments', {

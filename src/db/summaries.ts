@@ -9,6 +9,8 @@ import { isOneOf, upsert, type Db } from './sql';
 
 const ofLines = sql`from order_lines l where l.order_id = orders.id and not l.deleted`;
 const ofPayments = sql`from payments p where p.order_id = orders.id and not p.deleted`;
+const soldAt = sql`(select s.created_at from order_summaries s
+  where s.id = order_lines.order_id and not order_lines.deleted)`;
 
 /** These orders and their twins, since a newcomer can change which of them is "21-B". */
 function factsAbout(db: Db, orderIds: readonly string[]) {
@@ -62,4 +64,7 @@ export async function refreshSummaries(db: Db, orderIds: readonly string[]): Pro
     update payments set counted = not counted
     where ${isOneOf(sql`order_id`, orderIds)} and counted !=
       (not deleted and exists (select 1 from order_summaries s where s.id = payments.order_id))`);
+  await db.run(sql`
+    update order_lines set sold_at = ${soldAt}
+    where ${isOneOf(sql`order_id`, orderIds)} and sold_at is not ${soldAt}`);
 }

@@ -13,7 +13,7 @@ export interface DayRange {
 /** Every day that a record can carry, so that no mistyped date falls outside it. */
 const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 
-function whole(unit: 'month' | 'year', within: dayjs.Dayjs): DayRange {
+export function whole(unit: 'month' | 'year', within: dayjs.Dayjs): DayRange {
   return { from: dayOf(within.startOf(unit)), to: dayOf(within.endOf(unit)) };
 }
 
@@ -46,6 +46,11 @@ export function daysOf(period: Period, today: Day): DayRange {
 /** Its ends are not dates to show to anyone. */
 export function isAllTime({ from, to }: DayRange): boolean {
   return from === ALL_TIME.from && to === ALL_TIME.to;
+}
+
+/** In days. Parsed as UTC, where no day is longer than another. */
+export function lengthOf({ from, to }: DayRange): number {
+  return (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
 }
 
 /** From `start` up to, but not including, `end`. */

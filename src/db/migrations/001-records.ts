@@ -26,8 +26,10 @@ export const records: string[] = [
 
   `create table order_lines (${synced}, order_id text not null, item_id text, name text not null,
     qty integer not null, unit_price integer not null, position integer not null,
-    amount integer not null) strict`,
+    amount integer not null, item_key text not null, sold_at integer) strict`,
   'create index lines_by_order on order_lines (order_id)',
+  `create index lines_sold on order_lines (sold_at >> 31, item_key, sold_at, qty, amount)
+    where sold_at is not null`,
 
   `create table payments (${synced}, order_id text not null, amount integer not null,
     method text not null, paid_at text not null, note text, created_at integer not null,
@@ -40,7 +42,8 @@ export const records: string[] = [
     status text not null, total integer not null, paid integer not null, balance integer not null,
     payment_status text not null, flaw text, attention text) strict`,
   'create index summaries_by_number on order_summaries (number)',
-  `create index summaries_by_date on order_summaries (${listOrder}, status, total, balance)`,
+  `create index summaries_by_date on order_summaries
+    (${listOrder}, status, total, balance, customer_id)`,
   `create index summaries_by_status on order_summaries (status, ${listOrder}, payment_status)`,
   `create index summaries_by_payment on order_summaries (payment_status, ${listOrder}, status)`,
   `create index summaries_by_customer on order_summaries (customer_id, ${listOrder}, total, balance)`,

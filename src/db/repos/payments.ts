@@ -47,12 +47,15 @@ export async function removePayment(tx: Tx, id: string): Promise<Reversal> {
 export type Taking = Pick<Payment, 'id' | 'orderId' | 'amount' | 'method' | 'paidAt'> &
   OrderNumber & { customerName: string | null };
 
+export type TakingsFilter = DayRange & Partial<Pick<Payment, 'method'>>;
+
 /** The payments that make up a period's revenue. */
-export function revenueWhere({ from, to }: DayRange): SQL | undefined {
-  return and(sql`${payments.counted}`, between(payments.paidAt, from, to));
+export function revenueWhere({ from, to, method }: TakingsFilter): SQL | undefined {
+  const paidBy = method && eq(payments.method, method);
+  return and(sql`${payments.counted}`, between(payments.paidAt, from, to), paidBy);
 }
 
-export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking[]> {
+export function takingsPage(db: Db, filter: TakingsFilter, page: Page): Promise<Taking[]> {
   const { id, orderId, amount, method, paidAt } = payments;
   const { number, twin } = orderSummaries;
   return db
@@ -60,7 +63,7 @@ export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking
     .from(payments)
     .innerJoin(orderSummaries, eq(orderSummaries.id, orderId))
     .leftJoin(customers, eq(customers.id, orderSummaries.customerId))
-    .where(revenueWhere(range))
+    .where(revenueWhere(filter))
     .orderBy(desc(paidAt), desc(payments.createdAt))
     .limit(page.limit)
     .offset(page.offset);
@@ -68,11 +71,11 @@ export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking
 
 export async function tallyTakings(
   db: Db,
-  range: DayRange,
+  filter: TakingsFilter,
 ): Promise<{ count: number; revenue: number }> {
   const [tally] = await db
     .select({ count: count(), revenue: sumOf(payments.amount) })
     .from(payments)
-    .where(revenueWhere(range));
+    .where(revenueWhere(filter));
   return tally ?? { count: 0, revenue: 0 };
 }
