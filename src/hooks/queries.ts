@@ -6,11 +6,13 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
+import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
+import { readReport, topCustomersPage, trendPointsPage } from '@/db/repos/reports';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
@@ -46,6 +48,12 @@ export const queries = {
   orderTally: live('orderTally', tallyOrders, ORDERS),
   takings: live('takings', takingsPage, ORDERS),
   takingsTally: live('takingsTally', tallyTakings, ORDERS),
+  report: live('report', readReport, ORDERS_AND_ITEMS),
+  trendPoints: live('trendPoints', trendPointsPage, ORDERS),
+  topCustomers: live('topCustomers', topCustomersPage, ORDERS),
+  topItems: live('topItems', topItemsPage, ORDERS_AND_ITEMS),
+  itemSales: live('itemSales', readItemSales, ORDERS_AND_ITEMS),
+  soldLines: live('soldLines', soldLinesPage, ORDERS_AND_ITEMS),
   customer: live('customer', readCustomer, ORDERS),
   customers: live('customers', customersPage, ORDERS),
   customerCount: live('customerCount', customerCount, ORDERS),

@@ -17,7 +17,11 @@ export interface Formatter {
   day(day: Day): string;
   /** `Tomorrow`, or `15 Jan` within this year. */
   nearDay(day: Day, today: Day): string;
+  /** `15 Jan`, `Jan 2027` or `Jan`. */
+  dateAs(pattern: 'dayThisYear' | 'monthOfYear' | 'monthAlone', day: Day): string;
   range(range: DayRange): string;
+  /** Says the month and the year once where it can: `1–8 Dec 2026`. */
+  briefRange(range: DayRange): string;
 }
 
 export function formatterFor(language: Language, currency: Currency): Formatter {
@@ -55,9 +59,19 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
       const thisYear = day.slice(0, 4) === today.slice(0, 4);
       return thisYear ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
     },
+    dateAs: (pattern, day) => t(`calendar.${pattern}`, partsOf(day)),
     range({ from, to }) {
       if (isAllTime({ from, to })) return t('calendar.allTime');
       return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
+    },
+    briefRange({ from, to }) {
+      const [first, last] = [partsOf(from), partsOf(to)];
+      if (from === to) return fullDay(from);
+      if (first.year !== last.year) return `${fullDay(from)} – ${fullDay(to)}`;
+      const ends =
+        first.month === last.month ? [{ ...last, day: `${first.day}–${last.day}` }] : [first, last];
+      const days = ends.map((parts) => t('calendar.dayThisYear', parts)).join(' – ');
+      return t('calendar.daysOfYear', { days, year: last.year });
     },
   };
 }

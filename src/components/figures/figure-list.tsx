@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BlankState } from '@/components/ui/blank-state';
 import { FigureCard } from '@/components/ui/figure-card';
 import { PagedList } from '@/components/ui/paged-list';
-import { Header, Screen } from '@/components/ui/screen';
+import { Header, Screen, type HeaderProps } from '@/components/ui/screen';
 import type { Tone } from '@/constants/theme';
 import type { PagedAnswer } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
@@ -13,7 +13,8 @@ import type { DayRange } from '@/lib/periods';
 interface Props<T> {
   title: string;
   range?: DayRange;
-  figure: { label: string; amount: number; tone: Tone } | undefined;
+  figure?: { label: string; amount: number; tone: Tone };
+  action?: HeaderProps['action'];
   answer: PagedAnswer<T>;
   renderRow(row: T): ReactNode;
   whenEmpty?: ReactElement;
@@ -24,6 +25,7 @@ export function FigureList<T extends { id: string }>({
   title,
   range,
   figure,
+  action,
   whenEmpty,
   ...list
 }: Props<T>): ReactNode {
@@ -31,7 +33,7 @@ export function FigureList<T extends { id: string }>({
   const { format } = useShop();
   return (
     <Screen>
-      <Header title={title} subtitle={range && format.range(range)} />
+      <Header title={title} subtitle={range && format.range(range)} action={action} />
       <PagedList
         {...list}
         lead={figure && <FigureCard {...figure} />}

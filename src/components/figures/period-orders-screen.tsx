@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +13,24 @@ import { FigureList } from './figure-list';
 export function PeriodOrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const range = useLinkedRange();
-  const linkedStatus = useLocalSearchParams().status;
-  const status = STATUS_STEPS.find((step) => step === linkedStatus);
-  const tally = useLive(queries.orderTally, { range, status }).data;
+  const link = useLocalSearchParams();
+  const status = STATUS_STEPS.find((step) => step === link.status);
+  const customerId = link.customer?.toString();
+  const tally = useLive(queries.orderTally, { range, status, customerId }).data;
+  const orders = useLivePages(queries.orders, { range, status, customerId });
+  const kind = status ? t(`status.${status}`) : t('dashboard.orderValue');
   return (
     <FigureList
-      title={status ? t(`status.${status}`) : t('dashboard.orderValue')}
+      title={customerId ? (orders.data?.[0]?.customerName ?? '') : kind}
+      action={
+        customerId
+          ? {
+              label: t('reports.openCustomer'),
+              glyph: 'person',
+              onPress: () => router.navigate(`/customers/${customerId}`),
+            }
+          : undefined
+      }
       range={range}
       figure={
         tally && {
@@ -27,7 +39,7 @@ export function PeriodOrdersScreen(): ReactNode {
           tone: 'brand',
         }
       }
-      answer={useLivePages(queries.orders, { range, status })}
+      answer={orders}
       renderRow={renderOrderRow}
     />
   );

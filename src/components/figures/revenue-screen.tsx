@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentRow } from '@/components/payments/payment-row';
 import { useLinkedRange } from '@/components/periods/use-linked-range';
+import { PAYMENT_METHODS } from '@/contract/records';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
 import { orderLabel } from '@/lib/order-number';
@@ -13,10 +14,12 @@ import { FigureList } from './figure-list';
 export function RevenueScreen(): ReactNode {
   const { t } = useTranslation();
   const range = useLinkedRange();
-  const tally = useLive(queries.takingsTally, range).data;
+  const linkedMethod = useLocalSearchParams().method;
+  const method = PAYMENT_METHODS.find((known) => known === linkedMethod);
+  const tally = useLive(queries.takingsTally, { ...range, method }).data;
   return (
     <FigureList
-      title={t('dashboard.revenue')}
+      title={method ? t(`payments.${method}`) : t('dashboard.revenue')}
       range={range}
       figure={
         tally && {
@@ -25,7 +28,7 @@ export function RevenueScreen(): ReactNode {
           tone: 'green',
         }
       }
-      answer={useLivePages(queries.takings, range)}
+      answer={useLivePages(queries.takings, { ...range, method })}
       renderRow={(taking) => (
         <PaymentRow
           payment={taking}

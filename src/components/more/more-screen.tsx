@@ -20,6 +20,15 @@ export function MoreScreen(): ReactNode {
     <Screen>
       <Header isTab title={t('shell.more')} subtitle={profile?.name} />
       <ScrollBody>
+        <RowCard>
+          <LinkRow
+            glyph="stats-chart"
+            tone="green"
+            title={t('reports.title')}
+            caption={t('reports.summary')}
+            onPress={() => router.navigate('/reports')}
+          />
+        </RowCard>
         <Section title={t('profile.settings')}>
           <RowCard>
             <LinkRow

@@ -6,9 +6,9 @@ import { daysOf, type DayRange } from '@/lib/periods';
 
 const linkedRange = z.object({ from: z.iso.date(), to: z.iso.date() });
 
-/** The period in the route's `from` and `to`; this month if a link's dates make no sense. */
-export function useLinkedRange(): DayRange {
+/** The period in the route's `from` and `to`; `otherwise` if a link has no sensible dates. */
+export function useLinkedRange(otherwise: 'month' | 'allTime' = 'month'): DayRange {
   const { today } = useShop();
   const { from, to } = useLocalSearchParams();
-  return linkedRange.safeParse({ from, to }).data ?? daysOf({ name: 'month' }, today);
+  return linkedRange.safeParse({ from, to }).data ?? daysOf({ name: otherwise }, today);
 }

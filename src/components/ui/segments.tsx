@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER, DEPTH, SIZE, SPACE } from '@/constants/theme';
 import { themed } from '@/hooks/use-scheme';
@@ -27,8 +28,20 @@ export function Segments<T extends string>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const [places, measure] = usePlaces();
+  const track = useRef<ScrollView>(null);
+  const trackWidth = useRef(0);
+  const still = useReducedMotion();
+  const chosen = places[value];
+  // Bringing the choice to the middle shows the ones beyond it.
+  useEffect(() => {
+    if (!chosen || !trackWidth.current) return;
+    const x = Math.max(0, chosen.x - (trackWidth.current - chosen.width) / 2);
+    track.current?.scrollTo({ x, animated: !still });
+  }, [chosen, still]);
   return (
     <ScrollView
+      ref={track}
+      onLayout={({ nativeEvent }) => (trackWidth.current = nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -36,7 +49,7 @@ export function Segments<T extends string>({
       contentContainerStyle={layout.grow}
     >
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        <SliderMark place={places[value]} style={styles.mark}>
+        <SliderMark place={chosen} style={styles.mark}>
           <View style={styles.thumb} />
         </SliderMark>
         {options.map((option) => (

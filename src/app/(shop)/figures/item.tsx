@@ -1,0 +1,1 @@
+export { ItemSalesScreen as default } from '@/components/figures/item-sales-screen';

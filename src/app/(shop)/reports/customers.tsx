@@ -1,0 +1,1 @@
+export { TopCustomersScreen as default } from '@/components/reports/ranking-screens';

@@ -1,0 +1,1 @@
+export { TopItemsScreen as default } from '@/components/reports/ranking-screens';
