@@ -19,7 +19,7 @@ export interface Plot {
 }
 
 /** Room for the marker on a point at the very edge. */
-const MARGIN = 8;
+export const PLOT_MARGIN = 8;
 const LEVELS = 4;
 
 /** `unit` is one whole rupee, or dollar, in minor units: the least that the axis spans. */
@@ -29,10 +29,10 @@ export function plotOf(
   unit: number,
 ): Plot {
   const amounts = points.map(({ amount }) => amount);
-  const toX = scaleLinear([0, points.length - 1], [MARGIN, width - MARGIN]);
+  const toX = scaleLinear([0, points.length - 1], [PLOT_MARGIN, width - PLOT_MARGIN]);
   const toY = scaleLinear(
     [Math.min(0, ...amounts), Math.max(LEVELS * unit, ...amounts)],
-    [height - MARGIN, MARGIN],
+    [height - PLOT_MARGIN, PLOT_MARGIN],
   ).nice(LEVELS);
 
   const pairs = amounts.map((amount, index): [number, number] => [toX(index), toY(amount)]);
@@ -50,22 +50,31 @@ export function nearestSpot(spots: readonly Spot[], x: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
+export interface LabelPlace {
+  index: number;
+  left: number;
+  width: number;
+}
+
 /**
- * The evenly spaced spots that have room for a label of this width centred under them, when a
- * label may reach `overhang` past the first spot or the last.
+ * Evenly spaced places for labels, each centred under its spot and at most `overhang` past the
+ * first spot or the last. They are narrower than `width` where fewer than two would fit.
  */
-export function spotsToLabel(
+export function labelsUnder(
   spots: readonly Spot[],
-  labelWidth: number,
-  overhang: number,
-): number[] {
+  width: number,
+  overhang: { start: number; end: number },
+): LabelPlace[] {
   const [first, second] = spots;
-  if (!first || !second) return first ? [0] : [];
-  const pitch = second.x - first.x;
-  const clearOfEdge = Math.max(0, Math.ceil((labelWidth / 2 - overhang) / pitch));
-  const step = Math.ceil(labelWidth / pitch);
-  const last = spots.length - 1 - clearOfEdge;
-  return spots.flatMap((_, index) =>
-    index >= clearOfEdge && index <= last && (last - index) % step === 0 ? [index] : [],
-  );
+  const pitch = first && second ? second.x - first.x : 0;
+  if (pitch <= 0) return [];
+
+  const spotsWithin = (distance: number): number => Math.max(0, Math.ceil(distance / pitch));
+  const earliest = spotsWithin(width / 2 - overhang.start);
+  const latest = spots.length - 1 - spotsWithin(width / 2 - overhang.end);
+  const step = spotsWithin(width);
+  const places = spots
+    .map(({ x }, index) => ({ index, left: x - width / 2, width }))
+    .filter(({ index }) => index >= earliest && index <= latest && (latest - index) % step === 0);
+  return places.length > 1 ? places : labelsUnder(spots, width * 0.9, overhang);
 }

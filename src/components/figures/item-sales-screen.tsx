@@ -10,6 +10,7 @@ import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
+import { fromLinkText } from '@/lib/link-text';
 import { orderLabel } from '@/lib/order-number';
 
 import { FigureList } from './figure-list';
@@ -17,7 +18,8 @@ import { FigureList } from './figure-list';
 export function ItemSalesScreen(): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
-  const filter = { range: useLinkedRange(), item: String(useLocalSearchParams().item ?? '') };
+  const item = fromLinkText(String(useLocalSearchParams().item ?? ''));
+  const filter = { range: useLinkedRange(), item };
   const sales = useLive(queries.itemSales, filter).data ?? undefined;
   return (
     <FigureList

@@ -56,7 +56,7 @@ export function LinePlot({ description, points, names, marked, onMark }: Props):
         >
           {width > 0 && <Drawing plot={plot} width={width} marked={marked} />}
         </View>
-        <DateAxis spots={width > 0 ? plot.spots : []} names={names} width={width} />
+        <DateAxis spots={plot.spots} names={names} />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { PaymentMethod, Status } from '@/contract/records';
+import { toLinkText } from '@/lib/link-text';
 import type { DayRange } from '@/lib/periods';
 
 // Each opens the records that add up to one of a report's figures.
@@ -17,7 +18,7 @@ export function openOrders(
 }
 
 export function openItemSales(range: DayRange, item: string): void {
-  router.navigate({ pathname: '/figures/item', params: { ...range, item } });
+  router.navigate({ pathname: '/figures/item', params: { ...range, item: toLinkText(item) } });
 }
 
 export function openUnpaid(range?: DayRange): void {

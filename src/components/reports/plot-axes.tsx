@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
+import { useScheme } from '@/hooks/use-scheme';
 import { useShop } from '@/hooks/use-shop';
-import { spotsToLabel, type Plot } from '@/lib/plot';
+import { labelsUnder, PLOT_MARGIN, type Plot } from '@/lib/plot';
 
 // Labels are the kit's text and not SVG's, so that each script gets its own face. Their negative
 // margins stack them at the axis's start, where they size it as absolute ones would not.
@@ -12,8 +13,8 @@ import { spotsToLabel, type Plot } from '@/lib/plot';
 const LEVEL_HEIGHT = 24;
 const LETTER_WIDTH = 7;
 const LARGEST_TEXT = 1.3;
-/** The card's padding, and most of the plot's own margin. */
-const OVERHANG = SPACE.lg + SPACE.xs + 2;
+/** A date may reach under the amounts, and into the card's padding. */
+const OVERHANG = { start: 36, end: 22 };
 
 function AxisLabel({ children }: { children: string }): ReactNode {
   return (
@@ -36,23 +37,19 @@ export function AmountAxis({ levels, unit }: Pick<Plot, 'levels'> & { unit: numb
   );
 }
 
-interface DateProps extends Pick<Plot, 'spots'> {
-  names: readonly string[];
-  width: number;
-}
-
-export function DateAxis({ spots, names, width }: DateProps): ReactNode {
+export function DateAxis({
+  spots,
+  names,
+}: Pick<Plot, 'spots'> & { names: readonly string[] }): ReactNode {
+  const { ink } = useScheme();
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const letters = Math.max(...names.map((name) => name.length));
-  // Past two fifths of the axis a name takes two lines, so that there is room for two names.
-  const room = Math.min(letters * LETTER_WIDTH * textScale + 2, width * 0.4);
+  const places = labelsUnder(spots, letters * LETTER_WIDTH * textScale + SPACE.xs, OVERHANG);
   return (
     <View aria-hidden style={styles.dates}>
-      {spotsToLabel(spots, room, OVERHANG).map((index) => (
-        <View
-          key={index}
-          style={{ width: room, marginRight: -room, left: (spots[index]?.x ?? 0) - room / 2 }}
-        >
+      {places.map(({ index, left, width }) => (
+        <View key={index} style={{ left, width, marginRight: -width }}>
+          <View style={[styles.tick, { backgroundColor: ink.muted }]} />
           <AxisLabel>{names[index] ?? ''}</AxisLabel>
         </View>
       ))}
@@ -67,5 +64,11 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  dates: { flexDirection: 'row', minHeight: SPACE.lg },
+  dates: {
+    flexDirection: 'row',
+    minHeight: SPACE.xl,
+    marginTop: -PLOT_MARGIN,
+    pointerEvents: 'none',
+  },
+  tick: { alignSelf: 'center', width: 1, height: SPACE.xs, marginBottom: SPACE.xs },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,7 +42,8 @@ export function ReportsScreen(): ReactNode {
 }
 
 function ReportBody({ data: report, failed, retry }: Answer<Report>): ReactNode {
-  const { t } = useTranslation();
+  // The revenue fills the screen, so it is painted without waiting for the lists under it.
+  const below = useDeferredValue(report, null);
   if (failed) return <LoadFailure retry={retry} />;
   if (!report) return <PlaceholderRows />;
   if (!report.shopHasOrders) return <NoOrders />;
@@ -50,21 +51,29 @@ function ReportBody({ data: report, failed, retry }: Answer<Report>): ReactNode 
     <ScrollBody>
       <RevenueCard report={report} />
       {report.revenue.count > 0 && <MethodsSection report={report} />}
-      {report.orders.count > 0 ? (
-        <>
-          <StatusSection report={report} />
-          <TopCustomers report={report} />
-          <TopItems report={report} />
-        </>
-      ) : (
-        <BlankState
-          glyph="calendar-outline"
-          title={t('reports.noOrders')}
-          body={t('reports.noOrdersBody')}
-        />
-      )}
-      <UnpaidSection report={report} />
+      {below && <OrderSections report={below} />}
+      {below && <UnpaidSection report={below} />}
     </ScrollBody>
+  );
+}
+
+function OrderSections({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  if (report.orders.count === 0) {
+    return (
+      <BlankState
+        glyph="calendar-outline"
+        title={t('reports.noOrders')}
+        body={t('reports.noOrdersBody')}
+      />
+    );
+  }
+  return (
+    <>
+      <StatusSection report={report} />
+      <TopCustomers report={report} />
+      <TopItems report={report} />
+    </>
   );
 }
 

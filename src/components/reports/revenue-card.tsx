@@ -51,6 +51,8 @@ export function RevenueCard({ report }: { report: Report }): ReactNode {
 function ChangeBadge({ before, now }: Comparison): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
+  // Up from nothing would only repeat the figure.
+  if (before === 0) return null;
   if (now === before) return <Badge tone="neutral" label={t('reports.level')} />;
   const percent = percentChange(before, now);
   const change = percent ? `${format.count(percent)}%` : format.money(Math.abs(now - before));

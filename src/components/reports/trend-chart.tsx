@@ -47,7 +47,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactNode {
       {/* Above the line, where the hand that touches it does not hide the answer. */}
       <View style={layout.line}>
         <Tappable onPress={() => openPayments(point)} style={[layout.line, styles.reading]}>
-          <View style={[layout.fill, layout.flow, layout.apart]}>
+          <View style={layout.fill}>
             <Text variant="caption" ink="neutral">
               {pointName(format, grain, point)}
             </Text>
@@ -79,6 +79,7 @@ const useStyles = themed((scheme) => ({
     flex: 1,
     minHeight: SIZE.target,
     paddingHorizontal: SPACE.md,
+    paddingVertical: 2,
     borderRadius: CORNER.control,
     backgroundColor: scheme.inset,
   },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureList } from '@/components/figures/figure-list';
 import { useLinkedRange } from '@/components/periods/use-linked-range';
 import { Money } from '@/components/ui/money';
-import { LinkRow } from '@/components/ui/row';
+import { Row } from '@/components/ui/row';
 import { queries } from '@/hooks/queries';
 import { useLivePages } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
@@ -25,7 +25,7 @@ export function TrendScreen(): ReactNode {
       range={span}
       answer={useLivePages(queries.trendPoints, span)}
       renderRow={(point) => (
-        <LinkRow
+        <Row
           title={pointName(format, grain, point)}
           figure={<Money amount={point.amount} ink={point.amount ? 'text' : 'muted'} />}
           onPress={() => openPayments(point)}

@@ -44,7 +44,8 @@ export const records: string[] = [
   'create index summaries_by_number on order_summaries (number)',
   `create index summaries_by_date on order_summaries
     (${listOrder}, status, total, balance, customer_id)`,
-  `create index summaries_by_status on order_summaries (status, ${listOrder}, payment_status)`,
+  `create index summaries_by_status on order_summaries
+    (status, ${listOrder}, payment_status, total, balance)`,
   `create index summaries_by_payment on order_summaries (payment_status, ${listOrder}, status)`,
   `create index summaries_by_customer on order_summaries (customer_id, ${listOrder}, total, balance)`,
   `create index summaries_owing on order_summaries (${listOrder}, total, balance) where balance > 0`,

@@ -46,7 +46,7 @@ export const reports = {
   },
   topCustomers: { en: 'Top customers', si: 'හොඳම ගනුදෙනුකරුවන්', ta: 'சிறந்த வாடிக்கையாளர்கள்' },
   byOrderValue: { en: 'By value of orders', si: 'ඇණවුම් වටිනාකම අනුව', ta: 'ஆர்டர் பெறுமதிப்படி' },
-  openCustomer: { en: 'Customer details', si: 'ගනුදෙනුකරුගේ විස්තර', ta: 'வாடிக்கையாளர் விபரம்' },
+  openCustomer: { en: 'Customer details', si: 'ගනුදෙනුකරුගේ විස්තර', ta: 'வாடிக்கையாளர் விவரம்' },
   topItems: { en: 'Top items', si: 'වැඩිපුරම විකිණුණු අයිතම', ta: 'அதிகம் விற்ற பொருட்கள்' },
   beforeDiscounts: { en: 'Before discounts', si: 'වට්ටම්වලට පෙර', ta: 'தள்ளுபடிக்கு முன்' },
   sold: { en: '{{quantity}} sold', si: '{{quantity}} විකිණුණා', ta: '{{quantity}} விற்றது' },
