@@ -8,6 +8,7 @@ const inNode = (name) => ({
   moduleNameMapper,
   modulePathIgnorePatterns,
   // d3 ships as ES modules only.
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
 });
 
@@ -18,6 +19,7 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   moduleNameMapper,
   modulePathIgnorePatterns,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap)',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
