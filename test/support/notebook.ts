@@ -12,7 +12,7 @@ import { buyer, entry } from './shop';
 
 const HOUR = 3_600_000;
 // A few days before clocks change in America, and some weeks before Europe's.
-const OPENING = Date.UTC(2027, 2, 8);
+export const OPENING = Date.UTC(2027, 2, 8);
 
 export const sum = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
 const localDay = (time) => new Date(time).toLocaleDateString('sv');

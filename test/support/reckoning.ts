@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { anyRange, sum } from './notebook';
+import { anyRange, OPENING, sum } from './notebook';
 
 // What the paper notebook says about a period. It shares no date or money code with the app.
 
@@ -36,6 +36,31 @@ export const anyPeriod = fc.oneof(
   },
   anyRange.map((range) => ({ name: 'custom', range })),
 );
+
+/**
+ * Random orders seldom fall beside a period's midnight. These are the actions of a part-paid order
+ * in each hour of the three days around `day`, and the periods that start or end among them.
+ */
+export function everyHourAround(day) {
+  const [year, month, date] = partsOf(day);
+  const eve = dayAt(year, month, date - 1);
+  const hoursUntilEve = (Date.parse(eve) - OPENING) / 3_600_000;
+  const actions = Array.from({ length: 72 }, (_, hour) => ({
+    kind: 'place',
+    which: 0,
+    hours: hour ? 1 : hoursUntilEve,
+    customer: 'Nimal',
+    lines: [{ name: 'Cake', qty: 1000, unitPrice: 100_00 + hour }],
+    discount: 0,
+    deliveryFee: 0,
+    share: 0.5,
+  }));
+  const names = ['today', 'week', 'month', 'lastMonth'];
+  return [
+    actions,
+    [eve, day, dayAfter(day)].flatMap((today) => names.map((name) => [{ name }, today])),
+  ];
+}
 
 /** The period's orders and their lines by the order's day, and its payments by their own. */
 export function reckon(notebook, period, today) {

@@ -9,7 +9,7 @@ import { readReport } from '@/db/repos/reports';
 import { daysOf } from '@/lib/periods';
 
 import { anyActions, playOnPaperToo, sum } from '../support/notebook';
-import { anyPeriod, anyToday, dayAfter, reckon } from '../support/reckoning';
+import { anyPeriod, anyToday, dayAfter, everyHourAround, reckon } from '../support/reckoning';
 import { EVERYTHING, openShop } from '../support/shop';
 
 const ids = (records) => records.map(({ id }) => id).sort();
@@ -111,12 +111,18 @@ const CHECKS = [
   unpaidListAgrees,
 ];
 
-// Within the notebook's weeks Los Angeles skips 2 am, Havana skips midnight, and Santiago goes back.
-test.each(['Asia/Colombo', 'America/Los_Angeles', 'America/Havana', 'America/Santiago'])(
-  'in %s, every account of any period agrees with a notebook',
-  async (zone) => {
+const anyQuestions = fc.array(fc.tuple(anyPeriod, anyToday), { minLength: 5, maxLength: 5 });
+
+// Colombo's clocks never change. Los Angeles skips 2 am, Havana skips midnight, Santiago goes back.
+test.each([
+  ['Asia/Colombo', '2027-04-01'],
+  ['America/Los_Angeles', '2027-03-14'],
+  ['America/Havana', '2027-03-14'],
+  ['America/Santiago', '2027-04-04'],
+])(
+  'in %s, every account of any period agrees with a notebook, around %s too',
+  async (zone, day) => {
     setTimeZone(zone);
-    const anyQuestions = fc.array(fc.tuple(anyPeriod, anyToday), { minLength: 5, maxLength: 5 });
     const property = fc.asyncProperty(anyActions, anyQuestions, async (actions, questions) => {
       const shop = await openShop();
       const notebook = await playOnPaperToo(shop, actions);
@@ -127,6 +133,6 @@ test.each(['Asia/Colombo', 'America/Los_Angeles', 'America/Havana', 'America/San
         for (const check of CHECKS) await check({ shop, period, today, range, paper, report });
       }
     });
-    await fc.assert(property, { seed: 3, numRuns: 12 });
+    await fc.assert(property, { seed: 3, numRuns: 12, examples: [everyHourAround(day)] });
   },
 );
