@@ -23,7 +23,11 @@ export interface Formatter {
   due(day: Day, today: Day): string;
   /** `Today, 14:05`. */
   moment(time: number, today: Day): string;
+  /** `15 Jan`, `Jan 2027` or `Jan`. */
+  dateAs(pattern: 'dayThisYear' | 'monthOfYear' | 'monthAlone', day: Day): string;
   range(range: DayRange): string;
+  /** Says the month and the year once where it can: `1–8 Dec 2026`. */
+  briefRange(range: DayRange): string;
 }
 
 export function formatterFor(language: Language, currency: Currency): Formatter {
@@ -67,9 +71,19 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     moment: (time, today) => `${nearDay(dayOf(time), today)}, ${dayjs(time).format('HH:mm')}`,
     due: (day, today) =>
       t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
+    dateAs: (pattern, day) => t(`calendar.${pattern}`, partsOf(day)),
     range({ from, to }) {
       if (isAllTime({ from, to })) return t('calendar.allTime');
       return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
+    },
+    briefRange({ from, to }) {
+      const [first, last] = [partsOf(from), partsOf(to)];
+      if (from === to) return fullDay(from);
+      if (first.year !== last.year) return `${fullDay(from)} – ${fullDay(to)}`;
+      const ends =
+        first.month === last.month ? [{ ...last, day: `${first.day}–${last.day}` }] : [first, last];
+      const days = ends.map((parts) => t('calendar.dayThisYear', parts)).join(' – ');
+      return t('calendar.daysOfYear', { days, year: last.year });
     },
   };
 }

@@ -18,6 +18,7 @@ import { progress } from './progress';
 import { purchases } from './purchases';
 import { replaced } from './replaced';
 import { restore } from './restore';
+import { reports } from './reports';
 import { shell } from './shell';
 import { status } from './status';
 import { sync } from './sync';
@@ -42,6 +43,7 @@ export const STRINGS = {
   replaced,
   restore,
   purchases,
+  reports,
   shell,
   status,
   sync,
