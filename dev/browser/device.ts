@@ -3,6 +3,7 @@ import { phone } from '@/device';
 
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
+import { browserPrinter } from './printer';
 
 const nothing = (): void => undefined;
 
@@ -15,5 +16,7 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
+  printer: browserPrinter,
+  hasWhatsApp: async () => false,
   files: browserFiles,
 };

@@ -64,6 +64,7 @@ function inventCustomer(tx: Tx, dice: Dice, createdAt: number): Unstamped<'custo
     address: dice.chance(0.7) ? address : null,
     notes: null,
     saved: true,
+    language: null,
     createdAt,
   };
 }

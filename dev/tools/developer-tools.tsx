@@ -5,6 +5,7 @@ import { useEntitlement } from '@/stores/entitlement';
 import type { ReactNode } from 'react';
 
 import { useFaults } from './faults';
+import { ReceiptSwitches } from './receipt-switches';
 import { ShopLoader } from './shop-loader';
 
 export function DeveloperTools(): ReactNode {
@@ -28,6 +29,7 @@ export function DeveloperTools(): ReactNode {
             checked={faults.nextWriteFails}
             onChange={(nextWriteFails) => useFaults.setState({ nextWriteFails })}
           />
+          <ReceiptSwitches />
         </Card>
       </Section>
     </>

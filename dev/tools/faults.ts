@@ -1,12 +1,15 @@
 import type { Device } from '@/contract/device';
 import { create } from 'zustand';
 
+import { switchedForReceipts } from './receipt-switches';
+
 /** Failures that Developer tools can switch on. */
 export const useFaults = create(() => ({ nextWriteFails: false }));
 
 export function withFaults(device: Device): Device {
   return {
     ...device,
+    ...switchedForReceipts(device),
     async openDatabase() {
       const connection = await device.openDatabase();
       return {

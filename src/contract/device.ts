@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Printer } from './printer';
 import type { Day, Language } from './records';
 
 export type SqlValue = string | number | null;
@@ -54,5 +55,7 @@ export interface Device {
   secrets: Secrets;
   haptics: Haptics;
   calendar: Calendar;
+  printer: Printer;
+  hasWhatsApp(): Promise<boolean>;
   files: Files;
 }

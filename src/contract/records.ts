@@ -54,6 +54,8 @@ export const RECORD_SHAPES = {
     notes: note,
     /** False for a one-off buyer, who stays on the order but is not listed or offered. */
     saved: z.boolean(),
+    /** The one last chosen for what they are sent. Null follows the app's language. */
+    language: z.enum(LANGUAGES).nullable().default(null),
     createdAt: instant,
   }),
   item: z.object({

@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '@/contract/record-types';
-import type { PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
+import type { Language, PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
 import type { Flaw } from '@/lib/order-rules';
 
 // The columns, for typed queries. `migrations/` creates the tables and their indexes.
@@ -36,6 +36,7 @@ export const customers = sqliteTable('customers', {
   ...contact,
   notes: text('notes'),
   saved: flag('saved'),
+  language: text('language').$type<Language>(),
   createdAt: integer('created_at').notNull(),
   nameKey: text('name_key').notNull(),
   phoneKey: text('phone_key').notNull(),

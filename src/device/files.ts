@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '@/contract/device';
 
+import { storableName } from './file-name';
+
 let outbox: Directory | undefined;
 let openSheet: Promise<void> | undefined;
 
@@ -17,13 +19,14 @@ function emptiedOutbox(): Directory {
 export const phoneFiles: Files = {
   create(name, mimeType) {
     outbox ??= emptiedOutbox();
-    const file = new File(outbox, randomUUID(), name);
+    const file = new File(outbox, randomUUID(), storableName(name));
     file.create({ intermediates: true });
     return {
       append: (bytes) => file.write(bytes, { append: true }),
+      // iOS takes the type from the name's extension, and never reads the `UTI` option.
       // expo-sharing throws on a second call while its sheet is open.
       share: () =>
-        (openSheet ??= shareAsync(file.uri, { mimeType, dialogTitle: name }).finally(() => {
+        (openSheet ??= shareAsync(file.uri, { mimeType, dialogTitle: file.name }).finally(() => {
           openSheet = undefined;
         })),
     };

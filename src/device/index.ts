@@ -6,7 +6,9 @@ import { phoneCalendar } from './calendar';
 import { openPhoneDatabase } from './database';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
+import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
+import { phoneHasWhatsApp } from './whatsapp';
 
 export const phone: Device = {
   openDatabase: openPhoneDatabase,
@@ -14,5 +16,7 @@ export const phone: Device = {
   secrets: phoneSecrets,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
+  printer: phonePrinter,
+  hasWhatsApp: phoneHasWhatsApp,
   files: phoneFiles,
 };

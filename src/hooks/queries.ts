@@ -11,6 +11,7 @@ import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
+import { readReceiptRecords } from '@/db/repos/receipts';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
@@ -41,6 +42,7 @@ export const queries = {
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),
   order: live('order', readOrder, ORDERS_AND_ITEMS),
+  receipt: live('receipt', readReceiptRecords, [...ORDERS_AND_ITEMS, 'profile']),
   orders: live('orders', ordersPage, ORDERS),
   orderCount: live('orderCount', orderCount, ORDERS),
   orderTally: live('orderTally', tallyOrders, ORDERS),

@@ -18,7 +18,7 @@ export function typedNumber(read: (typed: string) => Reading): z.ZodType<number,
 export const typedAmount = (currency: Currency): z.ZodType<number, string> =>
   typedNumber((typed) => readAmount(typed, currency));
 
-export const customerFields = RECORD_SHAPES.customer.omit({ createdAt: true });
+export const customerFields = RECORD_SHAPES.customer.omit({ language: true, createdAt: true });
 export type CustomerEntry = z.output<typeof customerFields>;
 
 export const itemFields = (currency: Currency) =>

@@ -1,15 +1,9 @@
 import type { Glyph } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
-import type { PaymentStatus, Status } from '@/contract/records';
+import type { Status } from '@/contract/records';
 
 export const STATUS_LOOK: Record<Status, { tone: Tone; glyph: Glyph }> = {
   New: { tone: 'blue', glyph: 'receipt' },
   Processing: { tone: 'violet', glyph: 'hourglass' },
   Delivered: { tone: 'brand', glyph: 'bag-check' },
-};
-
-export const PAYMENT_TONE: Record<PaymentStatus, Tone> = {
-  Unpaid: 'red',
-  Partial: 'amber',
-  Paid: 'green',
 };

@@ -6,13 +6,14 @@ import { Badge } from '@/components/ui/badge';
 import { Money } from '@/components/ui/money';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
+import { PAYMENT_TONE } from '@/constants/payment-tone';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
 import { isOverdue } from '@/lib/status';
 
-import { PAYMENT_TONE, STATUS_LOOK } from './order-look';
+import { STATUS_LOOK } from './order-look';
 
 export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
+import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts/receipt-buttons';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
@@ -12,7 +13,7 @@ import { FigureCard } from '@/components/ui/figure-card';
 import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
 import { LinkRow } from '@/components/ui/row';
-import { Footer, Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Payment } from '@/contract/records';
@@ -113,13 +114,10 @@ function OrderPage({ order }: { order: Order }): ReactNode {
             </RowCard>
           </Section>
         )}
+        <GenerateReceiptButton orderId={order.id} />
         <OrderActions order={order} />
       </ScrollBody>
-      {balance > 0 && (
-        <Footer>
-          <Button {...addPayment} />
-        </Footer>
-      )}
+      <ShareReceiptFooter orderId={order.id} mainAction={balance > 0 ? addPayment : undefined} />
       {sheet && <PaymentSheet order={order} {...sheet} onClose={() => setSheet(null)} />}
     </Screen>
   );

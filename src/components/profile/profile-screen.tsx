@@ -56,6 +56,13 @@ function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies
       <Section title={t('profile.receipts')}>
         <Card>
           <FormField
+            name="bankDetails"
+            label={t('receipts.bankDetails')}
+            placeholder={t('receipts.bankDetailsHint')}
+            hint={t('receipts.bankDetailsUse')}
+            multiline
+          />
+          <FormField
             name="receiptFooter"
             label={t('profile.receiptFooter')}
             placeholder={t('profile.receiptFooterHint')}

@@ -8,7 +8,7 @@ export const records: string[] = [
     currency text not null, receipt_footer text, bank_details text) strict`,
 
   `create table customers (${synced}, name text not null, phone text, address text, notes text,
-    saved integer not null, created_at integer not null,
+    saved integer not null, language text, created_at integer not null,
     name_key text not null, phone_key text not null) strict`,
   'create index customers_by_name on customers (name_key, phone_key, saved, deleted)',
 

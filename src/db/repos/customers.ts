@@ -110,7 +110,9 @@ export async function recogniseCustomer(
 
 export async function saveCustomer(tx: Tx, id: string, entry: CustomerEntry): Promise<void> {
   const before = await recordById(tx.db, 'customer', id);
-  await tx.save('customer', [{ ...entry, id, createdAt: before?.createdAt ?? tx.now }]);
+  await tx.save('customer', [
+    { language: null, createdAt: tx.now, ...before, ...entry, id, deleted: false },
+  ]);
 }
 
 export async function removeCustomer(tx: Tx, id: string): Promise<Reversal> {

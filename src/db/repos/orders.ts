@@ -29,7 +29,7 @@ async function customerIdFor(tx: Tx, buyer: Buyer): Promise<string> {
   if (known) return customerIdFor(tx, { id: known.id, address: buyer.address ?? known.address });
 
   const id = tx.newId();
-  await tx.save('customer', [{ ...buyer, id, notes: null, createdAt: tx.now }]);
+  await tx.save('customer', [{ ...buyer, id, notes: null, language: null, createdAt: tx.now }]);
   return id;
 }
 

@@ -11,6 +11,7 @@ import { orders } from './orders';
 import { payments } from './payments';
 import { problems } from './problems';
 import { profile } from './profile';
+import { receipts } from './receipts';
 import { shell } from './shell';
 import { status } from './status';
 import { trial } from './trial';
@@ -28,6 +29,7 @@ export const STRINGS = {
   payments,
   problems,
   profile,
+  receipts,
   shell,
   status,
   trial,

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePdfShare } from '@/components/documents/use-pdf-share';
+import { Button, type Action } from '@/components/ui/button';
+import { layout } from '@/components/ui/layout';
+import { Footer } from '@/components/ui/screen';
+import { stillThere } from '@/db/amend';
+import { readReceiptRecords } from '@/db/repos/receipts';
+import type { Printable } from '@/documents/page';
+import { receiptOf } from '@/documents/receipt';
+import { useServices } from '@/hooks/use-services';
+import { usePreferences } from '@/stores/preferences';
+
+export function GenerateReceiptButton({ orderId }: { orderId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('receipts.generate')}
+      glyph="document-text-outline"
+      look="tinted"
+      onPress={() => router.navigate(`/orders/${orderId}/receipt`)}
+    />
+  );
+}
+
+interface FooterProps {
+  orderId: string;
+  /** Without one, sharing is the screen's main action. */
+  mainAction?: Action;
+}
+
+/** Goes straight to the share sheet, with no preview. */
+export function ShareReceiptFooter({ orderId, mainAction }: FooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { book } = useServices();
+  const appLanguage = usePreferences((state) => state.language);
+
+  // Read at the tap, so that a payment saved a moment ago is on it.
+  async function compose(): Promise<Printable> {
+    const { order, business, language } = stillThere(
+      await book.read((db) => readReceiptRecords(db, orderId)),
+    );
+    return receiptOf(order, business, language ?? appLanguage);
+  }
+  const { share, busy, failure } = usePdfShare(compose, t('receipts.failed'));
+
+  return (
+    <Footer>
+      {failure}
+      <View style={layout.flow}>
+        <Button
+          label={t('receipts.shareReceipt')}
+          glyph={busy ? 'hourglass-outline' : 'share-social-outline'}
+          look={mainAction ? 'tinted' : 'filled'}
+          disabled={busy}
+          style={layout.grow}
+          onPress={share}
+        />
+        {mainAction && <Button {...mainAction} style={layout.grow} />}
+      </View>
+    </Footer>
+  );
+}

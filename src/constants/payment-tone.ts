@@ -1,0 +1,9 @@
+import type { PaymentStatus } from '@/contract/records';
+
+import type { Tone } from './theme';
+
+export const PAYMENT_TONE: Record<PaymentStatus, Tone> = {
+  Unpaid: 'red',
+  Partial: 'amber',
+  Paid: 'green',
+};
