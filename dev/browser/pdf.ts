@@ -14,7 +14,7 @@ import {
   TextRenderingMode,
   type PDFOperator,
   type PDFRef,
-} from 'pdf-lib';
+} from '@cantoo/pdf-lib';
 
 import { drawPages, type DrawnPage } from './paginate';
 

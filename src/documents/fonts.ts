@@ -11,7 +11,9 @@ const WEIGHTS = [
 ] as const;
 
 // Latin comes first, because the Sinhala face's space is nearly twice as wide.
-export const FONT_STACK = 'latin, sinhala, tamil, sans-serif';
+// Inter's alternate and tabular shapes have private codes in a PDF, so an account number or an
+// amount set in them would be nonsense when copied or read aloud.
+export const FONT_CSS = `font-family: latin, sinhala, tamil, sans-serif; font-feature-settings: 'calt' 0`;
 
 export async function embedFonts({ readFont }: Pick<Printer, 'readFont'>): Promise<EmbeddedFonts> {
   const rule = async (script: Script, face: FaceName, weight: number): Promise<string> =>

@@ -41,7 +41,7 @@ export const FRAME_CSS = `
   .row { display: flex; align-items: baseline; gap: 16px; padding: 8px 16px; border-radius: 12px }
   .row > :first-child { flex: 1 }
   .striped > :nth-child(even) { background: ${inset} }
-  .amount { flex: none; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
+  .amount { flex: none; text-align: right; white-space: nowrap }
   ${toneRules}`;
 
 const lineOf = (text: string | null): Content => text && html`<p>${text}</p>`;

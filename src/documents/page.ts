@@ -2,7 +2,7 @@ import { SCHEMES } from '@/constants/theme';
 import type { Paper } from '@/contract/printer';
 import type { Language } from '@/contract/records';
 
-import { FONT_STACK, fontRulesFor, type EmbeddedFonts } from './fonts';
+import { FONT_CSS, fontRulesFor, type EmbeddedFonts } from './fonts';
 import { html, type Markup } from './markup';
 
 export const A4: Paper = { width: 595, height: 842, margin: 32 };
@@ -31,7 +31,7 @@ const sheetCss = ({ width, height, margin }: Paper): string => `
   body {
     width: ${cssPixels(width - 2 * margin)}px;
     color: ${SCHEMES.light.ink.text};
-    font-family: ${FONT_STACK};
+    ${FONT_CSS};
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;

@@ -24,14 +24,13 @@ const { outline } = SCHEMES.light;
 const RECEIPT_CSS = `
   .rate { max-width: 32%; text-align: right }
   .lines .amount { min-width: 21% }
-  .closing { display: flex; flex-direction: row-reverse; align-items: flex-start; gap: 16px; margin-top: 16px }
-  .sums { flex: none; width: 57% }
+  .closing { display: flex; flex-flow: row-reverse wrap; align-items: flex-start; gap: 16px; margin-top: 16px }
+  .sums { min-width: 57% }
   .sums .row { padding-block: 2px }
   .sums .total { font-size: 26px; font-weight: 600 }
-  .sums .balance { flex-wrap: wrap; row-gap: 0; margin-top: 8px; padding-block: 10px; font-size: 28px; font-weight: 600 }
-  .sums .balance > :first-child { flex: auto }
+  .sums .balance { margin-top: 8px; padding-block: 10px; font-size: 28px; font-weight: 600 }
   .payments { margin-top: 6px; padding-top: 8px; border-top: 1px solid ${outline} }
-  .how-to-pay { flex: 1; padding: 12px 16px; border: 1px solid ${outline}; border-radius: 16px; font-size: 20px }`;
+  .how-to-pay { flex: 220px; padding: 12px 16px; border: 1px solid ${outline}; border-radius: 16px; font-size: 20px }`;
 
 function lineTable({ lines }: Order, { t, format }: Wording): Markup {
   const rows = lines.map(

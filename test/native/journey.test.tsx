@@ -1,20 +1,10 @@
-import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-
-import { phone } from '@/device';
-import { WiringContext } from '@/hooks/use-services';
+import { screen, within } from '@testing-library/react-native';
 
 import { keychain } from '../support/expo-secure-store';
+import { onboard, press, type } from '../support/phone-owner';
 
-configure({ asyncUtilTimeout: 60_000 });
 jest.useFakeTimers();
 
-async function press(name, role = 'button') {
-  const target = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => void fireEvent.press(target));
-}
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const balanceShows = async (text) =>
   within(await screen.findByLabelText('Balance')).findByText(text);
 
@@ -25,15 +15,7 @@ async function pay(amount) {
 }
 
 test('an owner sets up a shop, takes an order, is paid, delivers, and switches to Tamil', async () => {
-  render(
-    <WiringContext value={{ device: phone }}>
-      <ExpoRoot context={getMockContext('src/app')} location="/" />
-    </WiringContext>,
-  );
-
-  await press('English');
-  await type('Business name', 'Test Bakes');
-  await press('Start');
+  await onboard();
   expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
   expect(await screen.findByText(/20 of 20 left/)).toBeOnTheScreen();
   expect([...keychain.values()]).toMatchObject([{ keychainAccessible: 'this device only' }]);

@@ -26,6 +26,13 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-secure-store', () => jest.requireActual('../support/expo-secure-store'));
 jest.mock('expo-sqlite', () => jest.requireActual('../support/expo-sqlite'));
 
+// `standInForSharing` gives these their behaviour.
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// The web view looks its native module up as it is imported.
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 // Android's date picker looks its four native modules up as it is imported.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));

@@ -1,0 +1,27 @@
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { phone } from '@/device';
+import { A4 } from '@/documents/page';
+
+import { standInForSharing } from '../support/phone-sharing';
+
+test('a page is printed on A4 with one set of margins, and leaves no file behind', async () => {
+  const { print } = standInForSharing();
+  const pdf = await phone.printer.toPdf('<p>Cake</p>', A4);
+  const expected = Platform.select({
+    android: { html: '<p>Cake</p>', textZoom: 100 },
+    ios: {
+      html: '<p>Cake</p><style>@page { margin: 0 }</style>',
+      margins: { top: 32, right: 32, bottom: 32, left: 32 },
+    },
+  });
+  expect(print.mock.calls).toEqual([[{ width: 595, height: 842, ...expected }]]);
+  expect(new TextDecoder().decode(pdf)).toBe(expected.html);
+  expect(new File((await print.mock.results[0].value).uri).exists).toBe(false);
+});
+
+test("a font is read from the app's own file as base64", async () => {
+  standInForSharing();
+  expect(await phone.printer.readFont('Tamil-400')).toBe(btoa('a font'));
+});
