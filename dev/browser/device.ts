@@ -4,6 +4,7 @@ import { phone } from '@/device';
 import { pickBrowserFile } from './file-picker';
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
+import { browserPrinter } from './printer';
 
 const nothing = (): void => undefined;
 
@@ -18,5 +19,7 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
+  printer: browserPrinter,
+  hasWhatsApp: async () => false,
   files: browserFiles,
 };

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useFaults } from './faults';
 import { PurchasesSwitch } from './purchases-switch';
+import { ReceiptSwitches } from './receipt-switches';
 import { ShopLoader } from './shop-loader';
 
 export function DeveloperTools(): ReactNode {
@@ -25,6 +26,7 @@ export function DeveloperTools(): ReactNode {
             checked={faults.nextWriteFails}
             onChange={(nextWriteFails) => useFaults.setState({ nextWriteFails })}
           />
+          <ReceiptSwitches />
         </Card>
       </Section>
     </>

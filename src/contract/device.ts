@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FilePicker } from './picked-file';
+import type { Printer } from './printer';
 import type { Day, Language } from './records';
 
 export type SqlValue = string | number | null;
@@ -64,5 +65,7 @@ export interface Device {
   network: Network;
   haptics: Haptics;
   calendar: Calendar;
+  printer: Printer;
+  hasWhatsApp(): Promise<boolean>;
   files: Files;
 }

@@ -8,7 +8,9 @@ import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneNetwork } from './network';
+import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
+import { phoneHasWhatsApp } from './whatsapp';
 
 export const phone: Device = {
   openDatabase: openPhoneDatabase,
@@ -18,5 +20,7 @@ export const phone: Device = {
   network: phoneNetwork,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
+  printer: phonePrinter,
+  hasWhatsApp: phoneHasWhatsApp,
   files: phoneFiles,
 };

@@ -18,6 +18,7 @@ import { readProfile } from '@/db/repos/profile';
 import { replacedEditCount, replacedEditsPage } from '@/db/repos/replaced-edits';
 import { setAsidePage } from '@/db/repos/set-aside';
 import { readReport, topCustomersPage, trendPointsPage } from '@/db/repos/reports';
+import { readReceiptRecords } from '@/db/repos/receipts';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import { pendingCount, readSyncState } from '@/db/repos/sync-state';
 import type { Db, Page } from '@/db/sql';
@@ -47,7 +48,7 @@ export const queries = {
   profile: live('profile', readProfile, ['profile']),
   localState: live('localState', readLocalState, ['localState']),
   milestones: live('milestones', readMilestones, ['milestone']),
-  backupDue: live('backupDue', isBackupDue, ['milestone', 'order']),
+  backupDue: live('backupDue', isBackupDue, ['milestone', 'order', 'syncState']),
   replacedEdits: live('replacedEdits', replacedEditsPage, [
     ...ORDERS_AND_ITEMS,
     'profile',
@@ -61,6 +62,7 @@ export const queries = {
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),
   order: live('order', readOrder, ORDERS_AND_ITEMS),
+  receipt: live('receipt', readReceiptRecords, [...ORDERS_AND_ITEMS, 'profile']),
   orders: live('orders', ordersPage, ORDERS),
   orderCount: live('orderCount', orderCount, ORDERS),
   orderTally: live('orderTally', tallyOrders, ORDERS),

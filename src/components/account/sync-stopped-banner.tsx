@@ -14,7 +14,7 @@ export function SyncStoppedBanner(): ReactNode {
   const { joined, lastError, hasWaiting, setAsideCount: count } = state;
   // An account that was made only to hold Pro was never meant to sync.
   const neverSubscribed = lastError === 'plan_inactive' && !joined;
-  const stopped = lastError !== null && hasWaiting && !neverSubscribed;
+  const stopped = lastError === 'otherAccount' || (!!lastError && hasWaiting && !neverSubscribed);
   if (!stopped && count === 0) return null;
   return (
     <Banner

@@ -18,9 +18,7 @@ export function BackupPrompt(): ReactNode {
   const { t } = useTranslation();
   const { book } = useServices();
   const isDue = useLive(queries.backupDue, useShop().today).data;
-  const sync = useLive(queries.syncState).data;
-  const hasCloudSync = !sync || (sync.userId !== null && sync.lastError === null);
-  if (!isDue || hasCloudSync) return null;
+  if (!isDue) return null;
 
   const putOff = (): void =>
     void book.write((tx) => markMilestone(tx, 'backupPutOff')).catch(console.warn);

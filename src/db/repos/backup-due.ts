@@ -1,3 +1,4 @@
+import { readSyncState } from './sync-state';
 import { gt, min } from 'drizzle-orm';
 
 import type { Day } from '@/contract/records';
@@ -9,14 +10,15 @@ import { readMilestones } from './milestones';
 
 export const DAYS_BETWEEN_BACKUPS = 30;
 
-/** The wait runs from the last backup, or else the first order, and starts again when put off. */
+/** The wait runs from the last backup or sync, or else the first order. Putting off restarts it. */
 export async function isBackupDue(db: Db, today: Day): Promise<boolean> {
-  const { backedUp, backupPutOff = 0 } = await readMilestones(db);
+  const { backedUp: exported = 0, backupPutOff = 0 } = await readMilestones(db);
+  const backedUp = Math.max(exported, (await readSyncState(db)).lastSyncedAt ?? 0);
   const [unsaved] = await db
     .select({ since: min(orderSummaries.createdAt) })
     .from(orderSummaries)
-    .where(gt(orderSummaries.createdAt, backedUp ?? 0));
+    .where(gt(orderSummaries.createdAt, backedUp));
   if (!unsaved?.since) return false;
-  const waitingSince = Math.max(backedUp ?? unsaved.since, backupPutOff);
+  const waitingSince = Math.max(backedUp || unsaved.since, backupPutOff);
   return addDays(dayOf(waitingSince), DAYS_BETWEEN_BACKUPS) <= today;
 }

@@ -19,6 +19,7 @@ import { purchases } from './purchases';
 import { replaced } from './replaced';
 import { restore } from './restore';
 import { reports } from './reports';
+import { receipts } from './receipts';
 import { shell } from './shell';
 import { status } from './status';
 import { sync } from './sync';
@@ -44,6 +45,7 @@ export const STRINGS = {
   restore,
   purchases,
   reports,
+  receipts,
   shell,
   status,
   sync,
