@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { extractImages } from 'unpdf';
 
-import { readPdf } from '../support/pdf';
 import { addPayment, balanceCard, expect, orderRows, takeOrder, tapsFor, test } from './fixtures';
+import { readPdf } from '../support/pdf';
 
 /** Taps a button, and reads the file that it hands to the share sheet. */
 async function sharedBy(owner, button) {

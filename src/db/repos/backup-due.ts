@@ -1,9 +1,9 @@
-import { readSyncState } from './sync-state';
 import { gt, min } from 'drizzle-orm';
 
 import type { Day } from '@/contract/records';
 import { addDays, dayOf } from '@/lib/days';
 
+import { readSyncState } from './sync-state';
 import { orderSummaries } from '../schema';
 import type { Db } from '../sql';
 import { readMilestones } from './milestones';
