@@ -79,6 +79,8 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },
   },
+  // Expo inlines variables only into the app.
+  { files: ['{server,bench}/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['src/**'],
     rules: {

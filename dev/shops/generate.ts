@@ -129,7 +129,7 @@ function inventOrder(setting: Setting, number: number) {
     order,
     lines,
     payments,
-    status: { id, status, statusChangedAt: open ? createdAt : dueAt },
+    status: { id, status, statusChangedAt: open ? createdAt : dueAt, cancelledAt: null },
   };
 }
 

@@ -11,6 +11,8 @@ export const PAYMENT_METHODS = ['cash', 'bank', 'card', 'other'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Status = (typeof STATUS_STEPS)[number];
+/** What an order shows. Being cancelled is not a step, and covers whichever step it was at. */
+export type Stage = Status | 'Cancelled';
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
@@ -76,7 +78,11 @@ export const RECORD_SHAPES = {
     knownPayments: z.array(id),
   }),
   /** Shares its order's id. It is apart so that a status tap never overwrites another edit. */
-  orderStatus: z.object({ status: z.enum(STATUS_STEPS), statusChangedAt: instant }),
+  orderStatus: z.object({
+    status: z.enum(STATUS_STEPS),
+    statusChangedAt: instant,
+    cancelledAt: instant.nullable(),
+  }),
   orderLine: z.object({
     orderId: id,
     itemId: id.nullable(),
@@ -87,7 +93,12 @@ export const RECORD_SHAPES = {
   }),
   payment: z.object({
     orderId: id,
-    amount: amount.positive('mustBePositive'),
+    /** Negative for a refund. */
+    amount: z
+      .int()
+      .min(-LIMITS.amount, 'amountTooLarge')
+      .max(LIMITS.amount, 'amountTooLarge')
+      .refine(Boolean, 'mustBePositive'),
     method: z.enum(PAYMENT_METHODS),
     paidAt: day,
     note,

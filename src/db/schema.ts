@@ -3,7 +3,14 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { PulledRow, SyncRow } from '@/contract/api';
 import type { ProblemCode } from '@/contract/problems';
 import type { RecordType } from '@/contract/record-types';
-import type { Language, PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
+import type {
+  Language,
+  PaymentMethod,
+  PaymentStatus,
+  Stage,
+  Stamp,
+  Status,
+} from '@/contract/records';
 import type { Flaw } from '@/lib/order-rules';
 
 // The columns, for typed queries. `migrations/` creates the tables and their indexes.
@@ -66,6 +73,7 @@ export const orderStatuses = sqliteTable('order_statuses', {
   ...synced,
   status: text('status').$type<Status>().notNull(),
   statusChangedAt: integer('status_changed_at').notNull(),
+  cancelledAt: integer('cancelled_at'),
 });
 
 export const orderLines = sqliteTable('order_lines', {
@@ -101,11 +109,15 @@ export const orderSummaries = sqliteTable('order_summaries', {
   id: text('id').primaryKey(),
   ...orderHeading,
   twin: integer('twin').notNull(),
-  status: text('status').$type<Status>().notNull(),
+  status: text('status').$type<Stage>().notNull(),
+  /** What the order comes to, cancelled or not. */
+  quoted: integer('quoted').notNull(),
+  /** What it counts for: 0, like its balance, once it is cancelled. */
   total: integer('total').notNull(),
+  /** Payments less refunds. */
   paid: integer('paid').notNull(),
   balance: integer('balance').notNull(),
-  paymentStatus: text('payment_status').$type<PaymentStatus>().notNull(),
+  paymentStatus: text('payment_status').$type<PaymentStatus | 'Cancelled'>().notNull(),
   flaw: text('flaw').$type<Flaw>(),
   attention: text('attention'),
 });

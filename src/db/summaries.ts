@@ -11,7 +11,7 @@ const ofLines = sql`from order_lines l where l.order_id = orders.id and not l.de
 const ofPayments = sql`from payments p where p.order_id = orders.id and not p.deleted`;
 export const orderSubtotal = sql<number>`(select coalesce(sum(l.amount), 0) ${ofLines})`;
 const soldAt = sql`(select s.created_at from order_summaries s
-  where s.id = order_lines.order_id and not order_lines.deleted)`;
+  where s.id = order_lines.order_id and not order_lines.deleted and s.status != 'Cancelled')`;
 
 /** These orders and their twins, since a newcomer can change which of them is "21-B". */
 function factsAbout(db: Db, orderIds: readonly string[]) {
@@ -25,6 +25,7 @@ function factsAbout(db: Db, orderIds: readonly string[]) {
       discount: orders.discount,
       deliveryFee: orders.deliveryFee,
       status: orderStatuses.status,
+      cancelledAt: orderStatuses.cancelledAt,
       lineCount: sql<number>`(select count(*) ${ofLines})`,
       subtotal: orderSubtotal,
       paid: sql<number>`(select coalesce(sum(p.amount), 0) ${ofPayments})`,
@@ -43,14 +44,29 @@ function factsAbout(db: Db, orderIds: readonly string[]) {
 
 type Facts = Awaited<ReturnType<typeof factsAbout>>[number];
 
+const CANCELLED = {
+  status: 'Cancelled',
+  paymentStatus: 'Cancelled',
+  total: 0,
+  balance: 0,
+} as const;
+
 function summarise(facts: Facts): typeof orderSummaries.$inferSelect {
-  const total = totalOf(facts.subtotal, facts);
-  const order = { ...facts, status: facts.status ?? 'New', total, balance: total - facts.paid };
+  const { status, paid, cancelledAt } = facts;
+  const quoted = totalOf(facts.subtotal, facts);
+  const order = {
+    ...facts,
+    quoted,
+    status: status ?? 'New',
+    total: quoted,
+    balance: quoted - paid,
+    paymentStatus: paymentStatusOf(quoted, paid),
+    ...(cancelledAt !== null && CANCELLED),
+  };
   const flaw = flawOf(order);
   return {
     ...order,
     flaw,
-    paymentStatus: paymentStatusOf(total, facts.paid),
     attention: attentionKey({ ...order, flaw }),
   };
 }

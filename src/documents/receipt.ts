@@ -54,19 +54,23 @@ function lineTable({ lines }: Order, { t, format }: Wording): Markup {
 }
 
 function sums(order: Order, { t, format }: Wording): Content {
-  const { subtotal, discount, deliveryFee, total, payments, paid, balance } = order;
+  const { subtotal, discount, deliveryFee, quoted, payments, paid, balance } = order;
   const sum = (label: string, amount: number, look = ''): Markup =>
     html`<p class="row ${look}">
       <span>${label}</span> <span class="amount">${format.money(amount)}</span>
     </p>`;
   const eachPayment = payments.map(({ paidAt, method, amount }) =>
-    sum(`${format.day(paidAt)} · ${t(`payments.${method}`)}`, amount, 'quiet'),
+    sum(
+      `${format.day(paidAt)} · ${t(amount < 0 ? 'cancelling.refund' : `payments.${method}`)}`,
+      amount,
+      'quiet',
+    ),
   );
   return [
     discount + deliveryFee > 0 && sum(t('money.subtotal'), subtotal),
     discount > 0 && sum(t('money.discount'), -discount),
     deliveryFee > 0 && sum(t('money.deliveryFee'), deliveryFee),
-    sum(t('money.total'), total, 'total'),
+    sum(t('money.total'), quoted, 'total'),
     html`<div class="payments">${eachPayment} ${sum(t('money.paid'), paid)}</div>`,
     sum(
       t(balance < 0 ? 'orders.overpaid' : 'money.balance'),

@@ -14,15 +14,22 @@ export function useProblemNotice(): (error: unknown) => false {
   };
 }
 
-type Undoable = (message: string, change: (tx: Tx) => Promise<Reversal>) => Promise<boolean>;
+type Undoable<Result> = (message: string, change: (tx: Tx) => Promise<Reversal>) => Promise<Result>;
 
-/** Makes a change and offers Undo, or says why it was not made. Resolves to whether it was. */
-export function useUndoable(): Undoable {
+/** Makes a change and offers Undo. A refusal is left to the caller, such as a form. */
+export function useWriteWithUndo(): Undoable<true> {
   const { book } = useServices();
   const report = useProblemNotice();
-  return (message, change) =>
-    book.write(change).then((reversal) => {
-      showNotice({ message, undo: () => void book.write(reversal).catch(report) });
-      return true;
-    }, report);
+  return async (message, change) => {
+    const reversal = await book.write(change);
+    showNotice({ message, undo: () => void book.write(reversal).catch(report) });
+    return true;
+  };
+}
+
+/** Makes a change and offers Undo, or says why it was not made. Resolves to whether it was. */
+export function useUndoable(): Undoable<boolean> {
+  const writeWithUndo = useWriteWithUndo();
+  const report = useProblemNotice();
+  return (message, change) => writeWithUndo(message, change).catch(report);
 }

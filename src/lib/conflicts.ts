@@ -31,7 +31,10 @@ export function differingFields<T extends RecordType>(
   const fields = Object.keys(RECORD_SHAPES[type].shape).filter(
     (field) => !BOOKKEEPING.some((own) => own === field),
   ) as OwnersField<T>[];
-  return fields.filter((field) => JSON.stringify(a[field]) !== JSON.stringify(b[field]));
+  // The owner chooses whether to cancel, not the moment.
+  const chosen = (record: RecordData<T>, field: OwnersField<T>): string =>
+    JSON.stringify(field === 'cancelledAt' ? record[field] !== null : record[field]);
+  return fields.filter((field) => chosen(a, field) !== chosen(b, field));
 }
 
 /** Two phones that both delivered an order, or both deleted it, have nothing to settle. */

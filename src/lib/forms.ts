@@ -29,3 +29,6 @@ export const paymentFields = (currency: Currency) =>
     .omit({ orderId: true, createdAt: true })
     .extend({ amount: typedAmount(currency).pipe(RECORD_SHAPES.payment.shape.amount) });
 export type PaymentEntry = z.output<ReturnType<typeof paymentFields>>;
+
+export const cancellationFields = (currency: Currency) =>
+  RECORD_SHAPES.payment.pick({ method: true }).extend({ refund: typedAmount(currency) });

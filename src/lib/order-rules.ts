@@ -1,5 +1,6 @@
 import { LIMITS } from '@/contract/limits';
 import type { Problem } from '@/contract/problems';
+import type { Stage } from '@/contract/records';
 
 import { lineAmount, subtotalOf, totalOf, type Adjustments, type PricedLine } from './totals';
 
@@ -29,14 +30,18 @@ export function orderProblem(order: OrderFigures): Problem | null {
 }
 
 /** A state that no one edit allows, but that merging two edits can leave. */
-export type Flaw = 'noLines' | 'discountTooLarge' | 'overpaid';
+export type Flaw = 'noLines' | 'discountTooLarge' | 'overpaid' | 'overRefunded';
 
 export function flawOf(order: {
   lineCount: number;
   subtotal: number;
   discount: number;
+  status: Stage;
+  paid: number;
   balance: number;
 }): Flaw | null {
+  if (order.paid < 0) return 'overRefunded';
+  if (order.status === 'Cancelled') return null;
   if (order.lineCount === 0) return 'noLines';
   if (order.discount > order.subtotal) return 'discountTooLarge';
   return order.balance < 0 ? 'overpaid' : null;

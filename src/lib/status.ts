@@ -1,15 +1,19 @@
-import { STATUS_STEPS, type Day, type Status } from '@/contract/records';
+import { STATUS_STEPS, type Day, type Stage, type Status } from '@/contract/records';
 
 import type { Flaw } from './order-rules';
 
 interface Progress {
-  status: Status;
+  status: Stage;
   dueDate: Day | null;
 }
 
-export function nextStatus(status: Status): Exclude<Status, 'New'> | undefined {
+export function isOpen(status: Stage): boolean {
+  return status === 'New' || status === 'Processing';
+}
+
+export function nextStatus(status: Stage): Exclude<Status, 'New'> | undefined {
   const [, ...later] = STATUS_STEPS;
-  return later[STATUS_STEPS.indexOf(status)];
+  return status === 'Cancelled' ? undefined : later[STATUS_STEPS.indexOf(status)];
 }
 
 export function isOneStep(from: Status, to: Status): boolean {
@@ -17,7 +21,7 @@ export function isOneStep(from: Status, to: Status): boolean {
 }
 
 export function isOverdue({ status, dueDate }: Progress, today: Day): boolean {
-  return status !== 'Delivered' && dueDate !== null && dueDate < today;
+  return isOpen(status) && dueDate !== null && dueDate < today;
 }
 
 /**
@@ -27,7 +31,7 @@ export function isOverdue({ status, dueDate }: Progress, today: Day): boolean {
 export function attentionKey(
   order: Progress & { balance: number; flaw: Flaw | null },
 ): string | null {
-  const open = order.status !== 'Delivered';
+  const open = isOpen(order.status);
   if (open && order.dueDate) return `1 ${order.dueDate}`;
   if (order.flaw) return '2';
   if (open) return '3';

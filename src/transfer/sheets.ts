@@ -74,6 +74,7 @@ export const SHEETS = {
     'Unit price': (line, currency) => amountText(line.unitPrice, currency),
     Amount: (line, currency) => amountText(line.amount, currency),
     Currency: currencyCode,
+    Status: (line) => line.status,
     'Order ID': (line) => line.orderId,
   }),
   payments: sheet('payments.csv', exportedPayments, {

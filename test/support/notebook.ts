@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { Refusal } from '@/contract/problems';
 import { STATUS_STEPS } from '@/contract/records';
+import { cancelOrder, reopenOrder } from '@/db/repos/cancelling';
 import { moveOrder, removeOrder, reviseOrder } from '@/db/repos/orders';
 import { removePayment } from '@/db/repos/payments';
 
@@ -54,6 +55,12 @@ export const anyActions = fc.array(
     action('correct', paymentFields),
     action('unpay'),
     action('remove'),
+    {
+      weight: 2,
+      arbitrary: action('cancel', { ...paymentFields, share: fc.oneof(fc.constant(0), share) }),
+    },
+    action('refund', paymentFields),
+    action('reopen'),
   ),
   { minLength: 10, maxLength: 50, size: 'max' },
 );
@@ -71,6 +78,8 @@ const totalOf = (order) => subtotalOf(order) - order.discount + order.deliveryFe
 const livePayments = (order) => order.payments.filter((payment) => !payment.deleted);
 const paidOn = (order) => sum(livePayments(order), 'amount');
 const balanceOf = (order) => totalOf(order) - paidOn(order);
+/** Whatever is done, what an order holds stays between nothing and its total. */
+const canHold = (order, more) => paidOn(order) + more >= 0 && more <= balanceOf(order);
 const entryOf = ({ customer, lines, discount, deliveryFee }) =>
   entry({ buyer: buyer(customer), lines, discount, deliveryFee });
 
@@ -96,7 +105,10 @@ export async function playOnPaperToo(shop, actions) {
       ...(payment && { id: payment.id }),
     };
     return attempt(
-      !order.deleted && amount > 0 && amount <= room,
+      !order.deleted &&
+        (payment || !order.cancelled) &&
+        amount > 0 &&
+        canHold(order, amount - (payment?.amount ?? 0)),
       () => shop.pay(order.id, amount / 100, details),
       (id) =>
         payment
@@ -132,13 +144,18 @@ export async function playOnPaperToo(shop, actions) {
         () => Object.assign(order, step),
       ),
     pay: (step, order) => savePayment(order, undefined, step),
-    correct: (step, order) => savePayment(order, livePayments(order)[0], step),
+    correct: (step, order) =>
+      savePayment(
+        order,
+        livePayments(order).find(({ amount }) => amount > 0),
+        step,
+      ),
     unpay(_, order) {
       const payment = livePayments(order).at(-1);
       if (!payment) return;
-      const allowed = () => !order.deleted && payment.amount <= balanceOf(order);
+      const allowed = () => !order.deleted && canHold(order, payment.amount);
       return attempt(
-        !order.deleted,
+        !order.deleted && canHold(order, -payment.amount),
         () => shop.write(removePayment, payment.id),
         (reversal) => {
           payment.deleted = true;
@@ -149,9 +166,9 @@ export async function playOnPaperToo(shop, actions) {
     move({ to }, order) {
       const from = order.status;
       const oneStep = Math.abs(STATUS_STEPS.indexOf(from) - STATUS_STEPS.indexOf(to)) === 1;
-      const allowed = () => !order.deleted && [from, to].includes(order.status);
+      const allowed = () => !order.deleted && !order.cancelled && [from, to].includes(order.status);
       return attempt(
-        !order.deleted && oneStep,
+        allowed() && oneStep,
         () => shop.write(moveOrder, order.id, from, to),
         (reversal) => {
           order.status = to;
@@ -159,6 +176,36 @@ export async function playOnPaperToo(shop, actions) {
         },
       );
     },
+    cancel({ share, method }, order) {
+      const refund = Math.round(paidOn(order) * share);
+      const paidAt = localDay(shop.clock.time);
+      return attempt(
+        !order.deleted && !order.cancelled && refund <= paidOn(order),
+        () =>
+          shop.write(cancelOrder, order.id, { refund, method }).then(() => shop.order(order.id)),
+        ({ payments }) => {
+          order.cancelled = paidAt;
+          const { id } =
+            payments.find((each) => !order.payments.some(({ id }) => id === each.id)) ?? {};
+          if (refund) order.payments.push({ id, amount: -refund, method, paidAt });
+        },
+      );
+    },
+    refund({ share, method }, order) {
+      const amount = -Math.round(paidOn(order) * share);
+      const details = { method, paidAt: localDay(shop.clock.time) };
+      return attempt(
+        !order.deleted && order.cancelled && amount < 0 && canHold(order, amount),
+        () => shop.pay(order.id, amount / 100, details),
+        (id) => order.payments.push({ ...details, id, amount }),
+      );
+    },
+    reopen: (_, order) =>
+      attempt(
+        !order.deleted && order.cancelled,
+        () => shop.write(reopenOrder, order.id),
+        () => (order.cancelled = null),
+      ),
     remove: (_, order) =>
       attempt(
         true,
@@ -189,6 +236,8 @@ export async function playOnPaperToo(shop, actions) {
       total: totalOf(order),
       paid: paidOn(order),
       balance: balanceOf(order),
+      charged: totalOf(order),
+      ...(order.cancelled && { status: 'Cancelled', total: 0, balance: 0, charged: paidOn(order) }),
     })),
   };
 }

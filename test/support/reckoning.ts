@@ -65,13 +65,15 @@ export function everyHourAround(day) {
 /** The period's orders and their lines by the order's day, and its payments by their own. */
 export function reckon(notebook, period, today) {
   const range = period.range ?? namedPeriods(today)[period.name];
-  const orders = notebook.orders.filter(({ day }) => within(day, range));
+  const history = notebook.orders.filter(({ day }) => within(day, range));
+  const orders = history.filter(({ cancelled }) => !cancelled);
   const paymentsOver = (days) =>
     notebook.orders
       .flatMap((order) => order.payments.map((payment) => ({ ...payment, order })))
       .filter(({ paidAt }) => within(paidAt, days));
 
   return {
+    history,
     orders,
     lines: orders.flatMap((order) =>
       order.lines.map((line) => ({

@@ -34,7 +34,9 @@ test.each(['Asia/Colombo', 'America/Los_Angeles'])(
       expect((await shop.read(readLocalState)).ordersCreatedCount).toBe(created);
 
       const outstanding = sum(orders, 'balance');
-      const needy = orders.filter((order) => order.status !== 'Delivered' || order.balance > 0);
+      const needy = orders.filter(
+        (order) => /New|Processing/.test(order.status) || order.balance > 0,
+      );
       expect(await shop.read(readStanding)).toMatchObject({
         outstanding,
         attentionCount: needy.length,
@@ -50,7 +52,7 @@ test.each(['Asia/Colombo', 'America/Los_Angeles'])(
         const theirs = orders.filter((order) => order.customer === name);
         expect(await shop.read(readCustomer, id)).toMatchObject({
           orderCount: theirs.length,
-          spent: sum(theirs, 'total'),
+          spent: sum(theirs, 'charged'),
           outstanding: sum(theirs, 'balance'),
         });
       }

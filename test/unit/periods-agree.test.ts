@@ -8,6 +8,7 @@ import { takingsPage } from '@/db/repos/payments';
 import { readReport } from '@/db/repos/reports';
 import { daysOf } from '@/lib/periods';
 
+import { sheetOf } from '../support/files';
 import { anyActions, playOnPaperToo, sum } from '../support/notebook';
 import { anyPeriod, anyToday, dayAfter, everyHourAround, reckon } from '../support/reckoning';
 import { EVERYTHING, openShop } from '../support/shop';
@@ -100,6 +101,26 @@ async function unpaidListAgrees({ shop, range, paper, report: { unpaid } }) {
   expect(ids(await shop.read(ordersPage, { range, owing: true }, EVERYTHING))).toEqual(ids(owing));
 }
 
+async function sheetsAgree({ shop, range, paper }) {
+  const cents = (rows, heading) =>
+    rows.reduce((total, row) => total + Math.round(Number(row[heading]) * 100), 0);
+  const orders = await sheetOf(shop, 'orders', range);
+  expect(orders.map((row) => [row['Order ID'], row.Status])).toEqual(
+    paper.history.map(({ id, status }) => [id, status]),
+  );
+  expect(cents(orders, 'Total')).toBe(sum(paper.orders, 'total'));
+  expect(cents(orders, 'Balance')).toBe(sum(paper.orders, 'balance'));
+
+  const lines = await sheetOf(shop, 'lines', range);
+  const sold = lines.filter((row) => row.Status !== 'Cancelled');
+  expect(cents(sold, 'Amount')).toBe(sum(paper.lines, 'amount'));
+
+  const payments = await sheetOf(shop, 'payments', range);
+  expect(distinct(payments, 'Payment ID')).toEqual(ids(paper.payments));
+  expect(cents(payments, 'Amount')).toBe(sum(paper.payments, 'amount'));
+  expect(cents(await sheetOf(shop, 'customers'), 'Outstanding')).toBe(paper.totalOutstanding);
+}
+
 /** Everything that tells of a period. Each is held against `paper`, so all agree with each other. */
 const CHECKS = [
   dashboardAgrees,
@@ -109,6 +130,7 @@ const CHECKS = [
   topCustomersAgree,
   topItemsAgree,
   unpaidListAgrees,
+  sheetsAgree,
 ];
 
 const anyQuestions = fc.array(fc.tuple(anyPeriod, anyToday), { minLength: 5, maxLength: 5 });

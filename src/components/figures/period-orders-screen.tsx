@@ -16,8 +16,9 @@ export function PeriodOrdersScreen(): ReactNode {
   const link = useLocalSearchParams();
   const status = STATUS_STEPS.find((step) => step === link.status);
   const customerId = link.customer?.toString();
-  const tally = useLive(queries.orderTally, { range, status, customerId }).data;
-  const orders = useLivePages(queries.orders, { range, status, customerId });
+  const filter = { range, status, customerId, standing: true };
+  const tally = useLive(queries.orderTally, filter).data;
+  const orders = useLivePages(queries.orders, filter);
   const kind = status ? t(`status.${status}`) : t('dashboard.orderValue');
   return (
     <FigureList

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,16 +13,19 @@ import { useShop } from '@/hooks/use-shop';
 import { useUndoable } from '@/hooks/use-undoable';
 import { orderLabel } from '@/lib/order-number';
 
+import { CancelSheet } from './cancel-sheet';
+
 export function OrderActions({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
   const { ask, dialog } = useQuestion();
   const undoable = useUndoable();
+  const [cancelling, setCancelling] = useState(false);
   const number = orderLabel(order);
 
   async function remove(): Promise<void> {
     const customer = order.customerName ?? t('orders.unknownCustomer');
-    const whose = t('orders.deleteBody', { customer, total: format.money(order.total) });
+    const whose = t('orders.deleteBody', { customer, total: format.money(order.quoted) });
     const revenue = t('orders.deletePaymentsBody', { paid: format.money(order.paid) });
     const sure = await ask({
       title: t('orders.deleteTitle', { number }),
@@ -44,6 +47,16 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         style={layout.grow}
         onPress={() => router.navigate(`/orders/new?repeat=${order.id}`)}
       />
+      {order.status !== 'Cancelled' && (
+        <Button
+          label={t('cancelling.action')}
+          glyph="close-circle-outline"
+          look="tinted"
+          tone="neutral"
+          style={layout.grow}
+          onPress={() => setCancelling(true)}
+        />
+      )}
       <Button
         label={t('common.delete')}
         glyph="trash-outline"
@@ -53,6 +66,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         onPress={remove}
       />
       {dialog}
+      {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { useShop } from '@/hooks/use-shop';
 export function OrderLinesCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
-  const { lines, subtotal, discount, deliveryFee, total, paid } = order;
+  const { lines, subtotal, discount, deliveryFee, quoted, paid } = order;
   return (
     <RowCard>
       {lines.map(({ id, name, qty, unit, unitPrice, amount }) => (
@@ -28,7 +28,7 @@ export function OrderLinesCard({ order }: { order: Order }): ReactNode {
         {discount + deliveryFee > 0 && <AmountLine label={t('money.subtotal')} amount={subtotal} />}
         {discount > 0 && <AmountLine label={t('money.discount')} amount={-discount} />}
         {deliveryFee > 0 && <AmountLine label={t('money.deliveryFee')} amount={deliveryFee} />}
-        <AmountLine label={t('money.total')} amount={total} strong />
+        <AmountLine label={t('money.total')} amount={quoted} strong />
         {paid > 0 && <AmountLine label={t('money.paid')} amount={paid} ink="green" />}
       </View>
     </RowCard>

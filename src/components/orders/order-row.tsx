@@ -11,7 +11,7 @@ import type { OrderSummary } from '@/db/repos/order-lists';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
-import { isOverdue } from '@/lib/status';
+import { isOpen, isOverdue } from '@/lib/status';
 
 import { STATUS_LOOK } from './order-look';
 
@@ -22,7 +22,9 @@ export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
   return (
     <>
       <Badge label={t(`status.${status}`)} tone={STATUS_LOOK[status].tone} />
-      <Badge label={t(`status.${paymentStatus}`)} tone={PAYMENT_TONE[paymentStatus]} />
+      {status !== 'Cancelled' && (
+        <Badge label={t(`status.${paymentStatus}`)} tone={PAYMENT_TONE[paymentStatus]} />
+      )}
       {isOverdue(order, today) && <Badge label={t('status.overdue')} tone="red" />}
       {flaw && <Badge label={t(`orders.${flaw}`)} tone="red" />}
     </>
@@ -41,7 +43,7 @@ export function OrderRow({ order, withoutBadges, withoutName }: Props): ReactNod
   const { format, today } = useShop();
   // While an order is open, when it is due matters more than when it was taken.
   const when =
-    order.dueDate && order.status !== 'Delivered'
+    order.dueDate && isOpen(order.status)
       ? format.due(order.dueDate, today)
       : format.nearDay(dayOf(order.createdAt), today);
   const number = orderLabel(order);
@@ -51,7 +53,7 @@ export function OrderRow({ order, withoutBadges, withoutName }: Props): ReactNod
       {...STATUS_LOOK[order.status]}
       title={withoutName ? t('orders.title', { number }) : name}
       caption={withoutName ? when : `#${number} · ${when}`}
-      figure={<Money amount={order.total} />}
+      figure={<Money amount={order.quoted} struck={order.status === 'Cancelled'} />}
       captionFigure={
         order.balance > 0 && (
           <Text variant="label" ink="amber">

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
@@ -9,8 +8,6 @@ import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
-import { FigureCard } from '@/components/ui/figure-card';
-import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
 import { LinkRow } from '@/components/ui/row';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
@@ -23,10 +20,11 @@ import { useLive } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
+import { refundableOn } from '@/lib/payment-rules';
 
 import { OrderActions } from './order-actions';
+import { OrderFigure } from './order-figure';
 import { OrderLinesCard } from './order-lines-card';
-import { OrderBadges } from './order-row';
 import { StatusStepper } from './status-stepper';
 
 export function OrderScreen(): ReactNode {
@@ -38,14 +36,20 @@ export function OrderScreen(): ReactNode {
 
 function OrderPage({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const { format, today } = useShop();
-  const [sheet, setSheet] = useState<{ payment?: Payment } | null>(null);
-  const { customer, balance, dueDate, flaw, notes, payments } = order;
+  const { format } = useShop();
+  const [sheet, setSheet] = useState<{ payment?: Payment; refunding?: boolean } | null>(null);
+  const { customer, status, balance, flaw, notes, payments } = order;
   const addPayment = {
     label: t('payments.add'),
     glyph: 'add',
     onPress: () => setSheet({}),
   } as const;
+  const addRefund = {
+    label: t('cancelling.addRefund'),
+    onPress: () => setSheet({ refunding: true }),
+  };
+  const settled = balance === 0 && status !== 'Cancelled';
+  const sideAction = refundableOn(order) > 0 ? addRefund : settled && addPayment;
 
   return (
     <Screen>
@@ -67,20 +71,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
             message={t('orders.twinBody', { number: order.number, label: orderLabel(order) })}
           />
         )}
-        <FigureCard
-          label={t('money.balance')}
-          amount={balance}
-          tone={balance > 0 ? 'amber' : 'green'}
-        >
-          <View style={layout.flow}>
-            <OrderBadges order={order} />
-            {dueDate && (
-              <Text variant="caption" ink="neutral">
-                {format.due(dueDate, today)}
-              </Text>
-            )}
-          </View>
-        </FigureCard>
+        <OrderFigure order={order} />
         {customer && (
           <RowCard>
             <LinkRow
@@ -92,7 +83,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
             />
           </RowCard>
         )}
-        <StatusStepper order={order} />
+        {status !== 'Cancelled' && <StatusStepper order={{ ...order, status }} />}
         <Section title={t('shell.items')}>
           <OrderLinesCard order={order} />
         </Section>
@@ -106,7 +97,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         {payments.length > 0 && (
           <Section
             title={t('payments.title')}
-            aside={balance <= 0 && <Button {...addPayment} look="plain" small />}
+            aside={sideAction && <Button {...sideAction} look="plain" small />}
           >
             <RowCard>
               {payments.map((payment) => (

@@ -20,6 +20,8 @@ export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const [listing, setListing] = useState<OrderListing>({});
   const { search = '', status, paymentStatus, oldestFirst } = listing;
+  const cancelled = status === 'Cancelled';
+  const step = cancelled ? undefined : status;
   const count = useLive(queries.orderCount).data;
   const orders = useLivePages(queries.orders, listing);
   const change = (changes: OrderListing): void => setListing((now) => ({ ...now, ...changes }));
@@ -36,7 +38,7 @@ export function OrdersScreen(): ReactNode {
         label={t('status.label')}
         options={STATUS_OPTIONS}
         nameOf={(option) => t(`status.${option}`)}
-        value={status ?? 'all'}
+        value={step ?? 'all'}
         onChange={(option) => change({ status: option === 'all' ? undefined : option })}
       />
       <Strip>
@@ -45,9 +47,18 @@ export function OrdersScreen(): ReactNode {
             key={option}
             label={t(`status.${option}`)}
             chosen={option === paymentStatus}
-            onPress={() => change({ paymentStatus: option === paymentStatus ? undefined : option })}
+            onPress={() =>
+              change({ status: step, paymentStatus: option === paymentStatus ? undefined : option })
+            }
           />
         ))}
+        <Chip
+          label={t('status.Cancelled')}
+          chosen={cancelled}
+          onPress={() =>
+            change({ status: cancelled ? undefined : 'Cancelled', paymentStatus: undefined })
+          }
+        />
       </Strip>
     </>
   );

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { CORNER, SPACE } from '@/constants/theme';
-import { STATUS_STEPS } from '@/contract/records';
+import { STATUS_STEPS, type Status } from '@/contract/records';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { themed } from '@/hooks/use-scheme';
 import { useStatusMove } from '@/hooks/use-status-move';
@@ -16,7 +16,7 @@ import { isOneStep, nextStatus } from '@/lib/status';
 
 import { STATUS_LOOK } from './order-look';
 
-export function StatusStepper({ order }: { order: OrderSummary }): ReactNode {
+export function StatusStepper({ order }: { order: OrderSummary & { status: Status } }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const move = useStatusMove();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Glyph } from '@/components/ui/icon';
 import { Money } from '@/components/ui/money';
@@ -22,15 +23,18 @@ interface Props {
 }
 
 export function PaymentRow({ payment, title, detail, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
   const { format, today } = useShop();
   const day = format.nearDay(payment.paidAt, today);
+  const isRefund = payment.amount < 0;
+  const tone = isRefund ? 'red' : 'green';
   return (
     <Row
-      glyph={METHOD_GLYPH[payment.method]}
-      tone="green"
+      glyph={isRefund ? 'arrow-undo' : METHOD_GLYPH[payment.method]}
+      tone={tone}
       title={title}
-      caption={detail ? `${day} · ${detail}` : day}
-      figure={<Money amount={payment.amount} ink="green" />}
+      caption={[isRefund && t('cancelling.refund'), day, detail].filter(Boolean).join(' · ')}
+      figure={<Money amount={payment.amount} ink={tone} />}
       onPress={onPress}
     />
   );

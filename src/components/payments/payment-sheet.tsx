@@ -22,19 +22,37 @@ import { useSubmit } from '@/hooks/use-submit';
 import { useUndoable } from '@/hooks/use-undoable';
 import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
+import { refundableOn } from '@/lib/payment-rules';
 import { amountText } from '@/lib/typed-number';
 import { showNotice } from '@/stores/notice';
 
 import { MethodField } from './method-field';
 
+const PAYMENT_WORDS = {
+  add: 'payments.add',
+  edit: 'payments.edit',
+  room: 'money.balanceOf',
+  saved: 'payments.saved',
+  deleted: 'payments.deleted',
+} as const;
+const REFUND_WORDS = {
+  add: 'cancelling.addRefund',
+  edit: 'cancelling.editRefund',
+  room: 'cancelling.refundable',
+  saved: 'cancelling.refundSaved',
+  deleted: 'cancelling.refundDeleted',
+} as const;
+
 interface Props {
   order: OrderSummary;
   /** The payment to correct. Without it the sheet adds one, for the whole balance. */
   payment?: Payment;
+  /** Adds a refund instead, of all that may go back. */
+  refunding?: boolean;
   onClose(): void;
 }
 
-export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
+export function PaymentSheet({ order, payment, refunding, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
   const { format, today } = useShop();
@@ -42,7 +60,10 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
   const { mayDiscard, dialog } = useDiscardQuestion();
   const [id] = useState(() => payment?.id ?? device.newId());
 
-  const amount = payment?.amount ?? order.balance;
+  const isRefund = payment ? payment.amount < 0 : refunding;
+  const words = isRefund ? REFUND_WORDS : PAYMENT_WORDS;
+  const room = isRefund ? refundableOn(order) : order.balance;
+  const amount = payment ? Math.abs(payment.amount) : room;
   const form = useForm({
     resolver: zodResolver(paymentFields(format.currency)),
     defaultValues: {
@@ -59,15 +80,18 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
     (tx, entry) => savePayment(tx, { ...entry, id, orderId: order.id }),
   );
   const { submit, problem } = useSubmit(form, async (entry) => {
-    if ((await saving.save(entry)) === false) return;
+    if (
+      (await saving.save({ ...entry, amount: isRefund ? -entry.amount : entry.amount })) === false
+    )
+      return;
     device.haptics.success();
-    showNotice({ message: t('payments.saved', { amount: format.money(entry.amount) }) });
+    showNotice({ message: t(words.saved, { amount: format.money(entry.amount) }) });
     onClose();
   });
 
   function remove(): void {
     onClose();
-    void undoable(t('payments.deleted', { amount: format.money(amount) }), (tx) =>
+    void undoable(t(words.deleted, { amount: format.money(amount) }), (tx) =>
       removePayment(tx, id),
     );
   }
@@ -88,7 +112,7 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
 
   return (
     <Sheet
-      title={t(payment ? 'payments.edit' : 'payments.add')}
+      title={t(payment ? words.edit : words.add)}
       subtitle={`#${orderLabel(order)} · ${order.customerName ?? t('orders.unknownCustomer')}`}
       footer={footer}
       onClose={dismiss}
@@ -97,7 +121,7 @@ export function PaymentSheet({ order, payment, onClose }: Props): ReactNode {
         <AmountField
           name="amount"
           label={t('payments.amount')}
-          hint={t('money.balanceOf', { amount: format.money(order.balance) })}
+          hint={t(words.room, { amount: format.money(room) })}
           onSubmitEditing={submit}
         />
         <MethodField name="method" />

@@ -40,6 +40,7 @@ const FIELD_WORDING: Record<Field, Wording> & Record<string, Wording> = {
   address: ['common.address', text],
   amount: ['payments.amount', money],
   bankDetails: ['replaced.bankDetails', text],
+  cancelledAt: ['status.Cancelled', yesOrNo],
   currency: ['profile.currency', text],
   customerId: ['editor.customer', customer],
   defaultPrice: ['items.price', money],
@@ -76,7 +77,9 @@ export function differencesIn(edit: Versions, words: Words): Difference[] {
     const [label, show] = FIELD_WORDING[field];
     return compare(label, (version) => {
       const value = version[field as keyof typeof version];
-      return value === null ? t('replaced.empty') : show(value as never, words, edit);
+      return value === null && show !== yesOrNo
+        ? t('replaced.empty')
+        : show(value as never, words, edit);
     });
   });
   if (ours.deleted === current.deleted) return differences;

@@ -10,6 +10,8 @@ interface Props {
   amount: number;
   variant?: TextRole;
   ink?: Ink;
+  /** An amount that no longer counts. */
+  struck?: boolean;
 }
 
 function fittingFigure(text: string): TextRole {
@@ -18,19 +20,22 @@ function fittingFigure(text: string): TextRole {
 }
 
 /** Never cut short: its neighbours give way, and a long headline figure steps down in size. */
-export function Money({ amount, variant = 'strong', ink }: Props): ReactNode {
+export function Money({ amount, variant = 'strong', ink, struck }: Props): ReactNode {
   const text = useShop().format.money(amount);
   const isFigure = variant === 'figure';
   return (
     <Text
       variant={isFigure ? fittingFigure(text) : variant}
-      ink={ink}
+      ink={struck ? 'muted' : ink}
       maxFontSizeMultiplier={isFigure ? 1.1 : undefined}
-      style={styles.money}
+      style={[styles.money, struck && styles.struck]}
     >
       {text}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ money: { fontVariant: ['tabular-nums'], flexShrink: 0 } });
+const styles = StyleSheet.create({
+  money: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
+});

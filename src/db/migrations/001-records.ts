@@ -22,7 +22,7 @@ export const records: string[] = [
   'create index orders_by_number on orders (number)',
 
   `create table order_statuses (${synced}, status text not null,
-    status_changed_at integer not null) strict`,
+    status_changed_at integer not null, cancelled_at integer) strict`,
 
   `create table order_lines (${synced}, order_id text not null, item_id text, name text not null,
     qty integer not null, unit_price integer not null, position integer not null,
@@ -39,15 +39,16 @@ export const records: string[] = [
 
   `create table order_summaries (id text primary key, number integer not null,
     customer_id text not null, due_date text, created_at integer not null, twin integer not null,
-    status text not null, total integer not null, paid integer not null, balance integer not null,
-    payment_status text not null, flaw text, attention text) strict`,
+    status text not null, quoted integer not null, total integer not null, paid integer not null,
+    balance integer not null, payment_status text not null, flaw text, attention text) strict`,
   'create index summaries_by_number on order_summaries (number)',
   `create index summaries_by_date on order_summaries
     (${listOrder}, status, total, balance, customer_id)`,
   `create index summaries_by_status on order_summaries
     (status, ${listOrder}, payment_status, total, balance)`,
   `create index summaries_by_payment on order_summaries (payment_status, ${listOrder}, status)`,
-  `create index summaries_by_customer on order_summaries (customer_id, ${listOrder}, total, balance)`,
+  `create index summaries_by_customer on order_summaries
+    (customer_id, ${listOrder}, status, total, paid, balance)`,
   `create index summaries_owing on order_summaries (${listOrder}, total, balance) where balance > 0`,
   `create index summaries_needing_attention on order_summaries (attention, ${listOrder})
     where attention is not null`,

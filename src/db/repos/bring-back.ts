@@ -1,6 +1,6 @@
 import { Refusal } from '@/contract/problems';
 
-import { amend, stillThere } from '../amend';
+import { amend, stillThere, UNDELETED } from '../amend';
 import { recordById } from '../record-tables';
 import type { Tx } from '../transaction';
 import { saveItem } from './items';
@@ -15,7 +15,7 @@ export type DeletedIds = Record<ReturnableType, string[]>;
 const UNDELETE: Record<ReturnableType, (tx: Tx, id: string) => Promise<void>> = {
   customer: (tx, id) => amend(tx, 'customer', id, { deleted: false }),
   item: async (tx, id) => saveItem(tx, id, stillThere(await recordById(tx.db, 'item', id))),
-  order: (tx, id) => amend(tx, 'order', id, { deleted: false, knownPayments: [] }),
+  order: (tx, id) => amend(tx, 'order', id, UNDELETED),
   async payment(tx, id) {
     // It is checked against a balance that this same write may have changed.
     await tx.refreshOrders();

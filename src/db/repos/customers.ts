@@ -63,7 +63,8 @@ export async function customerCount(db: Db): Promise<number> {
 export const accountColumns = {
   ...getTableColumns(customers),
   orderCount: sql<number>`(select count(*) ${ofOrders})`,
-  spent: sql<number>`(select coalesce(sum(s.total), 0) ${ofOrders})`,
+  // This is an order's total or, for a cancelled one, what was kept.
+  spent: sql<number>`(select coalesce(sum(s.paid + s.balance), 0) ${ofOrders})`,
   outstanding,
 };
 

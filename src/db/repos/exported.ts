@@ -59,7 +59,15 @@ export function exportedOrders(db: Db, range: DayRange) {
 export function exportedLines(db: Db, range: DayRange) {
   const { id, orderId, itemId, name, qty, unitPrice, amount, position, deleted } = orderLines;
   return selectInBatches(db, {
-    columns: { ...ofOrder, name, qty, unit: items.unit, unitPrice, amount },
+    columns: {
+      ...ofOrder,
+      status: summaries.status,
+      name,
+      qty,
+      unit: items.unit,
+      unitPrice,
+      amount,
+    },
     from: orderLines,
     joins: sql`${withOrder(orderId)} left join ${items} on ${items.id} = ${itemId}`,
     where: and(ordersWhere({ range }), not(deleted)),

@@ -29,6 +29,7 @@ export interface Order extends OrderSummary, Adjustments {
   subtotal: number;
   notes: string | null;
   statusChangedAt: number | null;
+  cancelledAt: number | null;
 }
 
 export async function readSummary(db: Db, id: string): Promise<OrderSummary | null> {
@@ -64,6 +65,7 @@ export async function readOrder(db: Db, id: string): Promise<Order | null> {
       deliveryFee: orders.deliveryFee,
       notes: orders.notes,
       statusChangedAt: orderStatuses.statusChangedAt,
+      cancelledAt: orderStatuses.cancelledAt,
     })
     .from(orderSummaries)
     .innerJoin(orders, eq(orders.id, orderSummaries.id))

@@ -8,12 +8,13 @@ import {
   gte,
   isNotNull,
   lt,
+  ne,
   or,
   sql,
   type SQL,
 } from 'drizzle-orm';
 
-import type { PaymentStatus, Status } from '@/contract/records';
+import type { PaymentStatus, Stage } from '@/contract/records';
 import { searchedNumber } from '@/lib/order-number';
 import { instantsOf, type DayRange } from '@/lib/periods';
 
@@ -25,7 +26,9 @@ import { customerMatches } from './customers';
 export type OrderSummary = typeof summaries.$inferSelect & { customerName: string | null };
 
 export interface OrderFilter {
-  status?: Status;
+  status?: Stage;
+  /** Leaves out cancelled orders, as the shop's figures do. */
+  standing?: boolean;
   paymentStatus?: PaymentStatus;
   /** Only orders with a balance. */
   owing?: boolean;
@@ -53,10 +56,11 @@ export function selectSummaries(db: Db) {
 }
 
 export function ordersWhere(filter: OrderFilter): SQL | undefined {
-  const { status, paymentStatus, owing, customerId, range } = filter;
+  const { status, standing, paymentStatus, owing, customerId, range } = filter;
   const period = range && instantsOf(range);
   return and(
     status && eq(summaries.status, status),
+    standing ? ne(summaries.status, 'Cancelled') : undefined,
     paymentStatus && eq(summaries.paymentStatus, paymentStatus),
     // A literal, so that SQLite can use the partial index.
     owing ? sql`${summaries.balance} > 0` : undefined,

@@ -1,5 +1,5 @@
 import { Refusal } from '@/contract/problems';
-import type { OrderLine, Status, Unstamped } from '@/contract/records';
+import type { OrderLine, Stage, Status, Unstamped } from '@/contract/records';
 import { dayOf } from '@/lib/days';
 import type { Buyer, LineEntry, OrderEntry } from '@/lib/order-entry';
 import { orderProblem } from '@/lib/order-rules';
@@ -84,7 +84,9 @@ export async function placeOrder(
   const customerId = await customerIdFor(tx, entry.buyer);
   const createdAt = tx.now;
   await tx.save('order', [{ ...entry, id, number, customerId, createdAt, knownPayments: [] }]);
-  await tx.save('orderStatus', [{ id, status: 'New', statusChangedAt: createdAt }]);
+  await tx.save('orderStatus', [
+    { id, status: 'New', statusChangedAt: createdAt, cancelledAt: null },
+  ]);
   await saveLines(tx, id, entry.lines, []);
   if (entry.advance === 0) return;
 
@@ -104,10 +106,12 @@ export async function reviseOrder(tx: Tx, id: string, entry: OrderEntry): Promis
 }
 
 /** `from` is the status that the owner was looking at, so a repeated tap cannot skip a step. */
-export async function moveOrder(tx: Tx, id: string, from: Status, to: Status): Promise<Reversal> {
-  if (!isOneStep(from, to)) throw new Refusal('statusStep');
+export async function moveOrder(tx: Tx, id: string, from: Stage, to: Status): Promise<Reversal> {
+  if (from === 'Cancelled' || !isOneStep(from, to)) throw new Refusal('statusStep');
   const { status } = stillThere(await readSummary(tx.db, id));
-  if (status === from) await tx.save('orderStatus', [{ id, status: to, statusChangedAt: tx.now }]);
+  if (status === 'Cancelled') throw new Refusal('orderCancelled');
+  if (status === from)
+    await tx.save('orderStatus', [{ id, status: to, statusChangedAt: tx.now, cancelledAt: null }]);
   else if (status !== to) throw new Refusal('changedSince');
   return (undo) => moveOrder(undo, id, to, from);
 }

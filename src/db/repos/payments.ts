@@ -5,6 +5,7 @@ import { Refusal } from '@/contract/problems';
 import type { Payment } from '@/contract/records';
 import type { PaymentEntry } from '@/lib/forms';
 import type { OrderNumber } from '@/lib/order-number';
+import { paymentProblem } from '@/lib/payment-rules';
 import type { DayRange } from '@/lib/periods';
 
 import { amend, stillThere, UNDELETED } from '../amend';
@@ -24,9 +25,8 @@ export async function savePayment(
   const before = await recordById(tx.db, 'payment', payment.id);
   const isNew = !before || before.deleted;
 
-  // Lowering a payment is always allowed: it is how an overpaid order is put right.
-  const increase = payment.amount - (isNew ? 0 : before.amount);
-  if (increase > Math.max(0, order.balance)) throw new Refusal('paymentExceedsBalance', 'amount');
+  const problem = paymentProblem(order, before, { ...payment, deleted: false });
+  if (problem) throw new Refusal(problem, 'amount');
   if (isNew && (await paymentsOf(tx.db, order.id)).length >= LIMITS.paymentsPerOrder) {
     throw new Refusal('tooManyPayments');
   }
@@ -37,7 +37,9 @@ export async function savePayment(
 
 export async function removePayment(tx: Tx, id: string): Promise<Reversal> {
   const payment = stillThere(await recordById(tx.db, 'payment', id));
-  stillThere(await readSummary(tx.db, payment.orderId));
+  const order = stillThere(await readSummary(tx.db, payment.orderId));
+  const problem = paymentProblem(order, payment, { ...payment, deleted: true });
+  if (problem) throw new Refusal(problem);
   await tx.save('payment', [{ ...payment, deleted: true }]);
   // A deleted order that is shown only for this payment's sake must not vanish with it.
   await amend(tx, 'order', payment.orderId, UNDELETED);

@@ -58,7 +58,11 @@ export async function putVersionBack(tx: Tx, { type, record }: TypedRecord): Pro
       return deleted ? removeOrder(tx, id) : putOrderBack(tx, record);
     case 'orderStatus':
       stillThere(await readSummary(tx.db, id));
-      return amend(tx, type, id, { status: record.status, statusChangedAt: tx.now });
+      return amend(tx, type, id, {
+        status: record.status,
+        statusChangedAt: tx.now,
+        cancelledAt: record.cancelledAt,
+      });
     case 'orderLine':
       return putLineBack(tx, record);
     case 'payment':

@@ -140,7 +140,7 @@ export function topCustomersPage(db: Db, range: DayRange, page: Page): Promise<C
     })
     .from(summaries)
     // With no dates to match, SQLite reads the index that is already in customers' order.
-    .where(ordersWhere(isAllTime(range) ? {} : { range }))
+    .where(ordersWhere({ standing: true, range: isAllTime(range) ? undefined : range }))
     .groupBy(summaries.customerId)
     .orderBy(desc(sql`amount`), summaries.customerId)
     .limit(page.limit)

@@ -50,7 +50,11 @@ export type RecentOrder = OrderSummary & { lines: Pick<OrderLine, 'name' | 'qty'
 
 /** The latest orders worth repeating: a customer's same basket is offered once. */
 export async function suggestRepeats(db: Db, customerId?: string): Promise<RecentOrder[]> {
-  const latest = await ordersPage(db, { customerId }, { offset: 0, limit: REPEATS * 3 });
+  const latest = await ordersPage(
+    db,
+    { customerId, standing: true },
+    { offset: 0, limit: REPEATS * 3 },
+  );
   const allLines = await db
     .select({ orderId: orderLines.orderId, name: orderLines.name, qty: orderLines.qty })
     .from(orderLines)

@@ -2,6 +2,7 @@ import type { Language } from '@/contract/records';
 
 import { account } from './account';
 import { calendar } from './calendar';
+import { cancelling } from './cancelling';
 import { cloudProblems } from './cloud-problems';
 import { common } from './common';
 import { customers } from './customers';
@@ -29,6 +30,7 @@ import { trial } from './trial';
 export const STRINGS = {
   account,
   calendar,
+  cancelling,
   common,
   customers,
   dashboard,

@@ -16,4 +16,5 @@ export const status = {
     si: 'ඇණවුම #{{number}}: {{status}}',
     ta: 'ஆர்டர் #{{number}}: {{status}}',
   },
+  Cancelled: { en: 'Cancelled', si: 'අවලංගුයි', ta: 'இரத்தானது' },
 };

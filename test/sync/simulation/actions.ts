@@ -1,4 +1,5 @@
 import { STATUS_STEPS } from '@/contract/records';
+import { cancelOrder, reopenOrder } from '@/db/repos/cancelling';
 import { removeCustomer, saveCustomer } from '@/db/repos/customers';
 import { removeItem, saveItem } from '@/db/repos/items';
 import { readSummary } from '@/db/repos/order-detail';
@@ -35,6 +36,19 @@ async function pay(tx, { dice, anyOrder }) {
   await savePayment(tx, { ...details, id: tx.newId(), orderId, amount });
 }
 
+async function cancelOrReopen(tx, { dice, anyOrder }) {
+  const order = await readSummary(tx.db, anyOrder());
+  if (order?.status === 'Cancelled') return reopenOrder(tx, order.id);
+  const refund = Math.max(0, Math.floor(order?.paid * dice.pick([0, 0.5, 1])));
+  return order && cancelOrder(tx, order.id, { refund, method: 'cash' });
+}
+
+async function refundSome(tx, { dice, anyId }) {
+  const orderId = anyId("select id from order_summaries where status = 'Cancelled' or balance < 0");
+  const details = { method: 'bank', paidAt: dayOf(tx.now), note: null };
+  await savePayment(tx, { ...details, id: tx.newId(), orderId, amount: -dice.between(1, 50_00) });
+}
+
 async function moveStatus(tx, { dice, anyOrder }) {
   const order = await readSummary(tx.db, anyOrder());
   const to = order?.status === 'Processing' ? dice.pick(STATUS_STEPS) : 'Processing';
@@ -57,6 +71,8 @@ export const ACTIONS = [
   [3, takeOrder],
   [5, pay],
   [4, moveStatus],
+  [2, cancelOrReopen],
+  [1, refundSome],
   [2, reviewReplacedEdit],
   [1, addCustomer],
   [1, addItem],

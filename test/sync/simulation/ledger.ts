@@ -5,7 +5,7 @@ import { TABLES } from './phone';
 
 const NOT_CHOSEN_BY_OWNERS = [
   ...['id', 'updated_at', 'device_id', 'seen', 'created_at', 'status_changed_at', 'number'],
-  ...['known_payments', 'item_id', 'order_id', 'position', 'counted'],
+  ...['known_payments', 'item_id', 'order_id', 'position', 'counted', 'sold_at'],
 ];
 
 export const versionName = (type, id, deviceId, updatedAt) =>
@@ -20,7 +20,10 @@ export function contentOf(phone, table, row) {
       .select(`select name from pragma_table_info('${table}')`)
       .map(({ name }) => `ROW.${name}`)
       .filter((name) => !NOT_CHOSEN_BY_OWNERS.includes(name.slice(4)) && !name.endsWith('_key'));
-    contentSql.set(table, `iif(ROW.deleted, 'deleted', json_array(${columns.join()}))`);
+    contentSql.set(
+      table,
+      `iif(ROW.deleted, 'deleted', json_array(${columns.join().replace('cancelled_at', '$& is null')}))`,
+    );
   }
   return contentSql.get(table).replaceAll('ROW', row);
 }
