@@ -25,6 +25,7 @@ export function orderProblem(order: OrderFigures): Problem | null {
   const total = totalOf(subtotal, order);
   if (Math.max(subtotal, total) > LIMITS.amount) return { code: 'totalTooLarge' };
   if (discount > subtotal) return { code: 'discountExceedsSubtotal', field: 'discount' };
+  if (advance < 0) return { code: 'negative', field: 'advance' };
   if (advance > total) return { code: 'advanceExceedsTotal', field: 'advance' };
   return paid > total ? { code: 'paymentsExceedTotal' } : null;
 }

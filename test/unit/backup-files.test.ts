@@ -70,7 +70,7 @@ test.each([
   ],
   ['a backup with a line removed', 'damaged', () => changed({ rows: rows.slice(0, -1) })],
   ['one with no profile', 'damaged', () => changed({ rows: [], rowCount: 0 })],
-  ['a negative payment', 'damaged', () => json.replace('"amount":500', '"amount":-500')],
+  ['a payment of nothing', 'damaged', () => json.replace('"amount":500', '"amount":0')],
   ['two backups in one file', 'damaged', () => json + json],
   ['a zip of something else', 'notInZip', () => zipOf({ 'orders.csv': 'x' })],
   ['a zip of two', 'severalInZip', () => zipOf({ 'a/backup.json': json, 'b/backup.json': json })],

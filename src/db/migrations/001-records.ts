@@ -60,7 +60,7 @@ export const records: string[] = [
 
   `create table sync_queue (type text not null, id text not null, primary key (type, id))
     strict, without rowid`,
-  `create table staged_pages (id integer primary key, row_count integer not null,
+  `create table staged_pages (id integer primary key not null, row_count integer not null,
     rows text not null) strict`,
   'create table set_aside (id text primary key, reason text not null, row text not null) strict',
   `create table sync_state (user_id text, email text, joined integer not null,
