@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { BlankState } from '@/components/ui/blank-state';
 import { BehindProgress } from '@/components/ui/progress-screen';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { useShop } from '@/hooks/use-shop';
 import type { RestoreOutcome } from '@/transfer/restore';
 
 import { BackupReview } from './backup-review';
@@ -13,6 +14,9 @@ import { useRestore } from './use-restore';
 
 function Restored({ leftDeleted }: RestoreOutcome): ReactNode {
   const { t } = useTranslation();
+  // The router refuses the Dashboard until the restored profile has been read back.
+  const hasShop = useShop().profile !== null;
+  const goHome = { label: t('shell.goHome'), onPress: () => router.dismissTo('/') };
   return (
     <ScrollBody>
       <BlankState
@@ -20,7 +24,7 @@ function Restored({ leftDeleted }: RestoreOutcome): ReactNode {
         tone="green"
         title={t('restore.done')}
         body={t('restore.doneBody')}
-        action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }}
+        action={hasShop ? goHome : undefined}
       />
       {leftDeleted > 0 && (
         <Banner tone="amber" message={t('restore.leftDeleted', { left: leftDeleted })} />
