@@ -22,27 +22,27 @@ export interface Selection<Row> {
   eachBatch(visit: (rows: Row[]) => void): Promise<void>;
 }
 
-/** The values come as one JSON text, which is several times quicker than cell by cell. */
-async function listOf<T>(db: Db, value: SQL, query: BulkQuery<Columns>): Promise<T[]> {
-  const { from, joins, where = sql`true`, orderBy } = query;
-  const order = orderBy && sql`order by ${sql.join(orderBy, sql`, `)}`;
-  const [found] = await db.values<[string]>(
-    sql`select json_group_array(${value} ${order}) from ${from} ${joins} where ${where}`,
-  );
-  return JSON.parse(found?.[0] ?? '[]');
+/** The values come as one JSON text, which is quicker than cell by cell. */
+function fetchList(db: Db, value: SQL, query: BulkQuery<Columns>): Promise<string> {
+  const { from, joins, where = sql`true`, orderBy = [] } = query;
+  const order = orderBy.length ? sql`order by ${sql.join(orderBy, sql`, `)}` : undefined;
+  return db
+    .values<[string]>(
+      sql`select json_group_array(${value} ${order}) from ${from} ${joins} where ${where}`,
+    )
+    .then(([found]) => found?.[0] ?? '[]');
 }
 
-export async function selectMany<C extends Columns>(
-  db: Db,
-  query: BulkQuery<C>,
-): Promise<SelectResultFields<C>[]> {
-  const fields = Object.entries(query.columns).map(([key, field], index) => ({
+const tupleOf = (fields: (SQLiteColumn | SQL)[]): SQL =>
+  sql`json_array(${sql.join(fields, sql`, `)})`;
+
+function rowsFrom<C extends Columns>(columns: C, tuples: unknown[][]): SelectResultFields<C>[] {
+  const fields = Object.entries(columns).map(([key, field], index) => ({
     key,
     index,
     column: is(field, Column) ? field : null,
   }));
-  const tuple = sql`json_array(${sql.join(Object.values(query.columns), sql`, `)})`;
-  return (await listOf<unknown[]>(db, tuple, query)).map((cells) => {
+  return tuples.map((cells) => {
     const row: Record<string, unknown> = {};
     for (const { key, index, column } of fields) {
       const cell = cells[index];
@@ -52,19 +52,49 @@ export async function selectMany<C extends Columns>(
   });
 }
 
+export async function selectMany<C extends Columns>(
+  db: Db,
+  query: BulkQuery<C>,
+): Promise<SelectResultFields<C>[]> {
+  const text = await fetchList(db, tupleOf(Object.values(query.columns)), query);
+  return rowsFrom(query.columns, JSON.parse(text));
+}
+
 /** Finds the rows' places first, so that the last batch costs no more than the first. */
 export async function selectInBatches<C extends Columns>(
   db: Db,
   query: BulkQuery<C>,
 ): Promise<Selection<SelectResultFields<C>>> {
   const place = sql`${query.from}.rowid`;
-  const ordered = { ...query, orderBy: [...(query.orderBy ?? []), place] };
-  const places = await listOf<number>(db, place, ordered);
+  const places: number[] = JSON.parse(await fetchList(db, place, query));
+  if (!query.orderBy) places.sort((a, b) => a - b);
+  const batches = batchesOf(places, BATCH_SIZE);
+
+  const tuple = tupleOf([...Object.values(query.columns), place]);
+  const fetchBatch = async (batch: number[] | undefined): Promise<string> =>
+    batch ? fetchList(db, tuple, { ...query, where: isOneOf(place, batch), orderBy: [] }) : '[]';
+
   return {
     count: places.length,
     async eachBatch(visit) {
-      for (const batch of batchesOf(places, BATCH_SIZE)) {
-        visit(await selectMany(db, { ...ordered, where: isOneOf(place, batch) }));
+      let fetching = fetchBatch(batches[0]);
+      try {
+        for (const [index, batch] of batches.entries()) {
+          const text = await fetching;
+          // SQLite has a thread of its own, so it reads the next batch while this one is used.
+          fetching = fetchBatch(batches[index + 1]);
+          const tuples: unknown[][] = JSON.parse(text);
+          const byPlace = new Map(tuples.map((cells) => [cells.at(-1), cells]));
+          visit(
+            rowsFrom(
+              query.columns,
+              batch.map((one) => byPlace.get(one) as unknown[]),
+            ),
+          );
+        }
+      } finally {
+        // The book's next turn must not start while a statement runs.
+        await fetching;
       }
     },
   };

@@ -27,18 +27,19 @@ export function useLongJob(): LongJob {
   const running = useRef(false);
   usePreventRemove(shownTitle !== null, stay);
 
+  const run: LongJob['run'] = async (title, work) => {
+    if (running.current) return undefined;
+    running.current = true;
+    setPercent(0);
+    const showing = setTimeout(() => setShownTitle(title), SHOWN_AFTER_MS);
+    return work((share) => setPercent(Math.floor(share * 100))).finally(() => {
+      clearTimeout(showing);
+      running.current = false;
+      setShownTitle(null);
+    });
+  };
   return {
+    run,
     progress: shownTitle === null ? null : { title: shownTitle, share: percent / 100 },
-    async run(title, work) {
-      if (running.current) return undefined;
-      running.current = true;
-      setPercent(0);
-      const showing = setTimeout(() => setShownTitle(title), SHOWN_AFTER_MS);
-      return work((share) => setPercent(Math.floor(share * 100))).finally(() => {
-        clearTimeout(showing);
-        running.current = false;
-        setShownTitle(null);
-      });
-    },
   };
 }

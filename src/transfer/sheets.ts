@@ -74,7 +74,6 @@ export const SHEETS = {
     'Unit price': (line, currency) => amountText(line.unitPrice, currency),
     Amount: (line, currency) => amountText(line.amount, currency),
     Currency: currencyCode,
-    'Order ID': (line) => line.orderId,
   }),
   payments: sheet('payments.csv', exportedPayments, {
     Date: (payment) => payment.paidAt,
@@ -84,7 +83,6 @@ export const SHEETS = {
     Currency: currencyCode,
     Method: (payment) => payment.method,
     Note: (payment) => textCell(payment.note),
-    'Order ID': (payment) => payment.orderId,
     'Payment ID': (payment) => payment.id,
   }),
   customers: sheet('customers.csv', exportedCustomers, {

@@ -2,9 +2,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 
+import { addPayment, balanceCard, expect, orderRows, takeOrder, test } from './fixtures';
 import { Owner } from '../../dev/scripts/owner';
 import { fileSharedBy, pickWith } from '../../dev/scripts/owner-files';
-import { addPayment, balanceCard, expect, orderRows, takeOrder, test } from './fixtures';
 
 const ZIP = 'Share all as one zip';
 

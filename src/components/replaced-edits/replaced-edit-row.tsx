@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { layout } from '@/components/ui/layout';
 import { useQuestion } from '@/components/ui/question';
 import { Text } from '@/components/ui/text';
 import { CORNER, SPACE } from '@/constants/theme';

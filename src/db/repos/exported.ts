@@ -26,7 +26,6 @@ import { revenueWhere } from './payments';
 /** Null while a sync has yet to bring the customer. */
 const ofCustomer = (column: SQLiteColumn): SQL<string | null> => sql`${column}`;
 const ofOrder = {
-  orderId: summaries.id,
   number: summaries.number,
   twin: summaries.twin,
   createdAt: summaries.createdAt,
