@@ -75,7 +75,6 @@ export const SHEETS = {
     Amount: (line, currency) => amountText(line.amount, currency),
     Currency: currencyCode,
     Status: (line) => line.status,
-    'Order ID': (line) => line.orderId,
   }),
   payments: sheet('payments.csv', exportedPayments, {
     Date: (payment) => payment.paidAt,
@@ -85,7 +84,6 @@ export const SHEETS = {
     Currency: currencyCode,
     Method: (payment) => payment.method,
     Note: (payment) => textCell(payment.note),
-    'Order ID': (payment) => payment.orderId,
     'Payment ID': (payment) => payment.id,
   }),
   customers: sheet('customers.csv', exportedCustomers, {
