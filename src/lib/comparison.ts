@@ -35,7 +35,7 @@ export function daysToCompare(period: Period, today: Day): DayRange | null {
 }
 
 /** The size of a change in whole percent. Null where that would mean nothing, or mislead. */
-export function percentChange(before: number, now: number): number | null {
+export function wholePercentBetween(before: number, now: number): number | null {
   if (before <= 0 || now < 0) return null;
   const percent = Math.round((Math.abs(now - before) * 100) / before);
   const looksLikeNothingCame = percent === 100 && now > 0 && now < before;

@@ -1,5 +1,5 @@
 import { formatterFor } from '@/i18n/formatter';
-import { daysToCompare, percentChange } from '@/lib/comparison';
+import { daysToCompare, wholePercentBetween } from '@/lib/comparison';
 
 import { LKR } from '../support/shop';
 
@@ -40,7 +40,7 @@ test.each([
   [1000, 1001, null],
   [1000, 1, null],
 ])('from %i to %i is a change of %s percent', (before, now, percent) => {
-  expect(percentChange(before, now)).toBe(percent);
+  expect(wholePercentBetween(before, now)).toBe(percent);
 });
 
 test.each([

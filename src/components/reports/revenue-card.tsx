@@ -11,7 +11,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import type { Comparison, Report } from '@/db/repos/reports';
 import { useShop } from '@/hooks/use-shop';
-import { percentChange } from '@/lib/comparison';
+import { wholePercentBetween } from '@/lib/comparison';
 
 import { openPayments } from './links';
 import { TrendChart } from './trend-chart';
@@ -54,7 +54,7 @@ function ChangeBadge({ before, now }: Comparison): ReactNode {
   // Up from nothing would only repeat the figure.
   if (before === 0) return null;
   if (now === before) return <Badge tone="neutral" label={t('reports.level')} />;
-  const percent = percentChange(before, now);
+  const percent = wholePercentBetween(before, now);
   const change = percent ? `${format.count(percent)}%` : format.money(Math.abs(now - before));
   return now > before ? (
     <Badge tone="green" label={t('reports.up', { change })} />
