@@ -11,7 +11,13 @@ import {
 import { daysToCompare } from '@/lib/comparison';
 import { addDays } from '@/lib/days';
 import { daysOf, isAllTime, type DayRange, type Period } from '@/lib/periods';
-import { chartSpan, trendOver, type Trend, type TrendPoint } from '@/lib/revenue-trend';
+import {
+  chartSpan,
+  trendOver,
+  type DayRevenue,
+  type Trend,
+  type TrendPoint,
+} from '@/lib/revenue-trend';
 
 import { customers, orderSummaries as summaries, payments } from '../schema';
 import { sumOf, type Db, type Page } from '../sql';
@@ -86,14 +92,13 @@ async function breakDown<Kind extends string>(
   return { count: total('count'), amount: total('amount'), parts };
 }
 
-async function readTrend(db: Db, span: DayRange): Promise<Trend> {
-  const days = await db
+function revenueByDay(db: Db, range: DayRange): Promise<DayRevenue[]> {
+  return db
     .select({ day: payments.paidAt, amount: sumOf(payments.amount) })
     .from(payments)
-    .where(revenueWhere(span))
+    .where(revenueWhere(range))
     .groupBy(payments.paidAt)
     .orderBy(payments.paidAt);
-  return trendOver(span, days);
 }
 
 /** Latest first. */
@@ -102,33 +107,30 @@ export async function trendPointsPage(
   span: DayRange,
   { offset, limit }: Page,
 ): Promise<(TrendPoint & { id: string })[]> {
-  const { points } = await readTrend(db, span);
+  const { points } = trendOver(span, await revenueByDay(db, span));
   return points
     .reverse()
     .slice(offset, offset + limit)
     .map((point) => ({ ...point, id: point.from }));
 }
 
-async function firstAndLastPaid(db: Db, range: DayRange): Promise<DayRange | null> {
-  // Apart, each is one step into the index; together they would read all of it.
-  const inPeriod = sql`from payments where ${revenueWhere(range)}`;
-  const [[from, to] = []] = await db.values<(Day | null)[]>(
-    sql`select (select min(paid_at) ${inPeriod}), (select max(paid_at) ${inPeriod})`,
-  );
-  return from && to ? { from, to } : null;
+async function readTrend(db: Db, range: DayRange, today: Day, days: DayRevenue[]): Promise<Trend> {
+  const [first, last] = [days[0], days.at(-1)];
+  const span = chartSpan(range, today, first && last ? { from: first.day, to: last.day } : null);
+  return trendOver(span, span.from < range.from ? await revenueByDay(db, span) : days);
 }
 
 async function compare(
   db: Db,
   period: Period,
   today: Day,
-  revenue: number,
+  days: DayRevenue[],
 ): Promise<Comparison | null> {
   const range = daysToCompare(period, today);
   if (!range) return null;
   // Another phone's clock can date a payment after today.
-  const ahead = await tallyTakings(db, { from: addDays(today, 1), to: daysOf(period, today).to });
-  return { range, before: (await tallyTakings(db, range)).revenue, now: revenue - ahead.revenue };
+  const now = days.reduce((sum, { day, amount }) => (day <= today ? sum + amount : sum), 0);
+  return { range, before: (await tallyTakings(db, range)).revenue, now };
 }
 
 export function topCustomersPage(db: Db, range: DayRange, page: Page): Promise<CustomerSales[]> {
@@ -161,14 +163,16 @@ export async function readReport(db: Db, period: Period, today: Day): Promise<Re
   const andOneMore = { offset: 0, limit: SHORTLIST + 1 };
   const owing = { owing: true, oldestFirst: true, range };
 
-  const revenue = await breakDown(db, byMethod, payments.amount, revenueWhere(range));
+  const days = await revenueByDay(db, range);
+  const orders = await breakDown(db, byStatus, summaries.total, ordersWhere({ range }));
   return {
-    shopHasOrders: (await ordersPage(db, {}, { offset: 0, limit: 1 })).length > 0,
+    shopHasOrders:
+      orders.count > 0 || (await ordersPage(db, {}, { offset: 0, limit: 1 })).length > 0,
     range,
-    revenue,
-    comparison: await compare(db, period, today, revenue.amount),
-    trend: await readTrend(db, chartSpan(range, today, await firstAndLastPaid(db, range))),
-    orders: await breakDown(db, byStatus, summaries.total, ordersWhere({ range })),
+    revenue: await breakDown(db, byMethod, payments.amount, revenueWhere(range)),
+    comparison: await compare(db, period, today, days),
+    trend: await readTrend(db, range, today, days),
+    orders,
     customers: await topCustomersPage(db, range, andOneMore),
     items: await topItemsPage(db, { range }, andOneMore),
     unpaid: {
