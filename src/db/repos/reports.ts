@@ -9,7 +9,6 @@ import {
   type Status,
 } from '@/contract/records';
 import { daysToCompare } from '@/lib/comparison';
-import { addDays } from '@/lib/days';
 import { daysOf, isAllTime, type DayRange, type Period } from '@/lib/periods';
 import {
   chartSpan,
