@@ -3,7 +3,8 @@ import { phone } from '@/device';
 
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
-import { browserPrinter } from './printer';
+import { FramedPage } from './page-view';
+import { pictureToPdf } from './pdf';
 
 const nothing = (): void => undefined;
 
@@ -16,7 +17,7 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
-  printer: browserPrinter,
+  printer: { toPdf: pictureToPdf, PageView: FramedPage },
   hasWhatsApp: async () => false,
   files: browserFiles,
 };

@@ -1,6 +1,6 @@
-import { useHasWhatsApp } from '@/components/documents/device-answers';
 import { Checkbox } from '@/components/ui/checkbox';
 import type { Device } from '@/contract/device';
+import { useHasWhatsApp } from '@/hooks/use-has-whatsapp';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 

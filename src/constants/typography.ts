@@ -20,5 +20,3 @@ export const FACES = {
   sinhala: { regular: 'Sinhala-400', semibold: 'Sinhala-600', bold: 'Sinhala-600' },
   tamil: { regular: 'Tamil-400', semibold: 'Tamil-600', bold: 'Tamil-600' },
 } as const satisfies Record<Script, Record<Weight, string>>;
-
-export type FaceName = (typeof FACES)[Script][Weight];

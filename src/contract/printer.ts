@@ -1,7 +1,5 @@
 import type { ComponentType } from 'react';
 
-import type { FaceName } from '@/constants/typography';
-
 /** In points, 72 to the inch. */
 export interface Paper {
   width: number;
@@ -19,8 +17,6 @@ export interface PageViewProps {
 
 /** Shows and prints a self-contained HTML page. */
 export interface Printer {
-  /** The file of one of the app's `FACES`, as base64. */
-  readFont(face: FaceName): Promise<string>;
   toPdf(html: string, paper: Paper): Promise<Uint8Array>;
   PageView: ComponentType<PageViewProps>;
 }

@@ -1,9 +1,7 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { FONT_FILES } from '@/constants/font-files';
 import type { Paper, Printer } from '@/contract/printer';
 
 import { PhonePageView } from './page-view';
@@ -21,12 +19,6 @@ function printOptions(html: string, { width, height, margin }: Paper): FilePrint
 }
 
 export const phonePrinter: Printer = {
-  async readFont(face) {
-    const { localUri } = await Asset.fromModule(FONT_FILES[face]).downloadAsync();
-    if (!localUri) throw new Error(`The app has no file for ${face}`);
-    return new File(localUri).base64();
-  },
-
   async toPdf(html, paper) {
     const printed = new File((await printToFileAsync(printOptions(html, paper))).uri);
     const bytes = await printed.bytes();

@@ -2,7 +2,7 @@ import { SCHEMES } from '@/constants/theme';
 import type { Paper } from '@/contract/printer';
 import type { Language } from '@/contract/records';
 
-import { FONT_CSS, fontRulesFor, type EmbeddedFonts } from './fonts';
+import { FONT_STACK, fontRulesFor } from './fonts';
 import { html, type Markup } from './markup';
 
 export const A4: Paper = { width: 595, height: 842, margin: 32 };
@@ -31,19 +31,16 @@ const sheetCss = ({ width, height, margin }: Paper): string => `
   body {
     width: ${cssPixels(width - 2 * margin)}px;
     color: ${SCHEMES.light.ink.text};
-    ${FONT_CSS};
+    font-family: ${FONT_STACK};
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }`;
 
 /** The whole page. It runs no script and may load nothing from outside itself. */
-export function pageHtml(
-  { title, language, paper, css, body }: Printable,
-  fonts: EmbeddedFonts,
-): string {
+export function pageHtml({ title, language, paper, css, body }: Printable): string {
   const styles = {
-    source: `<style>${fontRulesFor(body.source, fonts)}${sheetCss(paper)}${css}</style>`,
+    source: `<style>${fontRulesFor(body.source)}${sheetCss(paper)}${css}</style>`,
   };
   return html`<!doctype html>
     <html lang="${language}">

@@ -1,4 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { STRINGS } from '@/i18n/strings';
+import { scriptRuns } from '@/lib/scripts';
 
 import { fontsIn, readPdf } from '../support/pdf';
 import { FULL_PROFILE, numberedLines, receiptPage, sampleReceipt } from '../support/receipts';
@@ -140,6 +144,32 @@ test('conjuncts are drawn as one shape, narrower than their letters apart', asyn
   expect(widths[0]).toBeLessThan(widths[1]);
   expect(widths[2]).toBeLessThan(widths[3]);
 });
+
+for (const [script, family, rareWords] of [
+  [
+    'sinhala',
+    'NotoSansSinhala',
+    ['ක්\u200dෂ', 'ද්\u200dයෝ', 'ර්\u200dම', 'න්\u200dද්\u200dරා', 'ඤ්ඤෞ', 'ෆෲ'],
+  ],
+  ['tamil', 'NotoSansTamil', ['க்ஷ்மி', 'ஶ்ரீ', 'ஹௌ', 'ஃபூ']],
+]) {
+  test(`the ${script} subset draws words exactly as the whole font does`, async ({ page }) => {
+    const runs = scriptRuns(JSON.stringify(STRINGS)).filter((run) => run.script === script);
+    const words = [...new Set(runs.map(({ text }) => text)), ...rareWords];
+    const file = readFileSync(
+      `node_modules/@expo-google-fonts/noto-sans-${script}/400Regular/${family}_400Regular.ttf`,
+      'base64',
+    );
+    await page.setContent(await sampleReceipt({ profile: { receiptFooter: rareWords[0] } }));
+    await page.locator('body').evaluate((body, text) => (body.textContent = text), words.join(' '));
+    const fromSubset = await page.screenshot({ fullPage: true });
+    await page.addStyleTag({
+      content: `@font-face { font-family: whole; src: url(data:font/ttf;base64,${file}) }
+        body { font-family: latin, whole }`,
+    });
+    expect(fromSubset.equals(await page.screenshot({ fullPage: true }))).toBe(true);
+  });
+}
 
 test("users' text stays text in every field", async ({ page }) => {
   const typed = '<b>A & B</b> =1+1 <img src="x.png"> 12345';

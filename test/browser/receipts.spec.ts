@@ -86,6 +86,17 @@ test('a receipt is shared in two taps from the Dashboard, with no scrolling on a
   await expect(owner.the('button', 'Share receipt')).toBeInViewport({ ratio: 1 });
 });
 
+test('a notice floats clear of the failure and its Retry', async ({ owner }) => {
+  await flip(owner, 'The next PDF fails');
+  await takeOrder(owner);
+  await owner.tap('Share receipt');
+  const retry = await owner.the('button', 'Retry').boundingBox();
+  await owner.tap('Mark Processing');
+  const noticeEnd = () =>
+    owner.the('status').evaluate((notice) => notice.getBoundingClientRect().bottom);
+  await expect.poll(noticeEnd).toBeLessThan(retry.y);
+});
+
 test('Share tapped twice opens one sheet', async ({ owner, page }) => {
   await takeOrder(owner);
   const shares = watchShares(page);

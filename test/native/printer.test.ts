@@ -20,8 +20,3 @@ test('a page is printed on A4 with one set of margins, and leaves no file behind
   expect(new TextDecoder().decode(pdf)).toBe(expected.html);
   expect(new File((await print.mock.results[0].value).uri).exists).toBe(false);
 });
-
-test("a font is read from the app's own file as base64", async () => {
-  standInForSharing();
-  expect(await phone.printer.readFont('Tamil-400')).toBe(btoa('a font'));
-});

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -11,14 +10,11 @@ function cached(name: string, content: string) {
 }
 
 /**
- * The native halves of printing, sharing and assets, over expo-file-system's own in-memory mock.
+ * The native halves of printing and sharing, over expo-file-system's own in-memory mock.
  * A "PDF" holds the HTML that it was printed from, and a sheet stays open until it is closed.
  */
 export function standInForSharing() {
   const sheets = [];
-  jest.spyOn(Asset, 'fromModule').mockReturnValue({
-    downloadAsync: async () => ({ localUri: cached('face.ttf', 'a font') }),
-  });
   printToFileAsync
     .mockReset()
     .mockImplementation(async ({ html }) => ({ uri: cached(`${randomUUID()}.pdf`, html) }));

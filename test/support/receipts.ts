@@ -1,27 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { readReceiptRecords } from '@/db/repos/receipts';
-import { embedFonts } from '@/documents/fonts';
 import { pageHtml } from '@/documents/page';
 import { receiptOf } from '@/documents/receipt';
 
 import { buyer, line, openShop, PROFILE, rupees } from './shop';
-
-const FONT_PACKAGES = {
-  Inter: ['inter', 'Inter'],
-  Sinhala: ['noto-sans-sinhala', 'NotoSansSinhala'],
-  Tamil: ['noto-sans-tamil', 'NotoSansTamil'],
-};
-
-function readFont(face: string) {
-  const [family, weight] = face.split('-');
-  const [folder, name] = FONT_PACKAGES[family];
-  const style = { 400: '400Regular', 600: '600SemiBold' }[weight];
-  return readFile(
-    `node_modules/@expo-google-fonts/${folder}/${style}/${name}_${style}.ttf`,
-    'base64',
-  );
-}
 
 export const FULL_PROFILE = {
   ...PROFILE,
@@ -49,7 +30,7 @@ export const numberedLines = (count: number) =>
 
 export async function receiptPage(shop, orderId: string, language = 'en') {
   const { order, business } = await shop.read(readReceiptRecords, orderId);
-  return pageHtml(receiptOf(order, business, language), await embedFonts({ readFont }));
+  return pageHtml(receiptOf(order, business, language));
 }
 
 /** The page for one order in a new shop. */

@@ -1,16 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlankState } from '@/components/ui/blank-state';
 import { useCardStyles } from '@/components/ui/card';
-import { layout } from '@/components/ui/layout';
 import { SCHEMES } from '@/constants/theme';
 import { cssPixels, pageHtml, type Printable } from '@/documents/page';
 import { useServices } from '@/hooks/use-services';
-
-import { fontsQuery } from './device-answers';
 
 export interface PaperViewProps {
   printable: Printable;
@@ -20,14 +16,11 @@ export interface PaperViewProps {
 /** The very HTML that is printed, on one long sheet. */
 export function PaperView({ printable, failureText }: PaperViewProps): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { PageView } = useServices().device.printer;
   const card = useCardStyles();
-  const { data: fonts, isError, refetch } = useQuery(fontsQuery(device));
-  const [viewFailed, setViewFailed] = useState(false);
-  const { PageView } = device.printer;
+  const [failed, setFailed] = useState(false);
 
-  if (isError || viewFailed) {
-    const retry = (): void => (isError ? void refetch() : setViewFailed(false));
+  if (failed) {
     return (
       <ScrollView>
         <BlankState
@@ -35,27 +28,19 @@ export function PaperView({ printable, failureText }: PaperViewProps): ReactNode
           tone="red"
           title={failureText}
           body={t('receipts.failedBody')}
-          action={{ label: t('common.retry'), onPress: retry }}
+          action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
         />
       </ScrollView>
     );
   }
   return (
     <View style={[card.surface, card.clipped, styles.paper]}>
-      {fonts ? (
-        <PageView
-          html={pageHtml(printable, fonts)}
-          width={cssPixels(printable.paper.width)}
-          label={printable.title}
-          onFail={() => setViewFailed(true)}
-        />
-      ) : (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={SCHEMES.light.ink.brand}
-          style={layout.fill}
-        />
-      )}
+      <PageView
+        html={pageHtml(printable)}
+        width={cssPixels(printable.paper.width)}
+        label={printable.title}
+        onFail={() => setFailed(true)}
+      />
     </View>
   );
 }

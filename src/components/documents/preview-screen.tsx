@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/button';
 import { layout } from '@/components/ui/layout';
 import { Footer, Header, Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/theme';
+import { useHasWhatsApp } from '@/hooks/use-has-whatsapp';
+import { useNoticeClearance } from '@/hooks/use-notice-clearance';
 
-import { useHasWhatsApp } from './device-answers';
 import { PaperView, type PaperViewProps } from './paper-view';
 import { usePdfShare } from './use-pdf-share';
 
@@ -31,7 +32,7 @@ export function PreviewScreen({ title, printable, failureText, children }: Props
         {children}
         <PaperView printable={printable} failureText={failureText} />
       </View>
-      <Footer>
+      <Footer onLayout={useNoticeClearance()}>
         {failure}
         <View style={layout.flow}>
           <Button

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +5,6 @@ import { Banner } from '@/components/ui/banner';
 import type { Printable } from '@/documents/page';
 import { shareAsPdf } from '@/documents/share';
 import { useServices } from '@/hooks/use-services';
-
-import { fontsQuery } from './device-answers';
 
 interface PdfShare {
   share(): void;
@@ -24,17 +21,12 @@ export function usePdfShare(
 ): PdfShare {
   const { t } = useTranslation();
   const { device } = useServices();
-  const client = useQueryClient();
   const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
   // Two taps can arrive before the button is drawn as busy.
   const underWay = useRef(false);
 
   async function attempt(): Promise<void> {
-    const [printable, fonts] = await Promise.all([
-      compose(),
-      client.fetchQuery(fontsQuery(device)),
-    ]);
-    await shareAsPdf(device, printable, fonts);
+    await shareAsPdf(device, await compose());
     setState('idle');
   }
 

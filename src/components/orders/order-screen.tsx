@@ -43,7 +43,6 @@ function OrderPage({ order }: { order: Order }): ReactNode {
   const { customer, balance, dueDate, flaw, notes, payments } = order;
   const addPayment = {
     label: t('payments.add'),
-    glyph: 'add',
     onPress: () => setSheet({}),
   } as const;
 
@@ -99,7 +98,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         {payments.length > 0 && (
           <Section
             title={t('payments.title')}
-            aside={balance <= 0 && <Button {...addPayment} look="plain" small />}
+            aside={balance <= 0 && <Button {...addPayment} glyph="add" look="plain" small />}
           >
             <RowCard>
               {payments.map((payment) => (

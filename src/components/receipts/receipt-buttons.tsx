@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePdfShare } from '@/components/documents/use-pdf-share';
 import { Button, type Action } from '@/components/ui/button';
 import { layout } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/screen';
+import { SPACE } from '@/constants/theme';
 import { stillThere } from '@/db/amend';
 import { readReceiptRecords } from '@/db/repos/receipts';
 import type { Printable } from '@/documents/page';
 import { receiptOf } from '@/documents/receipt';
+import { useNoticeClearance } from '@/hooks/use-notice-clearance';
 import { useServices } from '@/hooks/use-services';
 import { usePreferences } from '@/stores/preferences';
 
@@ -48,7 +50,7 @@ export function ShareReceiptFooter({ orderId, mainAction }: FooterProps): ReactN
   const { share, busy, failure } = usePdfShare(compose, t('receipts.failed'));
 
   return (
-    <Footer>
+    <Footer onLayout={useNoticeClearance()}>
       {failure}
       <View style={layout.flow}>
         <Button
@@ -56,11 +58,14 @@ export function ShareReceiptFooter({ orderId, mainAction }: FooterProps): ReactN
           glyph={busy ? 'hourglass-outline' : 'share-social-outline'}
           look={mainAction ? 'tinted' : 'filled'}
           disabled={busy}
-          style={layout.grow}
+          style={styles.paired}
           onPress={share}
         />
-        {mainAction && <Button {...mainAction} style={layout.grow} />}
+        {mainAction && <Button {...mainAction} style={styles.paired} />}
       </View>
     </Footer>
   );
 }
+
+// Narrow padding lets both labels share a line in Tamil.
+const styles = StyleSheet.create({ paired: { flexGrow: 1, paddingHorizontal: SPACE.sm } });

@@ -21,7 +21,7 @@ const LIFT = 80;
 /** Floats the latest notice, with its Undo, in the opposite scheme so that it stands out. */
 export function NoticeBar(): ReactNode {
   const { t } = useTranslation();
-  const { notice } = useNotice();
+  const { notice, clearance } = useNotice();
   const { bottom } = useSafeAreaInsets();
   const overTabs = useSegments().some((segment) => segment === '(tabs)');
   const opposite = useScheme() === SCHEMES.dark ? SCHEMES.light : SCHEMES.dark;
@@ -45,7 +45,7 @@ export function NoticeBar(): ReactNode {
           layout.column,
           styles.dock,
           overTabs && styles.besideAddButton,
-          { bottom: bottom + LIFT },
+          { bottom: Math.max(bottom + LIFT, clearance + SPACE.sm) },
         ]}
       >
         <Rise role="status" style={[layout.flow, styles.bar, { backgroundColor: opposite.inset }]}>

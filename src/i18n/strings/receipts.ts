@@ -22,9 +22,9 @@ export const receipts = {
     ta: 'இரசீதை உருவாக்க முடியவில்லை',
   },
   failedBody: {
-    en: 'Your records are safe. Check that the phone has free space, and try again.',
-    si: 'ඔබේ දත්ත සුරක්ෂිතයි. දුරකථනයේ ඉඩ තිබේදැයි බලා නැවත උත්සාහ කරන්න.',
-    ta: 'உங்கள் பதிவுகள் பாதுகாப்பாக உள்ளன. தொலைபேசியில் இடம் உள்ளதா எனப் பார்த்து மீண்டும் முயலுங்கள்.',
+    en: 'Your records are safe. Close some other apps, and try again.',
+    si: 'ඔබේ දත්ත සුරක්ෂිතයි. වෙනත් යෙදුම් කිහිපයක් වසා නැවත උත්සාහ කරන්න.',
+    ta: 'உங்கள் பதிவுகள் பாதுகாப்பாக உள்ளன. வேறு சில செயலிகளை மூடிவிட்டு மீண்டும் முயலுங்கள்.',
   },
   bankDetails: { en: 'Bank details', si: 'බැංකු විස්තර', ta: 'வங்கி விவரங்கள்' },
   bankDetailsHint: {
