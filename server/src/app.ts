@@ -7,7 +7,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './db/database';
 import { guardRoutes } from './http/access';
 import { subscriberAddress } from './http/address';
-import { sendError } from './http/errors';
+import { refuseUnreadable, sendError } from './http/errors';
 import { acceptOnlyJson } from './http/json-body';
 import { loggerOptions, OneLinePerRequest } from './http/logging';
 import { manageLifetime } from './lifetime';
@@ -19,9 +19,6 @@ import { authRoutes } from './routes/auth';
 import { healthRoute } from './routes/health';
 import { syncRoutes } from './routes/sync';
 
-/** For each account, or each address before sign-in. Every copy of the server counts by itself. */
-export const REQUESTS_PER_MINUTE = 6000;
-
 export interface AppOptions {
   /** Closed with the app. */
   database: Database;
@@ -30,10 +27,12 @@ export interface AppOptions {
   certificate?: { cert: Buffer; key: Buffer };
   /** The addresses whose `X-Forwarded-For` is believed. */
   proxies?: string[];
+  /** For each account, or each address before sign-in. Every copy counts by itself. */
+  requestsPerMinute?: number;
 }
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { database, mailer } = options;
+  const { database, mailer, requestsPerMinute = 6000 } = options;
   const app: FastifyInstance = Fastify({
     https: options.certificate ?? null,
     trustProxy: options.proxies ?? false,
@@ -43,6 +42,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     bodyLimit: 8 * 1024,
     requestTimeout: 60_000,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
     // That reply is not in our format, and the database stays open until the last request ends.
     return503OnClosing: false,
   });
@@ -61,7 +61,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     hook: 'preParsing',
-    max: REQUESTS_PER_MINUTE,
+    max: requestsPerMinute,
     timeWindow: 60_000,
     keyGenerator: ({ caller, ip }) => caller?.account.id ?? subscriberAddress(ip),
     errorResponseBuilder: () => new Refusal('too_many_requests'),

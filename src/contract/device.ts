@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { FilePicker } from './picked-file';
 import type { Printer } from './printer';
 import type { Day, Language } from './records';
 
@@ -14,6 +15,13 @@ export interface SqlConnection {
 export interface Secrets {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** Whether the phone has a network at all. It says nothing of whether the server answers. */
+export interface Network {
+  isOnline(): Promise<boolean>;
+  onChange(listener: (online: boolean) => void): void;
 }
 
 export interface Haptics {
@@ -52,7 +60,9 @@ export interface Files {
 export interface Device {
   openDatabase(): Promise<SqlConnection>;
   newId(): string;
+  pickFile: FilePicker;
   secrets: Secrets;
+  network: Network;
   haptics: Haptics;
   calendar: Calendar;
   printer: Printer;

@@ -1,7 +1,16 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { PulledRow, SyncRow } from '@/contract/api';
+import type { ProblemCode } from '@/contract/problems';
 import type { RecordType } from '@/contract/record-types';
-import type { Language, PaymentMethod, PaymentStatus, Stamp, Status } from '@/contract/records';
+import type {
+  Language,
+  PaymentMethod,
+  PaymentStatus,
+  Stage,
+  Stamp,
+  Status,
+} from '@/contract/records';
 import type { Flaw } from '@/lib/order-rules';
 
 // The columns, for typed queries. `migrations/` creates the tables and their indexes.
@@ -64,6 +73,7 @@ export const orderStatuses = sqliteTable('order_statuses', {
   ...synced,
   status: text('status').$type<Status>().notNull(),
   statusChangedAt: integer('status_changed_at').notNull(),
+  cancelledAt: integer('cancelled_at'),
 });
 
 export const orderLines = sqliteTable('order_lines', {
@@ -76,6 +86,10 @@ export const orderLines = sqliteTable('order_lines', {
   position: integer('position').notNull(),
   /** Rounded when the line is stored, so that SQL only ever adds. */
   amount: integer('amount').notNull(),
+  /** The item's id or, for a line that was only typed, its name's search key. */
+  itemKey: text('item_key').notNull(),
+  /** When its order was taken. Null unless both the line and the order are shown. */
+  soldAt: integer('sold_at'),
 });
 
 export const payments = sqliteTable('payments', {
@@ -95,19 +109,62 @@ export const orderSummaries = sqliteTable('order_summaries', {
   id: text('id').primaryKey(),
   ...orderHeading,
   twin: integer('twin').notNull(),
-  status: text('status').$type<Status>().notNull(),
+  status: text('status').$type<Stage>().notNull(),
+  /** What the order comes to, cancelled or not. */
+  quoted: integer('quoted').notNull(),
+  /** What it counts for: 0, like its balance, once it is cancelled. */
   total: integer('total').notNull(),
+  /** Payments less refunds. */
   paid: integer('paid').notNull(),
   balance: integer('balance').notNull(),
-  paymentStatus: text('payment_status').$type<PaymentStatus>().notNull(),
+  paymentStatus: text('payment_status').$type<PaymentStatus | 'Cancelled'>().notNull(),
   flaw: text('flaw').$type<Flaw>(),
   attention: text('attention'),
+});
+
+/** This phone's edits that lost to one made elsewhere, until the owner has looked. Never synced. */
+export const replacedEdits = sqliteTable('replaced_edits', {
+  id: text('id').primaryKey(),
+  version: text('version', { mode: 'json' }).$type<SyncRow>().notNull(),
+  replacedAt: integer('replaced_at').notNull(),
+});
+
+/** When something last happened on this phone. Never synced. */
+export const milestones = sqliteTable('milestones', {
+  id: text('id').$type<'onboarded' | 'backedUp' | 'backupPutOff'>().primaryKey(),
+  at: integer('at').notNull(),
 });
 
 /** The records whose latest version the server is not known to hold. */
 export const syncQueue = sqliteTable('sync_queue', {
   type: text('type').$type<RecordType>().notNull(),
   id: text('id').notNull(),
+});
+
+/** The pages of a pull that is not complete yet. */
+export const stagedPages = sqliteTable('staged_pages', {
+  id: integer('id').primaryKey(),
+  rowCount: integer('row_count').notNull(),
+  rows: text('rows', { mode: 'json' }).$type<PulledRow[]>().notNull(),
+});
+
+/** Rows that the server refused, or that this phone could not read. */
+export const setAside = sqliteTable('set_aside', {
+  id: text('id').primaryKey(),
+  reason: text('reason').$type<'refused' | 'unreadable'>().notNull(),
+  row: text('row', { mode: 'json' }).$type<PulledRow>().notNull(),
+});
+
+/** A single row: who is signed in, and how syncing stands. */
+export const syncState = sqliteTable('sync_state', {
+  userId: text('user_id'),
+  email: text('email'),
+  /** A first pull from the records' account has been applied. */
+  joined: flag('joined'),
+  /** The server's stamp of the last row that was applied or staged. */
+  lastPulledAt: integer('last_pulled_at'),
+  lastSyncedAt: integer('last_synced_at'),
+  lastError: text('last_error').$type<ProblemCode>(),
 });
 
 /** A single row of what belongs to this phone alone. */

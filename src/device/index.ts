@@ -4,8 +4,10 @@ import type { Device } from '@/contract/device';
 
 import { phoneCalendar } from './calendar';
 import { openPhoneDatabase } from './database';
+import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
+import { phoneNetwork } from './network';
 import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
 import { phoneHasWhatsApp } from './whatsapp';
@@ -13,7 +15,9 @@ import { phoneHasWhatsApp } from './whatsapp';
 export const phone: Device = {
   openDatabase: openPhoneDatabase,
   newId: randomUUID,
+  pickFile: pickPhoneFile,
   secrets: phoneSecrets,
+  network: phoneNetwork,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
   printer: phonePrinter,

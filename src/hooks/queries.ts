@@ -1,3 +1,5 @@
+import { RECORD_TYPES } from '@/contract/record-types';
+import { isBackupDue } from '@/db/repos/backup-due';
 import {
   customerCount,
   customersPage,
@@ -6,13 +8,19 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
+import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
+import { readMilestones } from '@/db/repos/milestones';
 import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
 import { readReceiptRecords } from '@/db/repos/receipts';
+import { replacedEditCount, replacedEditsPage } from '@/db/repos/replaced-edits';
+import { readReport, topCustomersPage, trendPointsPage } from '@/db/repos/reports';
+import { setAsidePage } from '@/db/repos/set-aside';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
+import { pendingCount, readSyncState } from '@/db/repos/sync-state';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
 
@@ -34,10 +42,22 @@ function live<Args extends unknown[], Result>(
 // An order's figures come from all of these, and its row shows the customer's name.
 const ORDERS: Topic[] = ['order', 'orderStatus', 'orderLine', 'payment', 'customer'];
 const ORDERS_AND_ITEMS: Topic[] = [...ORDERS, 'item'];
+const SYNCING: Topic[] = [...RECORD_TYPES, 'syncState'];
 
 export const queries = {
   profile: live('profile', readProfile, ['profile']),
   localState: live('localState', readLocalState, ['localState']),
+  milestones: live('milestones', readMilestones, ['milestone']),
+  backupDue: live('backupDue', isBackupDue, ['milestone', 'order', 'syncState']),
+  replacedEdits: live('replacedEdits', replacedEditsPage, [
+    ...ORDERS_AND_ITEMS,
+    'profile',
+    'replacedEdit',
+  ]),
+  replacedEditCount: live('replacedEditCount', replacedEditCount, ['replacedEdit']),
+  syncState: live('syncState', readSyncState, SYNCING),
+  pendingCount: live('pendingCount', pendingCount, SYNCING),
+  setAside: live('setAside', (db, _: null, page: Page) => setAsidePage(db, page), ['syncState']),
   periodFigures: live('periodFigures', readPeriodFigures, ORDERS),
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),
@@ -48,6 +68,12 @@ export const queries = {
   orderTally: live('orderTally', tallyOrders, ORDERS),
   takings: live('takings', takingsPage, ORDERS),
   takingsTally: live('takingsTally', tallyTakings, ORDERS),
+  report: live('report', readReport, ORDERS_AND_ITEMS),
+  trendPoints: live('trendPoints', trendPointsPage, ORDERS),
+  topCustomers: live('topCustomers', topCustomersPage, ORDERS),
+  topItems: live('topItems', topItemsPage, ORDERS_AND_ITEMS),
+  itemSales: live('itemSales', readItemSales, ORDERS_AND_ITEMS),
+  soldLines: live('soldLines', soldLinesPage, ORDERS_AND_ITEMS),
   customer: live('customer', readCustomer, ORDERS),
   customers: live('customers', customersPage, ORDERS),
   customerCount: live('customerCount', customerCount, ORDERS),

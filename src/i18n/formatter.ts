@@ -1,7 +1,9 @@
+import dayjs from 'dayjs';
+
 import type { Day, Language } from '@/contract/records';
 import { HOME_CURRENCY, type Currency } from '@/lib/currency';
-import { addDays } from '@/lib/days';
-import type { DayRange } from '@/lib/periods';
+import { addDays, dayOf } from '@/lib/days';
+import { isAllTime, type DayRange } from '@/lib/periods';
 import { decimalParts, quantityText } from '@/lib/typed-number';
 
 import { i18n } from '.';
@@ -17,7 +19,15 @@ export interface Formatter {
   day(day: Day): string;
   /** `Tomorrow`, or `15 Jan` within this year. */
   nearDay(day: Day, today: Day): string;
+  /** `Due tomorrow`. */
+  due(day: Day, today: Day): string;
+  /** `Today, 14:05`. */
+  moment(time: number, today: Day): string;
+  /** `15 Jan`, `Jan 2027` or `Jan`. */
+  dateAs(pattern: 'dayThisYear' | 'monthOfYear' | 'monthAlone', day: Day): string;
   range(range: DayRange): string;
+  /** Says the month and the year once where it can: `1–8 Dec 2026`. */
+  briefRange(range: DayRange): string;
 }
 
 export function formatterFor(language: Language, currency: Currency): Formatter {
@@ -33,6 +43,15 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     return { year, month: months[month - 1], day: date };
   };
   const fullDay = (day: Day): string => t('calendar.fullDay', partsOf(day));
+  const shortDay = (day: Day, today: Day): string =>
+    day.slice(0, 4) === today.slice(0, 4) ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
+
+  function dayWord(day: Day, today: Day): string | undefined {
+    if (day === today) return t('calendar.today');
+    if (day === addDays(today, 1)) return t('calendar.tomorrow');
+    return day === addDays(today, -1) ? t('calendar.yesterday') : undefined;
+  }
+  const nearDay = (day: Day, today: Day): string => dayWord(day, today) ?? shortDay(day, today);
 
   return {
     currency,
@@ -48,13 +67,23 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     },
     count: (value) => digits.format(value),
     day: fullDay,
-    nearDay(day, today) {
-      if (day === today) return t('calendar.today');
-      if (day === addDays(today, 1)) return t('calendar.tomorrow');
-      if (day === addDays(today, -1)) return t('calendar.yesterday');
-      const thisYear = day.slice(0, 4) === today.slice(0, 4);
-      return thisYear ? t('calendar.dayThisYear', partsOf(day)) : fullDay(day);
+    nearDay,
+    moment: (time, today) => `${nearDay(dayOf(time), today)}, ${dayjs(time).format('HH:mm')}`,
+    due: (day, today) =>
+      t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
+    dateAs: (pattern, day) => t(`calendar.${pattern}`, partsOf(day)),
+    range({ from, to }) {
+      if (isAllTime({ from, to })) return t('calendar.allTime');
+      return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
     },
-    range: ({ from, to }) => (from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`),
+    briefRange({ from, to }) {
+      const [first, last] = [partsOf(from), partsOf(to)];
+      if (from === to) return fullDay(from);
+      if (first.year !== last.year) return `${fullDay(from)} – ${fullDay(to)}`;
+      const ends =
+        first.month === last.month ? [{ ...last, day: `${first.day}–${last.day}` }] : [first, last];
+      const days = ends.map((parts) => t('calendar.dayThisYear', parts)).join(' – ');
+      return t('calendar.daysOfYear', { days, year: last.year });
+    },
   };
 }

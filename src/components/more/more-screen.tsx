@@ -11,6 +11,9 @@ import { useShop } from '@/hooks/use-shop';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 
+import { AccountSection } from './account-section';
+import { TransferSection } from './transfer-section';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { profile } = useShop();
@@ -20,6 +23,15 @@ export function MoreScreen(): ReactNode {
     <Screen>
       <Header isTab title={t('shell.more')} subtitle={profile?.name} />
       <ScrollBody>
+        <RowCard>
+          <LinkRow
+            glyph="stats-chart"
+            tone="green"
+            title={t('reports.title')}
+            caption={t('reports.summary')}
+            onPress={() => router.navigate('/reports')}
+          />
+        </RowCard>
         <Section title={t('profile.settings')}>
           <RowCard>
             <LinkRow
@@ -46,6 +58,8 @@ export function MoreScreen(): ReactNode {
             ))}
           </RowCard>
         </Section>
+        <TransferSection />
+        <AccountSection />
       </ScrollBody>
     </Screen>
   );

@@ -61,11 +61,11 @@ export function ShareReceiptFooter({ orderId, mainAction }: FooterProps): ReactN
           style={styles.paired}
           onPress={share}
         />
-        {mainAction && <Button {...mainAction} style={styles.paired} />}
+        {mainAction && <Button {...mainAction} glyph={undefined} style={styles.paired} />}
       </View>
     </Footer>
   );
 }
 
-// Narrow padding lets both labels share a line in Tamil.
+// With narrow padding and one icon, both labels share a line in Tamil.
 const styles = StyleSheet.create({ paired: { flexGrow: 1, paddingHorizontal: SPACE.sm } });

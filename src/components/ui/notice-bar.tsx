@@ -44,6 +44,7 @@ export function NoticeBar(): ReactNode {
         style={[
           layout.column,
           styles.dock,
+          !notice.undo && styles.seeThrough,
           overTabs && styles.besideAddButton,
           { bottom: Math.max(bottom + LIFT, clearance + SPACE.sm) },
         ]}
@@ -70,6 +71,8 @@ export function NoticeBar(): ReactNode {
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', pointerEvents: 'box-none' },
+  // With nothing on it to press, it must not block what is under it.
+  seeThrough: { pointerEvents: 'none' },
   besideAddButton: { paddingEnd: SIZE.addButton + SPACE.xl },
   bar: {
     rowGap: 0,

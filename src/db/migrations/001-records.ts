@@ -22,12 +22,14 @@ export const records: string[] = [
   'create index orders_by_number on orders (number)',
 
   `create table order_statuses (${synced}, status text not null,
-    status_changed_at integer not null) strict`,
+    status_changed_at integer not null, cancelled_at integer) strict`,
 
   `create table order_lines (${synced}, order_id text not null, item_id text, name text not null,
     qty integer not null, unit_price integer not null, position integer not null,
-    amount integer not null) strict`,
+    amount integer not null, item_key text not null, sold_at integer) strict`,
   'create index lines_by_order on order_lines (order_id)',
+  `create index lines_sold on order_lines (sold_at >> 31, item_key, sold_at, qty, amount)
+    where sold_at is not null`,
 
   `create table payments (${synced}, order_id text not null, amount integer not null,
     method text not null, paid_at text not null, note text, created_at integer not null,
@@ -37,19 +39,33 @@ export const records: string[] = [
 
   `create table order_summaries (id text primary key, number integer not null,
     customer_id text not null, due_date text, created_at integer not null, twin integer not null,
-    status text not null, total integer not null, paid integer not null, balance integer not null,
-    payment_status text not null, flaw text, attention text) strict`,
+    status text not null, quoted integer not null, total integer not null, paid integer not null,
+    balance integer not null, payment_status text not null, flaw text, attention text) strict`,
   'create index summaries_by_number on order_summaries (number)',
-  `create index summaries_by_date on order_summaries (${listOrder}, status, total, balance)`,
-  `create index summaries_by_status on order_summaries (status, ${listOrder}, payment_status)`,
+  `create index summaries_by_date on order_summaries
+    (${listOrder}, status, total, balance, customer_id)`,
+  `create index summaries_by_status on order_summaries
+    (status, ${listOrder}, payment_status, total, balance)`,
   `create index summaries_by_payment on order_summaries (payment_status, ${listOrder}, status)`,
-  `create index summaries_by_customer on order_summaries (customer_id, ${listOrder}, total, balance)`,
+  `create index summaries_by_customer on order_summaries
+    (customer_id, ${listOrder}, status, total, paid, balance)`,
   `create index summaries_owing on order_summaries (${listOrder}, total, balance) where balance > 0`,
   `create index summaries_needing_attention on order_summaries (attention, ${listOrder})
     where attention is not null`,
 
+  `create table replaced_edits (id text primary key, version text not null,
+    replaced_at integer not null) strict`,
+
+  'create table milestones (id text primary key, at integer not null) strict',
+
   `create table sync_queue (type text not null, id text not null, primary key (type, id))
     strict, without rowid`,
+  `create table staged_pages (id integer primary key, row_count integer not null,
+    rows text not null) strict`,
+  'create table set_aside (id text primary key, reason text not null, row text not null) strict',
+  `create table sync_state (user_id text, email text, joined integer not null,
+    last_pulled_at integer, last_synced_at integer, last_error text) strict`,
+  'insert into sync_state (joined) values (false)',
 
   `create table local_state (next_order_no integer not null, orders_created_count integer not null,
     account_id text, clock_offset integer not null) strict`,

@@ -5,9 +5,10 @@ import { Refusal } from '@/contract/problems';
 import type { Payment } from '@/contract/records';
 import type { PaymentEntry } from '@/lib/forms';
 import type { OrderNumber } from '@/lib/order-number';
+import { paymentProblem } from '@/lib/payment-rules';
 import type { DayRange } from '@/lib/periods';
 
-import { amend, stillThere } from '../amend';
+import { amend, stillThere, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
 import { recordById } from '../record-tables';
 import { customers, orderSummaries, payments } from '../schema';
@@ -24,9 +25,8 @@ export async function savePayment(
   const before = await recordById(tx.db, 'payment', payment.id);
   const isNew = !before || before.deleted;
 
-  // Lowering a payment is always allowed: it is how an overpaid order is put right.
-  const increase = payment.amount - (isNew ? 0 : before.amount);
-  if (increase > Math.max(0, order.balance)) throw new Refusal('paymentExceedsBalance', 'amount');
+  const problem = paymentProblem(order, before, { ...payment, deleted: false });
+  if (problem) throw new Refusal(problem, 'amount');
   if (isNew && (await paymentsOf(tx.db, order.id)).length >= LIMITS.paymentsPerOrder) {
     throw new Refusal('tooManyPayments');
   }
@@ -37,22 +37,27 @@ export async function savePayment(
 
 export async function removePayment(tx: Tx, id: string): Promise<Reversal> {
   const payment = stillThere(await recordById(tx.db, 'payment', id));
-  stillThere(await readSummary(tx.db, payment.orderId));
+  const order = stillThere(await readSummary(tx.db, payment.orderId));
+  const problem = paymentProblem(order, payment, { ...payment, deleted: true });
+  if (problem) throw new Refusal(problem);
   await tx.save('payment', [{ ...payment, deleted: true }]);
   // A deleted order that is shown only for this payment's sake must not vanish with it.
-  await amend(tx, 'order', payment.orderId, { deleted: false, knownPayments: [] });
+  await amend(tx, 'order', payment.orderId, UNDELETED);
   return async (undo) => savePayment(undo, stillThere(await recordById(undo.db, 'payment', id)));
 }
 
 export type Taking = Pick<Payment, 'id' | 'orderId' | 'amount' | 'method' | 'paidAt'> &
   OrderNumber & { customerName: string | null };
 
+export type TakingsFilter = DayRange & Partial<Pick<Payment, 'method'>>;
+
 /** The payments that make up a period's revenue. */
-export function revenueWhere({ from, to }: DayRange): SQL | undefined {
-  return and(sql`${payments.counted}`, between(payments.paidAt, from, to));
+export function revenueWhere({ from, to, method }: TakingsFilter): SQL | undefined {
+  const paidBy = method && eq(payments.method, method);
+  return and(sql`${payments.counted}`, between(payments.paidAt, from, to), paidBy);
 }
 
-export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking[]> {
+export function takingsPage(db: Db, filter: TakingsFilter, page: Page): Promise<Taking[]> {
   const { id, orderId, amount, method, paidAt } = payments;
   const { number, twin } = orderSummaries;
   return db
@@ -60,7 +65,7 @@ export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking
     .from(payments)
     .innerJoin(orderSummaries, eq(orderSummaries.id, orderId))
     .leftJoin(customers, eq(customers.id, orderSummaries.customerId))
-    .where(revenueWhere(range))
+    .where(revenueWhere(filter))
     .orderBy(desc(paidAt), desc(payments.createdAt))
     .limit(page.limit)
     .offset(page.offset);
@@ -68,11 +73,11 @@ export function takingsPage(db: Db, range: DayRange, page: Page): Promise<Taking
 
 export async function tallyTakings(
   db: Db,
-  range: DayRange,
+  filter: TakingsFilter,
 ): Promise<{ count: number; revenue: number }> {
   const [tally] = await db
     .select({ count: count(), revenue: sumOf(payments.amount) })
     .from(payments)
-    .where(revenueWhere(range));
+    .where(revenueWhere(filter));
   return tally ?? { count: 0, revenue: 0 };
 }

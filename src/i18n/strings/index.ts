@@ -1,36 +1,55 @@
 import type { Language } from '@/contract/records';
 
+import { account } from './account';
 import { calendar } from './calendar';
+import { cancelling } from './cancelling';
+import { cloudProblems } from './cloud-problems';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
+import { exporting } from './exporting';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
 import { payments } from './payments';
 import { problems } from './problems';
 import { profile } from './profile';
+import { progress } from './progress';
+import { purchases } from './purchases';
 import { receipts } from './receipts';
+import { replaced } from './replaced';
+import { reports } from './reports';
+import { restore } from './restore';
 import { shell } from './shell';
 import { status } from './status';
+import { sync } from './sync';
 import { trial } from './trial';
 
 /** Each string stands beside its translations, and the type refuses one that lacks any. */
 export const STRINGS = {
+  account,
   calendar,
+  cancelling,
   common,
   customers,
   dashboard,
   editor,
+  exporting,
   items,
   money,
   orders,
   payments,
-  problems,
+  problems: { ...problems, ...cloudProblems },
   profile,
+  progress,
+  replaced,
+  restore,
+  purchases,
+  reports,
   receipts,
   shell,
   status,
+  sync,
   trial,
 } satisfies Record<string, Record<string, Record<Language, string>>>;

@@ -28,7 +28,7 @@ export const orders = {
   oldestFirst: { en: 'Oldest first', si: 'පරණ ඒවා මුලින්', ta: 'பழையவை முதலில்' },
   sort: { en: 'Sort by date', si: 'දිනය අනුව පෙළගස්වන්න', ta: 'திகதிப்படி வரிசைப்படுத்து' },
   title: { en: 'Order #{{number}}', si: 'ඇණවුම #{{number}}', ta: 'ஆர்டர் #{{number}}' },
-  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'உரிய திகதி: {{day}}' },
+  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'கெடு: {{day}}' },
   unknownCustomer: { en: 'Unknown customer', si: 'නොදන්නා ගනුදෙනුකරු', ta: 'அறியப்படாத வாடிக்கையாளர்' },
   repeat: { en: 'Repeat', si: 'නැවත ගන්න', ta: 'மீண்டும் எடு' },
   deleteTitle: {
@@ -68,5 +68,16 @@ export const orders = {
     en: 'Changes from two places left more paid than the total. Check whether a payment is there twice.',
     si: 'තැන් දෙකක කළ වෙනස්කම් නිසා ගෙවූ මුදල එකතුවට වඩා වැඩියි. එකම ගෙවීම දෙවරක් තිබේදැයි බලන්න.',
     ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் செலுத்திய தொகை மொத்தத்தை விட அதிகம். ஒரே கொடுப்பனவு இரு தடவை உள்ளதா எனப் பாருங்கள்.',
+  },
+  twinBody: {
+    en: 'Two phones took an order #{{number}} before they had synced. Both are kept, and this later one is #{{label}}.',
+    si: 'සමමුහූර්ත වීමට පෙර දුරකථන දෙකකින් #{{number}} ඇණවුමක් ගෙන ඇත. දෙකම පවතී; පසුව ගත් මෙය #{{label}} වේ.',
+    ta: 'ஒத்திசைவுக்கு முன் இரு தொலைபேசிகளில் #{{number}} ஆர்டர் எடுக்கப்பட்டது. இரண்டும் உள்ளன; பிந்திய இது #{{label}}.',
+  },
+  overRefunded: { en: 'Refunded too much', si: 'වැඩිපුර ආපසු දී ඇත', ta: 'அதிகம் மீளளித்தது' },
+  overRefundedBody: {
+    en: 'Changes on two phones left more refunded than was paid. If a refund was recorded twice, delete one.',
+    si: 'දුරකථන දෙකක වෙනස්කම් නිසා ගෙවූවාට වඩා ආපසු දී ඇත. ආපසු ගෙවීමක් දෙවරක් සටහන් වී ඇත්නම් එකක් මකන්න.',
+    ta: 'இரு தொலைபேசிகளின் மாற்றங்களால் செலுத்தியதை விட அதிகம் மீளளிக்கப்பட்டுள்ளது. ஒரு மீளளிப்பு இருமுறை பதியப்பட்டிருந்தால் ஒன்றை நீக்குங்கள்.',
   },
 };
