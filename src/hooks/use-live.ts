@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
+import { useId, useState } from 'react';
 
 import type { Db, Page } from '@/db/sql';
 
@@ -15,17 +15,26 @@ export interface Answer<T> {
   retry(): void;
 }
 
+/** A screen that is drawn ahead of its first visit also listens until it has its first answer. */
+function useListening(): [listening: boolean, heard: (data: unknown) => void] {
+  const focused = useIsFocused();
+  const [early, setEarly] = useState(!focused);
+  return [focused || early, (data) => early && data !== undefined && setEarly(false)];
+}
+
 /** Follows every write while its screen is showing. A hidden screen catches up when it returns. */
 export function useLive<Args extends unknown[], Result>(
   query: LiveQuery<Args, Result>,
   ...args: Args
 ): Answer<Result> {
   const { book } = useServices();
+  const [listening, heard] = useListening();
   const { data, isError, refetch } = useQuery({
     ...optionsFor(book, query, ...args),
-    subscribed: useIsFocused(),
+    subscribed: listening,
     placeholderData: keepPreviousData,
   });
+  heard(data);
   return { data, failed: isError, retry: () => void refetch() };
 }
 
@@ -53,7 +62,7 @@ export function useLivePages<Filter, Row>(
   filter: Filter,
 ): PagedAnswer<Row> {
   const { book } = useServices();
-  const focused = useIsFocused();
+  const [listening, heard] = useListening();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [query.name, filter],
     queryFn: ({ pageParam: offset }) =>
@@ -61,15 +70,16 @@ export function useLivePages<Filter, Row>(
     initialPageParam: 0,
     getNextPageParam: (rows, _, offset) => (rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
     meta: { topics: query.topics },
-    subscribed: focused,
+    subscribed: listening,
     placeholderData: keepPreviousData,
   });
+  heard(data);
   return {
     data: data?.pages.flat(),
     failed: isError,
     retry: () => void refetch(),
     loadMore() {
-      if (focused && hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (listening && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
     question: JSON.stringify(filter),
   };

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,9 @@ const TABS = [
   { route: 'more', title: 'shell.more', glyph: 'grid' },
 ] as const;
 
+// The other tabs are drawn one by one while the owner reads the Dashboard, so each opens at once.
+const PAUSE_MS = 500;
+
 export function ShopTabs(): ReactNode {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -33,6 +36,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const [places, measure] = usePlaces();
   const current = state.routes[state.index]?.name ?? '';
+
+  const drawAhead = useEffectEvent((route: string) => route !== current && navigation.preload(route));
+  useEffect(() => {
+    const timers = TABS.map(({ route }, index) => setTimeout(() => drawAhead(route), index * PAUSE_MS));
+    return () => timers.forEach(clearTimeout);
+  }, []);
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
