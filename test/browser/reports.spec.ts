@@ -65,7 +65,10 @@ test('a part month is compared with the same days before, and the chart answers 
   await expect(owner.the('region', '4 payments')).toContainText('Rs 7,800');
 });
 
-test('every row opens a list that adds up to its figure', async ({ owner, page }) => {
+test('every row opens a list that adds up to its figure', async ({ newcomer: owner, page }) => {
+  // Late in a month, so that the count of orders tells the week's report from the month's.
+  await page.clock.install({ time: '2027-01-24T17:00+05:30' });
+  await owner.onboard();
   // Tall enough for a list to draw a week's rows.
   await page.setViewportSize({ width: 390, height: 3000 });
   await owner.loadShop();
