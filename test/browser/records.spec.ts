@@ -1,5 +1,5 @@
-import { Owner } from '../../dev/scripts/owner';
 import { balanceCard, expect, orderRows, takeOrder, test } from './fixtures';
+import { Owner } from '../../dev/scripts/owner';
 
 test('a mistaken payment is corrected, deleted and brought back', async ({ owner }) => {
   await takeOrder(owner, { Advance: '100' });
