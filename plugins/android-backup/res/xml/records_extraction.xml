@@ -1,0 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. -->
+<data-extraction-rules>
+  <cloud-backup disableIfNoEncryptionCapabilities="true">
+    <include domain="file" path="SQLite" />
+    <include domain="database" path="RKStorage" />
+  </cloud-backup>
+  <device-transfer>
+    <include domain="file" path="SQLite" />
+    <include domain="database" path="RKStorage" />
+  </device-transfer>
+</data-extraction-rules>
