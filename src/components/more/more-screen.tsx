@@ -6,18 +6,17 @@ import { RowCard } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 
+import { AboutSection } from './about-section';
 import { AccountSection } from './account-section';
 import { TransferSection } from './transfer-section';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { profile } = useShop();
-  const { extraScreens } = useServices();
   const language = usePreferences((state) => state.language);
   return (
     <Screen>
@@ -47,19 +46,11 @@ export function MoreScreen(): ReactNode {
               caption={LANGUAGE_NAMES[language]}
               onPress={() => router.navigate('/settings/language')}
             />
-            {extraScreens?.map(({ name, title }) => (
-              <LinkRow
-                key={name}
-                glyph="construct"
-                tone="neutral"
-                title={title}
-                onPress={() => router.navigate(`/extras/${name}`)}
-              />
-            ))}
           </RowCard>
         </Section>
         <TransferSection />
         <AccountSection />
+        <AboutSection />
       </ScrollBody>
     </Screen>
   );

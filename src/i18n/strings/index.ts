@@ -9,10 +9,12 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { help } from './help';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
 import { payments } from './payments';
+import { privacy } from './privacy';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
@@ -36,10 +38,12 @@ export const STRINGS = {
   dashboard,
   editor,
   exporting,
+  help,
   items,
   money,
   orders,
   payments,
+  privacy,
   problems: { ...problems, ...cloudProblems },
   profile,
   progress,
