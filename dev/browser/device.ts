@@ -12,6 +12,12 @@ const nothing = (): void => undefined;
 /** The phone's device, with a stand-in for each ability that a browser lacks. */
 export const browserDevice: Device = {
   ...phone,
+  async openDatabase() {
+    const connection = await phone.openDatabase();
+    // A browser has no write-ahead log. This keeps the journal file open between writes instead.
+    await connection.query('pragma locking_mode = exclusive');
+    return connection;
+  },
   pickFile: pickBrowserFile,
   secrets: {
     get: async (key) => localStorage.getItem(key),

@@ -1,4 +1,4 @@
-import { QueryClient, queryOptions, type QueryFilters } from '@tanstack/react-query';
+import { notifyManager, QueryClient, queryOptions, type QueryFilters } from '@tanstack/react-query';
 
 import type { Book } from '@/db/book';
 import type { Topic } from '@/db/transaction';
@@ -25,6 +25,8 @@ export function optionsFor<Args extends unknown[], Result>(
 
 /** A cache in which an answer stays fresh until the book announces one of its topics. */
 export function queryClientFor(book: Book): QueryClient {
+  // An answer is drawn at once, and not a timer's tick later.
+  notifyManager.setScheduler(queueMicrotask);
   const client = new QueryClient({
     // The default mode would pause local reads while the phone is offline.
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },

@@ -1,6 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 
 import type { Db, Page } from '@/db/sql';
 
@@ -36,6 +41,17 @@ export function useLive<Args extends unknown[], Result>(
   });
   heard(data);
   return { data, failed: isError, retry: () => void refetch() };
+}
+
+/** Starts a read whose answer a part of the screen will want. Reads are answered in turn. */
+export function useReadAhead<Args extends unknown[]>(
+  query: LiveQuery<Args, unknown>,
+  ...args: Args
+): void {
+  const { book } = useServices();
+  const client = useQueryClient();
+  const read = useEffectEvent(() => client.prefetchQuery(optionsFor(book, query, ...args)));
+  useEffect(() => void read(), []);
 }
 
 /** Reads once, past the cache. Forms start from this, so they never start from an old answer. */

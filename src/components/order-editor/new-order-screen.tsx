@@ -15,7 +15,7 @@ import type { Db } from '@/db/sql';
 import { readLocalState } from '@/db/transaction';
 import { queries } from '@/hooks/queries';
 import { optionsFor } from '@/hooks/query-client';
-import { useSnapshot } from '@/hooks/use-live';
+import { useReadAhead, useSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import type { Currency } from '@/lib/currency';
@@ -53,6 +53,10 @@ export function NewOrderScreen(): ReactNode {
   const origin = useLocalSearchParams<Origin>();
   const { currency } = useShop().format;
   const { proUnlocked } = useEntitlement();
+  // These are read first, so the editor opens with its offers and nothing moves under the thumb.
+  useReadAhead(queries.suggestedRepeats, undefined);
+  useReadAhead(queries.suggestedCustomers, '');
+  useReadAhead(queries.suggestedItems, '');
   const answer = useSnapshot(async (db) => ({
     created: (await readLocalState(db)).ordersCreatedCount,
     unfinished: await readUnfinished(db),

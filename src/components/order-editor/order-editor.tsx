@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { set, useForm, type Resolver } from 'react-hook-form';
 
+import { AfterFirstFrame } from '@/components/ui/after-first-frame';
 import { FormScreen } from '@/components/ui/form-screen';
 import { useShop } from '@/hooks/use-shop';
 import { WHOLE_FORM } from '@/hooks/use-submit';
@@ -62,8 +63,10 @@ export function OrderEditor({ initial, paid, onDraft, children, ...screen }: Pro
       {children}
       <CustomerCard />
       <LinesSection />
-      <ChargesSection paid={paid} />
-      <DetailsSection />
+      <AfterFirstFrame>
+        <ChargesSection paid={paid} />
+        <DetailsSection />
+      </AfterFirstFrame>
     </FormScreen>
   );
 }

@@ -19,7 +19,7 @@ const TABS = [
 ] as const;
 
 // The other tabs are drawn one by one while the owner reads the Dashboard, so each opens at once.
-const PAUSE_MS = 500;
+const PAUSE_MS = 300;
 
 export function ShopTabs(): ReactNode {
   return (
@@ -37,9 +37,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const [places, measure] = usePlaces();
   const current = state.routes[state.index]?.name ?? '';
 
-  const drawAhead = useEffectEvent((route: string) => route !== current && navigation.preload(route));
+  const drawAhead = useEffectEvent(
+    (route: string) => route !== current && navigation.preload(route),
+  );
   useEffect(() => {
-    const timers = TABS.map(({ route }, index) => setTimeout(() => drawAhead(route), index * PAUSE_MS));
+    const timers = TABS.map(({ route }, index) =>
+      setTimeout(() => drawAhead(route), index * PAUSE_MS),
+    );
     return () => timers.forEach(clearTimeout);
   }, []);
 

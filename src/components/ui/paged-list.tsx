@@ -19,6 +19,7 @@ interface Props<T> {
 
 // By default the list would hold a visible row still, and hide a new one above it.
 export const STAY_AT_OFFSET = { disabled: true };
+const DRAWN_AHEAD = 200;
 const idOf = (row: { id: string }): string => row.id;
 
 /** Draws only the rows in view, and asks for the next page as the end nears. */
@@ -49,6 +50,7 @@ export function PagedList<T extends { id: string }>({
       ListEmptyComponent={
         failed ? <LoadFailure retry={retry} /> : data ? whenEmpty : <PlaceholderRows />
       }
+      drawDistance={DRAWN_AHEAD}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
