@@ -48,5 +48,6 @@ jest.mock(
 // The preset's own mock answers with nothing, which no phone does.
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
-  getNetworkStateAsync: async () => ({ type: 'NONE' }),
+  getNetworkStateAsync: jest.fn(async () => ({ type: 'NONE' })),
+  addNetworkStateListener: jest.fn(),
 }));
