@@ -66,8 +66,8 @@ export async function selectInBatches<C extends Columns>(
   query: BulkQuery<C>,
 ): Promise<Selection<SelectResultFields<C>>> {
   const place = sql`${query.from}.rowid`;
-  const places: number[] = JSON.parse(await fetchList(db, place, query));
-  if (!query.orderBy) places.sort((a, b) => a - b);
+  const orderBy = [...(query.orderBy ?? []), place];
+  const places: number[] = JSON.parse(await fetchList(db, place, { ...query, orderBy }));
   const batches = batchesOf(places, BATCH_SIZE);
 
   const tuple = tupleOf([...Object.values(query.columns), place]);
