@@ -2,6 +2,7 @@ import type { RecordType } from '@/contract/record-types';
 import type { Stored } from '@/contract/records';
 import { phoneKeys } from '@/lib/phone';
 import { searchKey } from '@/lib/search-key';
+import { soundKey } from '@/lib/sounds/sound-key';
 import { lineAmount } from '@/lib/totals';
 
 import { customers, items, orderLines, orders, orderStatuses, payments, profiles } from './schema';
@@ -19,15 +20,20 @@ export const RECORD_TABLES = {
 
 type TableRow<T extends RecordType> = (typeof RECORD_TABLES)[T]['$inferSelect'];
 
+function keysOfName(name: string): { nameKey: string; soundKey: string } {
+  const nameKey = searchKey(name);
+  return { nameKey, soundKey: soundKey(nameKey) };
+}
+
 /** Adds the columns that are worked out on this phone and never leave it. */
 const WITH_LOCAL_COLUMNS: { [T in RecordType]: (record: Stored<T>) => TableRow<T> } = {
   profile: (profile) => profile,
   customer: (customer) => ({
     ...customer,
-    nameKey: searchKey(customer.name),
+    ...keysOfName(customer.name),
     phoneKey: phoneKeys(customer.phone).join(' '),
   }),
-  item: (item) => ({ ...item, nameKey: searchKey(item.name) }),
+  item: (item) => ({ ...item, ...keysOfName(item.name) }),
   order: (order) => order,
   orderStatus: (status) => status,
   orderLine: (line) => ({

@@ -48,6 +48,7 @@ export const customers = sqliteTable('customers', {
   language: text('language').$type<Language>(),
   createdAt: integer('created_at').notNull(),
   nameKey: text('name_key').notNull(),
+  soundKey: text('sound_key').notNull(),
   phoneKey: text('phone_key').notNull(),
 });
 
@@ -58,6 +59,7 @@ export const items = sqliteTable('items', {
   unit: text('unit'),
   active: flag('active'),
   nameKey: text('name_key').notNull(),
+  soundKey: text('sound_key').notNull(),
 });
 
 export const orders = sqliteTable('orders', {

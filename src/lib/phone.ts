@@ -20,3 +20,14 @@ export function sharePhone(a: string | null, b: string | null): boolean {
 export function looksLikePhone(text: string, minDigits: number): boolean {
   return /^[\d\s()+.\u202a-\u202c-]+$/.test(text) && text.replace(/\D/g, '').length >= minDigits;
 }
+
+/**
+ * What a phone key may hold if these digits are its start, its end or all of it. A space stands for
+ * the start. Zeros in front may be a dialling prefix, or the first of the last digits.
+ */
+export function phoneFragments(typed: string): string[] {
+  const digits = typed.replace(/\D/g, '');
+  const national = digits.replace(/^(00)?940?|^0/, '');
+  const whole = national.length === 9;
+  return [digits, ` ${digits.replace(/^00(?=\d)/, '')}`, whole ? national : ` 94${national}`];
+}

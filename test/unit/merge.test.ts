@@ -24,7 +24,7 @@ describe('the row envelope', () => {
     expect(rows.map(({ type }) => type)).toEqual(RECORD_TYPES);
     expect(checkRows(rows).rejected).toEqual([]);
     expect(rows.map(fromRow).map(({ type, record }) => toRow(type, record))).toEqual(rows);
-    expect(JSON.stringify(rows)).not.toMatch(/nameKey|phoneKey|counted/);
+    expect(JSON.stringify(rows)).not.toMatch(/nameKey|soundKey|phoneKey|counted/);
   });
 
   test.each([

@@ -30,8 +30,12 @@ test.each(['21', '#21', ' 21-B'])('searching for %s finds that order alone', asy
 });
 
 // Common and rare names take different routes through the indexes.
-test.each(['a', 'perera', 'නිමල්'])('searching for %s combines with both filters', async (search) => {
-  const named = all.filter(({ customerName }) => customerName.toLowerCase().includes(search));
+test.each([
+  ['a', /a|අ/i],
+  ['perera', /Perera|පෙරේරා/],
+  ['නිමල්', /Nimal|නිමල්|நிமல்/],
+])('searching for %s combines with both filters', async (search, name) => {
+  const named = all.filter(({ customerName }) => name.test(customerName));
   const narrowed = named.filter(
     (order) => order.status === 'New' && order.paymentStatus === 'Unpaid',
   );

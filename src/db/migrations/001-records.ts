@@ -9,11 +9,11 @@ export const records: string[] = [
 
   `create table customers (${synced}, name text not null, phone text, address text, notes text,
     saved integer not null, language text, created_at integer not null,
-    name_key text not null, phone_key text not null) strict`,
-  'create index customers_by_name on customers (name_key, phone_key, saved, deleted)',
+    name_key text not null, sound_key text not null, phone_key text not null) strict`,
+  'create index customers_by_name on customers (name_key, phone_key, saved, deleted, sound_key)',
 
   `create table items (${synced}, name text not null, default_price integer not null, unit text,
-    active integer not null, name_key text not null) strict`,
+    active integer not null, name_key text not null, sound_key text not null) strict`,
   'create index items_by_name on items (name_key) where not deleted',
 
   `create table orders (${synced}, number integer not null, customer_id text not null,

@@ -4,7 +4,7 @@ import { Refusal } from '@/contract/problems';
 import type { Customer } from '@/contract/records';
 import type { CustomerEntry } from '@/lib/forms';
 import type { Contact } from '@/lib/order-draft';
-import { looksLikePhone, phoneDigits, phoneKeys, sharePhone } from '@/lib/phone';
+import { looksLikePhone, phoneFragments, phoneKeys, sharePhone } from '@/lib/phone';
 import { searchKey } from '@/lib/search-key';
 
 import { amend } from '../amend';
@@ -34,11 +34,19 @@ export const contactColumns = {
 
 /** By name, or by phone when the search is at least `minDigits` digits and nothing else. */
 export function customerMatches(search: string, minDigits = 3): SQL | undefined {
-  const digits = looksLikePhone(search, minDigits) && phoneDigits(search);
+  const fragments = looksLikePhone(search, minDigits) ? phoneFragments(search) : [];
   return or(
-    nameMatches(customers.nameKey, search),
-    digits ? sql`instr(${customers.phoneKey}, ${digits})` : undefined,
+    nameMatches(customers, search),
+    ...fragments.map((digits) => sql`instr(' ' || ${customers.phoneKey}, ${digits})`),
   );
+}
+
+/** People remember how a number ends, so those that end in the digits come first. */
+export function closestCustomers(search: string): SQL[] {
+  const byName = closestFirst(customers, search);
+  if (!looksLikePhone(search, 1)) return byName;
+  const ending = `${search.replace(/\D/g, '')} `;
+  return [...byName, sql`instr(${customers.phoneKey} || ' ', ${ending}) = 0`];
 }
 
 export function customersPage(db: Db, search: string, page: Page): Promise<ListedCustomer[]> {
@@ -47,7 +55,7 @@ export function customersPage(db: Db, search: string, page: Page): Promise<Liste
     .select(contactColumns)
     .from(customers)
     .where(and(customerMatches(search), isListedCustomer))
-    .orderBy(...closestFirst(customers.nameKey, search), customers.nameKey)
+    .orderBy(...closestCustomers(search), customers.nameKey)
     .limit(page.limit)
     .offset(page.offset)
     .as('customers');

@@ -16,8 +16,8 @@ export function itemsPage(db: Db, search: string, page: Page): Promise<Item[]> {
   return db
     .select()
     .from(items)
-    .where(and(not(items.deleted), nameMatches(items.nameKey, search)))
-    .orderBy(...closestFirst(items.nameKey, search), desc(items.active), items.nameKey)
+    .where(and(not(items.deleted), nameMatches(items, search)))
+    .orderBy(...closestFirst(items, search), desc(items.active), items.nameKey)
     .limit(page.limit)
     .offset(page.offset);
 }

@@ -6,7 +6,7 @@ import type { Contact } from '@/lib/order-draft';
 import { closestFirst, nameMatches } from '../name-search';
 import { customers, items, orderLines } from '../schema';
 import { isOneOf, type Db } from '../sql';
-import { contactColumns, customerMatches, isListedCustomer } from './customers';
+import { closestCustomers, contactColumns, customerMatches, isListedCustomer } from './customers';
 import { ordersPage, type OrderSummary } from './order-lists';
 
 const SUGGESTIONS = 8;
@@ -28,7 +28,7 @@ export function suggestCustomers(db: Db, typed: string): Promise<Contact[]> {
     .from(customers)
     .leftJoin(favourites, sql`favourites.customer_id = ${customers.id}`)
     .where(and(customerMatches(typed), isListedCustomer))
-    .orderBy(...closestFirst(customers.nameKey, typed), favouritesFirst, customers.nameKey)
+    .orderBy(...closestCustomers(typed), favouritesFirst, customers.nameKey)
     .limit(SUGGESTIONS);
 }
 
@@ -40,8 +40,8 @@ export async function suggestItems(db: Db, typed: string): Promise<Item[]> {
     .select({ item: items })
     .from(items)
     .leftJoin(favourites, sql`favourites.item_id = ${items.id}`)
-    .where(and(not(items.deleted), eq(items.active, true), nameMatches(items.nameKey, typed)))
-    .orderBy(...closestFirst(items.nameKey, typed), favouritesFirst, items.nameKey)
+    .where(and(not(items.deleted), eq(items.active, true), nameMatches(items, typed)))
+    .orderBy(...closestFirst(items, typed), favouritesFirst, items.nameKey)
     .limit(SUGGESTIONS);
   return rows.map(({ item }) => item);
 }
