@@ -6,6 +6,7 @@ import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
 import { FramedPage } from './page-view';
 import { pictureToPdf } from './pdf';
+import { promptForContact } from './phone-book';
 
 const nothing = (): void => undefined;
 
@@ -13,6 +14,9 @@ const nothing = (): void => undefined;
 export const browserDevice: Device = {
   ...phone,
   pickFile: pickBrowserFile,
+  pickFromPhoneBook: promptForContact,
+  // A refusal gives no text, as on iOS.
+  readClipboard: () => navigator.clipboard.readText().catch(() => ''),
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),

@@ -9,6 +9,7 @@ import { notePlan } from '@/stores/entitlement';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
 import { useState, type ReactNode } from 'react';
 
+import { CatalogueFiller } from './catalogue-filler';
 import { useTestStore } from '../purchases/test-store';
 import { eraseShop } from '../shops/erase';
 import { DEMO_SHOP, generateShop, shopOfSize, type ShopPlan } from '../shops/generate';
@@ -60,6 +61,7 @@ export function ShopLoader(): ReactNode {
         disabled={status.busy || !validPlan}
         onPress={() => replaceShop(shopOfSize(Number(size), Number(seed)))}
       />
+      <CatalogueFiller />
       <Divider />
       <Button {...button} tone="red" label="Erase everything" onPress={() => replaceShop()} />
       {dialog}

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PhoneBookPicker } from './phone-book';
 import type { FilePicker } from './picked-file';
 import type { Printer } from './printer';
 import type { Day, Language } from './records';
@@ -61,6 +62,9 @@ export interface Device {
   openDatabase(): Promise<SqlConnection>;
   newId(): string;
   pickFile: FilePicker;
+  pickFromPhoneBook: PhoneBookPicker;
+  /** Empty if no text was copied, or if the owner did not allow pasting. */
+  readClipboard(): Promise<string>;
   secrets: Secrets;
   network: Network;
   haptics: Haptics;

@@ -10,4 +10,6 @@ export const LIMITS = {
   unitLength: 40,
   addressLength: 1_000,
   noteLength: 5_000,
+  /** How much of a pasted message is read. */
+  messageLength: 20_000,
 } as const;

@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
 import type { Device } from '@/contract/device';
@@ -8,6 +9,7 @@ import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneNetwork } from './network';
+import { pickFromPhoneBook } from './phone-book';
 import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
 import { phoneHasWhatsApp } from './whatsapp';
@@ -16,6 +18,8 @@ export const phone: Device = {
   openDatabase: openPhoneDatabase,
   newId: randomUUID,
   pickFile: pickPhoneFile,
+  pickFromPhoneBook,
+  readClipboard: getStringAsync,
   secrets: phoneSecrets,
   network: phoneNetwork,
   haptics: phoneHaptics,

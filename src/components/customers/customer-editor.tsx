@@ -18,6 +18,8 @@ import { useLive, useSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
 import { customerFields, type CustomerEntry } from '@/lib/forms';
 
+import { PhoneBookButton } from './phone-book-button';
+
 export function EditCustomerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const answer = useSnapshot((db) => readCustomer(db, id));
@@ -53,6 +55,7 @@ export function CustomerEditor({ customer }: { customer?: Customer }): ReactNode
           label={t('common.name')}
           autoCapitalize="words"
           autoFocus={!customer}
+          beside={<PhoneBookButton amends={!!customer} />}
         />
         <PhoneField hint={other && t('customers.samePhone', { name: other.name })} />
         <AddressField />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PhoneBookButton } from '@/components/customers/phone-book-button';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip, Strip } from '@/components/ui/chip';
@@ -51,6 +52,7 @@ export function CustomerCard(): ReactNode {
         placeholder={t('editor.customerHint')}
         autoCapitalize="words"
         onChangeText={unpick}
+        beside={<PhoneBookButton onFill={unpick} />}
       />
       {!picked && <Offers customers={suggested ?? []} onPick={pick} />}
       <PhoneField hint={phoneOffers.length ? t('editor.knownPhone') : undefined} />

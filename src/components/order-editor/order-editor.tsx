@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useReducer, type ReactNode } from 'react';
 import { set, useForm, type Resolver } from 'react-hook-form';
 
 import { FormScreen } from '@/components/ui/form-screen';
@@ -12,6 +12,7 @@ import { ChargesSection } from './charges-section';
 import { CustomerCard } from './customer-card';
 import { DetailsSection } from './details-section';
 import { LinesSection } from './lines-section';
+import { PasteMessage } from './paste-message';
 import { RunningTotal } from './running-total';
 
 function resolverFor(currency: Currency): Resolver<OrderDraft, unknown, OrderEntry> {
@@ -42,6 +43,8 @@ interface Props {
 export function OrderEditor({ initial, paid, onDraft, children, ...screen }: Props): ReactNode {
   const { currency } = useShop().format;
   const form = useForm({ defaultValues: initial, resolver: resolverFor(currency) });
+  // Lines that a paste replaces start afresh, without the blank line's offers.
+  const [linesKey, renewLines] = useReducer((key: number) => key + 1, 0);
 
   const changed = useEffectEvent((draft: OrderDraft, hasProblems: boolean) => {
     onDraft?.(draft);
@@ -59,9 +62,10 @@ export function OrderEditor({ initial, paid, onDraft, children, ...screen }: Pro
 
   return (
     <FormScreen {...screen} form={form} summary={<RunningTotal />} leavesFreely={!!onDraft}>
+      <PasteMessage onNewLines={renewLines} />
       {children}
       <CustomerCard />
-      <LinesSection />
+      <LinesSection key={linesKey} />
       <ChargesSection paid={paid} />
       <DetailsSection />
     </FormScreen>

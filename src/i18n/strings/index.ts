@@ -12,7 +12,9 @@ import { exporting } from './exporting';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
+import { paste } from './paste';
 import { payments } from './payments';
+import { phoneBook } from './phone-book';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
@@ -39,7 +41,9 @@ export const STRINGS = {
   items,
   money,
   orders,
+  paste,
   payments,
+  phoneBook,
   problems: { ...problems, ...cloudProblems },
   profile,
   progress,

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { Platform } from 'react-native';
+
+import { phone } from '@/device';
+
+import { onboard, press } from '../support/phone-owner';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-contacts/legacy', () => ({
+  presentContactPickerAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
+jest.useFakeTimers();
+
+beforeEach(() => {
+  requestPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
+  presentContactPickerAsync.mockReset().mockResolvedValue(null);
+});
+
+test('only Android asks for permission, and opens no picker without it', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+  expect({
+    answer: await phone.pickFromPhoneBook(),
+    asked: requestPermissionsAsync.mock.calls.length,
+    opened: presentContactPickerAsync.mock.calls.length,
+  }).toEqual(
+    Platform.select({
+      android: { answer: 'refused', asked: 1, opened: 0 },
+      ios: { answer: null, asked: 0, opened: 1 },
+    }),
+  );
+});
+
+test('a company with no person, number or address is still a contact', async () => {
+  presentContactPickerAsync.mockResolvedValue({ company: 'Lake Cafe' });
+  expect(await phone.pickFromPhoneBook()).toEqual({ name: 'Lake Cafe', phones: [], address: '' });
+});
+
+test('an order is filled in from a contact and from the clipboard', async () => {
+  presentContactPickerAsync.mockResolvedValue({
+    name: 'Sample Buyer',
+    phoneNumbers: [
+      { number: '077 123 4567' },
+      { number: '+94771234567' },
+      { number: '0112345678' },
+    ],
+    addresses: [{ street: '12\nLake Road', city: 'Kandy' }],
+  });
+  getStringAsync.mockResolvedValue('For tomorrow please');
+  await onboard();
+  await press('Create order');
+  await press('Choose from contacts');
+  await press('Paste message');
+  expect(await screen.findByText('Due tomorrow')).toBeOnTheScreen();
+  expect(
+    ['Customer', 'Phone', 'Address', 'Notes'].map(
+      (label) => screen.getByLabelText(label).props.value,
+    ),
+  ).toEqual([
+    'Sample Buyer',
+    '077 123 4567 / 0112345678',
+    '12, Lake Road, Kandy',
+    'For tomorrow please',
+  ]);
+});
