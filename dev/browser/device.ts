@@ -6,6 +6,7 @@ import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
 import { FramedPage } from './page-view';
 import { pictureToPdf } from './pdf';
+import { promptForContact } from './phone-book';
 
 const nothing = (): void => undefined;
 
@@ -19,6 +20,9 @@ export const browserDevice: Device = {
     return connection;
   },
   pickFile: pickBrowserFile,
+  pickFromPhoneBook: promptForContact,
+  // A refusal gives no text, as on iOS.
+  readClipboard: () => navigator.clipboard.readText().catch(() => ''),
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),

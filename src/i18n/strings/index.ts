@@ -13,7 +13,9 @@ import { help } from './help';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
+import { paste } from './paste';
 import { payments } from './payments';
+import { phoneBook } from './phone-book';
 import { privacy } from './privacy';
 import { problems } from './problems';
 import { profile } from './profile';
@@ -42,7 +44,9 @@ export const STRINGS = {
   items,
   money,
   orders,
+  paste,
   payments,
+  phoneBook,
   privacy,
   problems: { ...problems, ...cloudProblems },
   profile,
