@@ -23,4 +23,5 @@ export const browserDevice: Device = {
   printer: { toPdf: pictureToPdf, PageView: FramedPage },
   hasWhatsApp: async () => false,
   files: browserFiles,
+  shareText: async (text) => alert(text),
 };

@@ -9,6 +9,19 @@ export async function fileSharedBy(owner: Owner, button: string | RegExp): Promi
   return download;
 }
 
+/** Taps what shares a text, which the preview shows in an alert. */
+export async function textSharedBy(
+  owner: Owner,
+  button: Parameters<Owner['tap']>[0],
+): Promise<string> {
+  const reading = owner.page.waitForEvent('dialog').then(async (alert) => {
+    await alert.dismiss();
+    return alert.message();
+  });
+  const [text] = await Promise.all([reading, owner.tap(button)]);
+  return text;
+}
+
 export async function pickWith(
   owner: Owner,
   button: string,

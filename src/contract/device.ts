@@ -68,4 +68,6 @@ export interface Device {
   printer: Printer;
   hasWhatsApp(): Promise<boolean>;
   files: Files;
+  /** Opens the system's share sheet with plain text. Cancelling it is no failure. */
+  shareText(text: string): Promise<void>;
 }

@@ -10,6 +10,7 @@ import { phoneHaptics } from './haptics';
 import { phoneNetwork } from './network';
 import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
+import { sharePhoneText } from './text-sharing';
 import { phoneHasWhatsApp } from './whatsapp';
 
 export const phone: Device = {
@@ -23,4 +24,5 @@ export const phone: Device = {
   printer: phonePrinter,
   hasWhatsApp: phoneHasWhatsApp,
   files: phoneFiles,
+  shareText: sharePhoneText,
 };
