@@ -4,8 +4,10 @@ import { phone } from '@/device';
 import { pickBrowserFile } from './file-picker';
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
+import { browserNotifications } from './notifications';
 import { FramedPage } from './page-view';
 import { pictureToPdf } from './pdf';
+import { browserScreenLock } from './screen-lock';
 
 const nothing = (): void => undefined;
 
@@ -20,6 +22,8 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
+  notifications: browserNotifications,
+  screenLock: browserScreenLock,
   printer: { toPdf: pictureToPdf, PageView: FramedPage },
   hasWhatsApp: async () => false,
   files: browserFiles,

@@ -16,6 +16,10 @@ async function drawIcons(): Promise<void> {
     content: `body { background: ${HERO.gradient[0]} } svg { scale: 1.45 }`,
   });
   await page.screenshot({ path: 'assets/icon.png' });
+
+  await page.setViewportSize({ width: 96, height: 96 });
+  await page.addStyleTag({ content: 'body { background: none } svg { scale: 2 }' });
+  await page.screenshot({ path: 'assets/notification-icon.png', omitBackground: true });
   await browser.close();
 }
 

@@ -4,6 +4,7 @@ import { Section } from '@/components/ui/section';
 import type { ReactNode } from 'react';
 
 import { useFaults } from './faults';
+import { PhoneSettings } from './phone-settings';
 import { PurchasesSwitch } from './purchases-switch';
 import { ReceiptSwitches } from './receipt-switches';
 import { ShopLoader } from './shop-loader';
@@ -29,6 +30,7 @@ export function DeveloperTools(): ReactNode {
           <ReceiptSwitches />
         </Card>
       </Section>
+      <PhoneSettings />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
+import type { Notifications } from './notifications';
 import type { FilePicker } from './picked-file';
 import type { Printer } from './printer';
 import type { Day, Language } from './records';
+import type { ScreenLock } from './screen-lock';
 
 export type SqlValue = string | number | null;
 
@@ -65,6 +67,8 @@ export interface Device {
   network: Network;
   haptics: Haptics;
   calendar: Calendar;
+  notifications: Notifications;
+  screenLock: ScreenLock;
   printer: Printer;
   hasWhatsApp(): Promise<boolean>;
   files: Files;

@@ -8,7 +8,9 @@ import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneNetwork } from './network';
+import { phoneNotifications } from './notifications';
 import { phonePrinter } from './printer';
+import { phoneScreenLock } from './screen-lock';
 import { phoneSecrets } from './secrets';
 import { sharePhoneText } from './text-sharing';
 import { phoneHasWhatsApp } from './whatsapp';
@@ -21,6 +23,8 @@ export const phone: Device = {
   network: phoneNetwork,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
+  notifications: phoneNotifications,
+  screenLock: phoneScreenLock,
   printer: phonePrinter,
   hasWhatsApp: phoneHasWhatsApp,
   files: phoneFiles,

@@ -8,11 +8,13 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
+import { dueOrdersPage, readDueCounts, schedulePage } from '@/db/repos/due';
 import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readMilestones } from '@/db/repos/milestones';
 import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
+import { readDispatch } from '@/db/repos/parcels';
 import { takingsPage, tallyTakings } from '@/db/repos/payments';
 import { readProfile } from '@/db/repos/profile';
 import { readReceiptRecords } from '@/db/repos/receipts';
@@ -21,6 +23,7 @@ import { readReport, topCustomersPage, trendPointsPage } from '@/db/repos/report
 import { setAsidePage } from '@/db/repos/set-aside';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import { pendingCount, readSyncState } from '@/db/repos/sync-state';
+import { linesToMakePage, readWorkloads } from '@/db/repos/to-make';
 import type { Db, Page } from '@/db/sql';
 import { readLocalState, type Topic } from '@/db/transaction';
 
@@ -61,6 +64,12 @@ export const queries = {
   periodFigures: live('periodFigures', readPeriodFigures, ORDERS),
   standing: live('standing', readStanding, ORDERS),
   attention: live('attention', (db, _: null, page: Page) => attentionPage(db, page), ORDERS),
+  dueCounts: live('dueCounts', readDueCounts, ORDERS),
+  schedule: live('schedule', schedulePage, ORDERS),
+  dueOrders: live('dueOrders', dueOrdersPage, ORDERS),
+  workloads: live('workloads', readWorkloads, ORDERS_AND_ITEMS),
+  linesToMake: live('linesToMake', linesToMakePage, ORDERS_AND_ITEMS),
+  dispatch: live('dispatch', readDispatch, [...ORDERS, 'profile']),
   order: live('order', readOrder, ORDERS_AND_ITEMS),
   receipt: live('receipt', readReceiptRecords, [...ORDERS_AND_ITEMS, 'profile']),
   orders: live('orders', ordersPage, ORDERS),

@@ -11,7 +11,7 @@ export interface DayRange {
 }
 
 /** Every day that a record can carry, so that no mistyped date falls outside it. */
-const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
+export const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 
 export function whole(unit: 'month' | 'year', within: dayjs.Dayjs): DayRange {
   return { from: dayOf(within.startOf(unit)), to: dayOf(within.endOf(unit)) };

@@ -30,6 +30,19 @@ jest.mock('expo-sqlite', () => jest.requireActual('../support/expo-sqlite'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+jest.mock('expo-notifications', () => jest.requireActual('../support/expo-notifications'));
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn().mockResolvedValue(),
+  allowScreenCaptureAsync: jest.fn().mockResolvedValue(),
+  enableAppSwitcherProtectionAsync: jest.fn().mockResolvedValue(),
+  disableAppSwitcherProtectionAsync: jest.fn().mockResolvedValue(),
+}));
+
 // The web view looks its native module up as it is imported.
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -13,7 +13,8 @@ import { nextStatus } from '@/lib/status';
 
 interface Props {
   order: OrderSummary;
-  onCollect(order: OrderSummary): void;
+  /** A list of open orders has nothing to collect yet. */
+  onCollect?(order: OrderSummary): void;
 }
 
 /** An order with the one thing to do about it: its next status or, once delivered, Collect. */
@@ -42,7 +43,7 @@ export function AttentionRow({ order, onCollect }: Props): ReactNode {
               {...button}
               label={t('dashboard.collect')}
               glyph="cash"
-              onPress={() => onCollect(order)}
+              onPress={() => onCollect?.(order)}
             />
           )
         )}

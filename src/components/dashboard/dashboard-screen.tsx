@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStoppedBanner } from '@/components/account/sync-stopped-banner';
+import { DuePointer } from '@/components/day/due-pointer';
 import { BackupPrompt } from '@/components/export/backup-prompt';
 import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
@@ -78,6 +79,7 @@ function Figures(): ReactNode {
           figures={figures}
           outstanding={standing.outstanding}
         />
+        {standing.hasOrders && <DuePointer />}
         <TrialBanner />
         <SyncStoppedBanner />
         <BackupPrompt />

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LockRow } from '@/components/lock/lock-settings';
+import { MorningRow } from '@/components/morning/morning-screen';
 import { RowCard } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
@@ -47,6 +49,8 @@ export function MoreScreen(): ReactNode {
               caption={LANGUAGE_NAMES[language]}
               onPress={() => router.navigate('/settings/language')}
             />
+            <MorningRow />
+            <LockRow />
             {extraScreens?.map(({ name, title }) => (
               <LinkRow
                 key={name}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabelButton } from '@/components/labels/label-button';
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts/receipt-buttons';
@@ -113,6 +114,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
           </Section>
         )}
         <GenerateReceiptButton orderId={order.id} />
+        {status !== 'Cancelled' && <LabelButton orderId={order.id} />}
         <OrderActions order={order} />
       </ScrollBody>
       <ShareReceiptFooter orderId={order.id} mainAction={balance > 0 ? addPayment : undefined} />

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { SyncHold } from '@/components/account/sync-hold';
+import { AppLock } from '@/components/lock/app-lock';
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { queries } from '@/hooks/queries';
 import { optionsFor } from '@/hooks/query-client';
@@ -34,7 +35,9 @@ export function AppRoot(): ReactNode {
       ) : (
         <ServicesContext value={outcome.services}>
           <QueryClientProvider client={outcome.client}>
-            <OpenShop />
+            <AppLock>
+              <OpenShop />
+            </AppLock>
           </QueryClientProvider>
         </ServicesContext>
       )}

@@ -2,6 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 
+import { notingOutings } from '@/components/lock/outings';
+import { keepMorningsRight } from '@/components/morning/keep-mornings';
 import { FONT_FILES } from '@/constants/font-files';
 import type { Device } from '@/contract/device';
 import { openBook, type Book } from '@/db/book';
@@ -10,6 +12,8 @@ import { optionsFor, queryClientFor } from '@/hooks/query-client';
 import type { Services, Wiring } from '@/hooks/use-services';
 import { useConnection } from '@/stores/connection';
 import { notePlan, useKnownPlans } from '@/stores/entitlement';
+import { useLockSetting } from '@/stores/lock';
+import { useMorning } from '@/stores/morning';
 import { usePreferences } from '@/stores/preferences';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
 import { createCloud, type Cloud } from '@/sync/cloud';
@@ -58,14 +62,16 @@ async function prepare(wiring: Wiring): Promise<Launched> {
     openShopBook(wiring.device),
     // The system's fonts will do if ours fail.
     loadAsync({ ...FONT_FILES, ...Ionicons.font }).catch(console.warn),
-    ...[usePreferences, useKnownPlans, useUnfinishedOrder].map((store) =>
-      store.persist.rehydrate(),
+    ...[usePreferences, useKnownPlans, useUnfinishedOrder, useLockSetting, useMorning].map(
+      (store) => store.persist.rehydrate(),
     ),
   ]);
   const client = queryClientFor(book);
   await client.fetchQuery(optionsFor(book, queries.profile));
-  const services = { ...wiring, book, cloud: cloudFor(wiring, book) };
+  const device = notingOutings(wiring.device);
+  const services = { ...wiring, device, book, cloud: cloudFor(wiring, book) };
   keepInTouch(services);
+  keepMorningsRight(services);
   return { services, client };
 }
 

@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useMorningTap } from '@/components/morning/use-morning-tap';
 import { useScheme } from '@/hooks/use-scheme';
 
 export function useStackOptions(): NativeStackNavigationOptions {
@@ -8,5 +9,6 @@ export function useStackOptions(): NativeStackNavigationOptions {
 }
 
 export function ShopStack(): ReactNode {
+  useMorningTap();
   return <Stack screenOptions={useStackOptions()} />;
 }

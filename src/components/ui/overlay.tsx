@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  BackHandler,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { LockVeil } from '@/components/lock/lock-veil';
 import { useScheme } from '@/hooks/use-scheme';
+import { useLockState } from '@/stores/lock';
 
 import { layout } from './layout';
 
@@ -17,18 +26,26 @@ interface Props {
 /** The dimmed layer under sheets and dialogs. It keeps them above the keyboard. */
 export function Overlay({ title, onDismiss, style, children }: Props): ReactNode {
   const backgroundColor = useScheme().scrim;
+  const locked = useLockState() === 'locked';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
+      aria-label={locked ? 'Kadebook' : title}
+      onRequestClose={locked ? BackHandler.exitApp : onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor }, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        {children}
-      </KeyboardAvoidingView>
+      <LockVeil>
+        <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor }, style]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </LockVeil>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/theme';
 import type { PagedAnswer } from '@/hooks/use-live';
@@ -15,6 +15,8 @@ interface Props<T> {
   /** Scrolls away with the rows. */
   lead?: ReactElement;
   whenEmpty: ReactElement;
+  /** Gives each run of rows in the same group its own heading and card. */
+  groups?: { of(row: T): string | null; renderHeading(group: string | null): ReactNode };
 }
 
 // By default the list would hold a visible row still, and hide a new one above it.
@@ -27,10 +29,11 @@ export function PagedList<T extends { id: string }>({
   renderRow,
   lead,
   whenEmpty,
+  groups,
 }: Props<T>): ReactNode {
   const { data, failed, retry, loadMore, question } = answer;
   const rows = failed ? [] : data;
-  const count = rows?.length;
+  const together = (row: T, other?: T): boolean => !!other && groups?.of(row) === groups?.of(other);
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
 
@@ -39,11 +42,21 @@ export function PagedList<T extends { id: string }>({
       ref={list}
       data={rows}
       keyExtractor={idOf}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index + 1 === count}>
-          {renderRow(item)}
-        </CardSlice>
-      )}
+      renderItem={({ item, index }) => {
+        const first = !together(item, rows?.[index - 1]);
+        return (
+          <>
+            {groups && first && (
+              <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+                {groups.renderHeading(groups.of(item))}
+              </View>
+            )}
+            <CardSlice first={first} last={!together(item, rows?.[index + 1])}>
+              {renderRow(item)}
+            </CardSlice>
+          </>
+        );
+      }}
       ListHeaderComponent={lead}
       ListHeaderComponentStyle={lead && styles.lead}
       ListEmptyComponent={
@@ -60,5 +73,7 @@ export function PagedList<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.lg },
+  heading: { paddingVertical: SPACE.sm },
+  laterHeading: { paddingTop: SPACE.xl },
   content: { paddingBottom: SIZE.addButton + SPACE.xxl },
 });

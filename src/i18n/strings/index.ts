@@ -7,10 +7,14 @@ import { cloudProblems } from './cloud-problems';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
+import { day } from './day';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { items } from './items';
+import { labels } from './labels';
+import { lock } from './lock';
 import { money } from './money';
+import { morning } from './morning';
 import { orders } from './orders';
 import { payments } from './payments';
 import { problems } from './problems';
@@ -34,10 +38,14 @@ export const STRINGS = {
   common,
   customers,
   dashboard,
+  day,
   editor,
   exporting,
   items,
+  labels,
+  lock,
   money,
+  morning,
   orders,
   payments,
   problems: { ...problems, ...cloudProblems },

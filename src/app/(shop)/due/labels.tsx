@@ -1,0 +1,1 @@
+export { DayLabelsScreen as default } from '@/components/labels/label-screens';

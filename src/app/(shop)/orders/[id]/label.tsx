@@ -1,0 +1,1 @@
+export { OrderLabelScreen as default } from '@/components/labels/label-screens';

@@ -1,0 +1,1 @@
+export { MorningScreen as default } from '@/components/morning/morning-screen';

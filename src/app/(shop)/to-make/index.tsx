@@ -1,0 +1,1 @@
+export { ToMakeScreen as default } from '@/components/day/to-make-screen';

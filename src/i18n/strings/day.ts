@@ -1,0 +1,57 @@
+export const day = {
+  due: { en: 'Due', si: 'භාර දීමට ඇති', ta: 'வழங்க வேண்டியவை' },
+  overdueCount: { en: '{{number}} overdue', si: 'ප්‍රමාද {{number}}', ta: 'தாமதம் {{number}}' },
+  todayCount: { en: '{{number}} today', si: 'අද {{number}}', ta: 'இன்று {{number}}' },
+  tomorrowCount: { en: '{{number}} tomorrow', si: 'හෙට {{number}}', ta: 'நாளை {{number}}' },
+  laterCount: { en: '{{number}} later', si: 'පසුවට {{number}}', ta: 'பின்னர் {{number}}' },
+  nothingDue: { en: 'Nothing is due', si: 'භාර දීමට කිසිවක් නැත', ta: 'வழங்க எதுவும் இல்லை' },
+  nothingDueBody: {
+    en: 'An order with a due date shows here until it is delivered.',
+    si: 'නියමිත දිනයක් ඇති ඇණවුමක් භාර දෙන තුරු මෙහි පෙන්වයි.',
+    ta: 'உரிய திகதி உள்ள ஆர்டர், வழங்கப்படும் வரை இங்கே தெரியும்.',
+  },
+  nothingOverdue: { en: 'Nothing is overdue', si: 'ප්‍රමාද වූ කිසිවක් නැත', ta: 'எதுவும் தாமதமாகவில்லை' },
+  nothingOverdueBody: {
+    en: 'Go back to see what is due next.',
+    si: 'ඊළඟට භාර දීමට ඇති දේ බැලීමට ආපසු යන්න.',
+    ta: 'அடுத்து வழங்க வேண்டியவற்றைப் பார்க்கப் பின்செல்லுங்கள்.',
+  },
+  weekdays: {
+    en: 'Sunday,Monday,Tuesday,Wednesday,Thursday,Friday,Saturday',
+    si: 'ඉරිදා,සඳුදා,අඟහරුවාදා,බදාදා,බ්‍රහස්පතින්දා,සිකුරාදා,සෙනසුරාදා',
+    ta: 'ஞாயிறு,திங்கள்,செவ்வாய்,புதன்,வியாழன்,வெள்ளி,சனி',
+  },
+  weekdayAndDate: {
+    en: '{{weekday}} {{date}}',
+    si: '{{date}} {{weekday}}',
+    ta: '{{weekday}}, {{date}}',
+  },
+  toMake: { en: 'To make', si: 'සෑදීමට', ta: 'தயாரிக்க' },
+  oneDay: { en: 'One day', si: 'එක් දිනක්', ta: 'ஒரு நாள்' },
+  earlier: { en: 'Earlier', si: 'පෙර', ta: 'முந்தையது' },
+  later: { en: 'Later', si: 'ඊළඟ', ta: 'அடுத்தது' },
+  altogether: { en: 'Altogether', si: 'මුළු ප්‍රමාණය', ta: 'மொத்த அளவு' },
+  withNotes: { en: '{{number}} with notes', si: 'සටහන් සහිත {{number}}', ta: 'குறிப்புடன் {{number}}' },
+  shareList: { en: 'Share list', si: 'ලැයිස්තුව යවන්න', ta: 'பட்டியலைப் பகிர்' },
+  shareFailed: {
+    en: "Couldn't share the list. Try again.",
+    si: 'ලැයිස්තුව යැවීමට නොහැකි විය. නැවත උත්සාහ කරන්න.',
+    ta: 'பட்டியலைப் பகிர முடியவில்லை. மீண்டும் முயலுங்கள்.',
+  },
+  overdueLeftOut_one: {
+    en: '{{count, number}} overdue order is not counted',
+    si: 'ප්‍රමාද වූ ඇණවුම් {{count, number}}ක් මෙයට ඇතුළත් නැත',
+    ta: 'தாமதமான {{count, number}} ஆர்டர் இதில் இல்லை',
+  },
+  overdueLeftOut_other: {
+    en: '{{count, number}} overdue orders are not counted',
+    si: 'ප්‍රමාද වූ ඇණවුම් {{count, number}}ක් මෙයට ඇතුළත් නැත',
+    ta: 'தாமதமான {{count, number}} ஆர்டர்கள் இதில் இல்லை',
+  },
+  nothingToMake: { en: 'Nothing to make', si: 'සෑදීමට කිසිවක් නැත', ta: 'தயாரிக்க எதுவும் இல்லை' },
+  nothingToMakeBody: {
+    en: 'No open order is due then. Try another day.',
+    si: 'එදිනට භාර දීමට ඇණවුම් නැත. වෙනත් දිනයක් බලන්න.',
+    ta: 'அன்று வழங்க வேண்டிய ஆர்டர் இல்லை. வேறு நாளைப் பாருங்கள்.',
+  },
+};
