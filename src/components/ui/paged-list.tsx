@@ -73,7 +73,7 @@ export function PagedList<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.lg },
-  heading: { paddingVertical: SPACE.sm },
+  heading: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   laterHeading: { paddingTop: SPACE.xl },
   content: { paddingBottom: SIZE.addButton + SPACE.xxl },
 });
