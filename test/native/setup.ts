@@ -57,3 +57,10 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+
+// The preset's own mock answers with nothing, which no phone does.
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  getNetworkStateAsync: jest.fn(async () => ({ type: 'NONE' })),
+  addNetworkStateListener: jest.fn(),
+}));

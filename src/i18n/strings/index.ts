@@ -10,6 +10,7 @@ import { dashboard } from './dashboard';
 import { day } from './day';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { help } from './help';
 import { items } from './items';
 import { labels } from './labels';
 import { lock } from './lock';
@@ -17,6 +18,7 @@ import { money } from './money';
 import { morning } from './morning';
 import { orders } from './orders';
 import { payments } from './payments';
+import { privacy } from './privacy';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
@@ -41,6 +43,7 @@ export const STRINGS = {
   day,
   editor,
   exporting,
+  help,
   items,
   labels,
   lock,
@@ -48,6 +51,7 @@ export const STRINGS = {
   morning,
   orders,
   payments,
+  privacy,
   problems: { ...problems, ...cloudProblems },
   profile,
   progress,
