@@ -4,9 +4,11 @@ import { phone } from '@/device';
 import { pickBrowserFile } from './file-picker';
 import { browserFiles } from './files';
 import { MonthGrid } from './month-grid';
+import { browserNotifications } from './notifications';
 import { FramedPage } from './page-view';
 import { pictureToPdf } from './pdf';
 import { promptForContact } from './phone-book';
+import { browserScreenLock } from './screen-lock';
 
 const nothing = (): void => undefined;
 
@@ -30,7 +32,10 @@ export const browserDevice: Device = {
   },
   haptics: { tap: nothing, success: nothing },
   calendar: { kind: 'inline', View: MonthGrid },
+  notifications: browserNotifications,
+  screenLock: browserScreenLock,
   printer: { toPdf: pictureToPdf, PageView: FramedPage },
   hasWhatsApp: async () => false,
   files: browserFiles,
+  shareText: async (text) => alert(text),
 };

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
 import type { PhoneBookPicker } from './phone-book';
+import type { Notifications } from './notifications';
 import type { FilePicker } from './picked-file';
 import type { Printer } from './printer';
 import type { Day, Language } from './records';
+import type { ScreenLock } from './screen-lock';
 
 export type SqlValue = string | number | null;
 
@@ -69,7 +71,11 @@ export interface Device {
   network: Network;
   haptics: Haptics;
   calendar: Calendar;
+  notifications: Notifications;
+  screenLock: ScreenLock;
   printer: Printer;
   hasWhatsApp(): Promise<boolean>;
   files: Files;
+  /** Opens the system's share sheet with plain text. Cancelling it is no failure. */
+  shareText(text: string): Promise<void>;
 }

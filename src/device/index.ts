@@ -10,8 +10,11 @@ import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneNetwork } from './network';
 import { pickFromPhoneBook } from './phone-book';
+import { phoneNotifications } from './notifications';
 import { phonePrinter } from './printer';
+import { phoneScreenLock } from './screen-lock';
 import { phoneSecrets } from './secrets';
+import { sharePhoneText } from './text-sharing';
 import { phoneHasWhatsApp } from './whatsapp';
 
 export const phone: Device = {
@@ -24,7 +27,10 @@ export const phone: Device = {
   network: phoneNetwork,
   haptics: phoneHaptics,
   calendar: phoneCalendar,
+  notifications: phoneNotifications,
+  screenLock: phoneScreenLock,
   printer: phonePrinter,
   hasWhatsApp: phoneHasWhatsApp,
   files: phoneFiles,
+  shareText: sharePhoneText,
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStoppedBanner } from '@/components/account/sync-stopped-banner';
+import { DuePointer } from '@/components/day/due-pointer';
 import { BackupPrompt } from '@/components/export/backup-prompt';
 import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
@@ -17,7 +18,7 @@ import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/theme';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { queries } from '@/hooks/queries';
-import { useLive, useLivePages } from '@/hooks/use-live';
+import { useLive, useLivePages, useReadAhead } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
 import { daysOf, type Period } from '@/lib/periods';
 
@@ -66,6 +67,7 @@ function Figures(): ReactNode {
   const figures = useLive(queries.periodFigures, range).data;
   const standing = useLive(queries.standing).data;
   const replaced = useLive(queries.replacedEditCount).data ?? 0;
+  useReadAhead(queries.dueCounts, today);
   if (!figures || !standing) return null;
 
   return (
@@ -78,6 +80,7 @@ function Figures(): ReactNode {
           figures={figures}
           outstanding={standing.outstanding}
         />
+        {standing.hasOrders && <DuePointer />}
         <TrialBanner />
         <SyncStoppedBanner />
         <BackupPrompt />

@@ -7,11 +7,15 @@ import { cloudProblems } from './cloud-problems';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
+import { day } from './day';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { help } from './help';
 import { items } from './items';
+import { labels } from './labels';
+import { lock } from './lock';
 import { money } from './money';
+import { morning } from './morning';
 import { orders } from './orders';
 import { paste } from './paste';
 import { payments } from './payments';
@@ -38,11 +42,15 @@ export const STRINGS = {
   common,
   customers,
   dashboard,
+  day,
   editor,
   exporting,
   help,
   items,
+  labels,
+  lock,
   money,
+  morning,
   orders,
   paste,
   payments,
