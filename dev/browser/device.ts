@@ -22,6 +22,11 @@ export const browserDevice: Device = {
   calendar: { kind: 'inline', View: MonthGrid },
   printer: { toPdf: pictureToPdf, PageView: FramedPage },
   hasWhatsApp: async () => false,
+  // Shown and never followed, since a sample customer's number may be somebody's.
+  async openLink(url) {
+    alert(url);
+    return true;
+  },
   files: browserFiles,
   shareText: async (text) => alert(text),
 };

@@ -67,6 +67,8 @@ export interface Device {
   calendar: Calendar;
   printer: Printer;
   hasWhatsApp(): Promise<boolean>;
+  /** Hands a link to another app, and resolves to whether one opened. */
+  openLink(url: string): Promise<boolean>;
   files: Files;
   /** Opens the system's share sheet with plain text. Cancelling it is no failure. */
   shareText(text: string): Promise<void>;

@@ -5,6 +5,7 @@ export const LIMITS = {
   quantity: 99_999_999,
   linesPerOrder: 200,
   paymentsPerOrder: 500,
+  statementEntries: 2_000,
   nameLength: 200,
   phoneLength: 60,
   unitLength: 40,

@@ -120,6 +120,8 @@ export const orderSummaries = sqliteTable('order_summaries', {
   paymentStatus: text('payment_status').$type<PaymentStatus | 'Cancelled'>().notNull(),
   flaw: text('flaw').$type<Flaw>(),
   attention: text('attention'),
+  /** Lets a statement pass over the orders that have no payment in its period. */
+  lastPaidAt: text('last_paid_at'),
 });
 
 /** This phone's edits that lost to one made elsewhere, until the owner has looked. Never synced. */

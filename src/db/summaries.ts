@@ -29,6 +29,7 @@ function factsAbout(db: Db, orderIds: readonly string[]) {
       lineCount: sql<number>`(select count(*) ${ofLines})`,
       subtotal: orderSubtotal,
       paid: sql<number>`(select coalesce(sum(p.amount), 0) ${ofPayments})`,
+      lastPaidAt: sql<string | null>`(select max(p.paid_at) ${ofPayments})`,
       twin: sql<number>`(select count(*) from orders o where o.number = orders.number
         and (o.created_at, o.id) < (orders.created_at, orders.id))`,
       // Money that the deleting phone never saw must not vanish with the order.

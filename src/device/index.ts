@@ -7,6 +7,7 @@ import { openPhoneDatabase } from './database';
 import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
+import { openPhoneLink } from './links';
 import { phoneNetwork } from './network';
 import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
@@ -23,6 +24,7 @@ export const phone: Device = {
   calendar: phoneCalendar,
   printer: phonePrinter,
   hasWhatsApp: phoneHasWhatsApp,
+  openLink: openPhoneLink,
   files: phoneFiles,
   shareText: sharePhoneText,
 };

@@ -1,36 +1,23 @@
-import type { TFunction } from 'i18next';
-
 import { PAYMENT_TONE } from '@/constants/payment-tone';
 import { SCHEMES } from '@/constants/theme';
 import type { Language, Profile } from '@/contract/records';
 import type { Order } from '@/db/repos/order-detail';
-import { i18n } from '@/i18n';
-import { formatterFor, type Formatter } from '@/i18n/formatter';
-import { currencyOf } from '@/lib/currency';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
 
+import { balanceLine, closing, CLOSING_CSS, sumLine } from './closing';
 import { FRAME_CSS, framed, pill, type Letterhead } from './frame';
 import { html, type Content, type Markup } from './markup';
 import { A4, type Printable } from './page';
-
-interface Wording {
-  t: TFunction;
-  format: Formatter;
-}
+import { wordingFor, type Wording } from './wording';
 
 const { outline } = SCHEMES.light;
 
 const RECEIPT_CSS = `
   .rate { max-width: 32%; text-align: right }
   .lines .amount { min-width: 21% }
-  .closing { display: flex; flex-flow: row-reverse wrap; align-items: flex-start; gap: 16px; margin-top: 16px }
-  .sums { min-width: 57% }
-  .sums .row { padding-block: 2px }
   .sums .total { font-size: 26px; font-weight: 600 }
-  .sums .balance { margin-top: 8px; padding-block: 10px; font-size: 28px; font-weight: 600 }
-  .payments { margin-top: 6px; padding-top: 8px; border-top: 1px solid ${outline} }
-  .how-to-pay { flex: 220px; padding: 12px 16px; border: 1px solid ${outline}; border-radius: 16px; font-size: 20px }`;
+  .payments { margin-top: 6px; padding-top: 8px; border-top: 1px solid ${outline} }`;
 
 function lineTable({ lines }: Order, { t, format }: Wording): Markup {
   const rows = lines.map(
@@ -56,9 +43,7 @@ function lineTable({ lines }: Order, { t, format }: Wording): Markup {
 function sums(order: Order, { t, format }: Wording): Content {
   const { subtotal, discount, deliveryFee, quoted, payments, paid, balance } = order;
   const sum = (label: string, amount: number, look = ''): Markup =>
-    html`<p class="row ${look}">
-      <span>${label}</span> <span class="amount">${format.money(amount)}</span>
-    </p>`;
+    sumLine(label, format.money(amount), look);
   const eachPayment = payments.map(({ paidAt, method, amount }) =>
     sum(
       `${format.day(paidAt)} · ${t(amount < 0 ? 'cancelling.refund' : `payments.${method}`)}`,
@@ -72,18 +57,14 @@ function sums(order: Order, { t, format }: Wording): Content {
     deliveryFee > 0 && sum(t('money.deliveryFee'), deliveryFee),
     sum(t('money.total'), quoted, 'total'),
     html`<div class="payments">${eachPayment} ${sum(t('money.paid'), paid)}</div>`,
-    sum(
-      t(balance < 0 ? 'orders.overpaid' : 'money.balance'),
-      Math.abs(balance),
-      `balance ${balance > 0 ? 'amber' : 'green'}`,
-    ),
+    balanceLine(t(balance < 0 ? 'orders.overpaid' : 'money.balance'), balance, format),
   ];
 }
 
 /** The notes on an order, its payments and its customer are the owner's own, and stay off it. */
 export function receiptOf(order: Order, business: Profile, language: Language): Printable {
-  const t = i18n.getFixedT(language);
-  const format = formatterFor(language, currencyOf(business.currency));
+  const wording = wordingFor(language, business);
+  const { t, format } = wording;
   const number = orderLabel(order);
   const title = t('receipts.title', { number });
   const { customer, dueDate, paymentStatus, balance } = order;
@@ -99,24 +80,17 @@ export function receiptOf(order: Order, business: Profile, language: Language): 
       [t('orders.paymentFilter'), pill(t(`status.${paymentStatus}`), PAYMENT_TONE[paymentStatus])],
     ],
   };
-  const howToPay =
-    balance > 0 &&
-    business.bankDetails &&
-    html`<div class="how-to-pay">
-      <h3>${t('receipts.howToPay')}</h3>
-      <p>${business.bankDetails}</p>
-    </div>`;
-  const closing = html`<div class="closing whole">
-    <div class="sums">${sums(order, { t, format })}</div>
-    ${howToPay}
-  </div>`;
+  const bankDetails = balance > 0 ? business.bankDetails : null;
 
   return {
     title,
     fileName: t('receipts.fileName', { number, business: business.name }),
     language,
     paper: A4,
-    css: FRAME_CSS + RECEIPT_CSS,
-    body: framed(letterhead, [lineTable(order, { t, format }), closing]),
+    css: FRAME_CSS + CLOSING_CSS + RECEIPT_CSS,
+    body: framed(letterhead, [
+      lineTable(order, wording),
+      closing(sums(order, wording), bankDetails, wording),
+    ]),
   };
 }

@@ -8,6 +8,7 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
+import { debtorCount, debtorsPage, debtsOf } from '@/db/repos/debts';
 import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readMilestones } from '@/db/repos/milestones';
@@ -19,6 +20,7 @@ import { readReceiptRecords } from '@/db/repos/receipts';
 import { replacedEditCount, replacedEditsPage } from '@/db/repos/replaced-edits';
 import { readReport, topCustomersPage, trendPointsPage } from '@/db/repos/reports';
 import { setAsidePage } from '@/db/repos/set-aside';
+import { readStatement } from '@/db/repos/statements';
 import { suggestCustomers, suggestItems, suggestRepeats } from '@/db/repos/suggestions';
 import { pendingCount, readSyncState } from '@/db/repos/sync-state';
 import type { Db, Page } from '@/db/sql';
@@ -79,6 +81,10 @@ export const queries = {
   customerCount: live('customerCount', customerCount, ORDERS),
   customersWithPhone: live('customersWithPhone', customersWithPhone, ORDERS),
   recognisedCustomer: live('recognisedCustomer', recogniseCustomer, ORDERS),
+  debtors: live('debtors', (db, _: null, page: Page) => debtorsPage(db, page), ORDERS),
+  debtorCount: live('debtorCount', debtorCount, ORDERS),
+  debts: live('debts', debtsOf, ORDERS),
+  statement: live('statement', readStatement, [...ORDERS, 'profile']),
   items: live('items', itemsPage, ['item']),
   itemCount: live('itemCount', itemCount, ['item']),
   suggestedCustomers: live('suggestedCustomers', suggestCustomers, ORDERS),

@@ -7,8 +7,18 @@ export function phoneDigits(typed: string): string {
 }
 
 /** A phone field often holds two numbers: "077 123 4567 / 011 234 5678". */
+const numbersIn = (field: string | null): string[] => (field ?? '').split(/[/,;]/);
+
 export function phoneKeys(field: string | null): string[] {
-  return (field ?? '').split(/[/,;]/).map(phoneDigits).filter(Boolean);
+  return numbersIn(field).map(phoneDigits).filter(Boolean);
+}
+
+/** The field's valid numbers, as in `+94771234567`. */
+export function diallableNumbers(field: string | null): string[] {
+  return numbersIn(field).flatMap((typed) => {
+    const phone = parsePhoneNumberFromString(typed, 'LK');
+    return phone?.isValid() ? [phone.number] : [];
+  });
 }
 
 export function sharePhone(a: string | null, b: string | null): boolean {

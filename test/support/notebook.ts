@@ -3,10 +3,12 @@ import fc from 'fast-check';
 import { Refusal } from '@/contract/problems';
 import { STATUS_STEPS } from '@/contract/records';
 import { cancelOrder, reopenOrder } from '@/db/repos/cancelling';
+import { customersPage } from '@/db/repos/customers';
+import { payLumpSum } from '@/db/repos/lump-sum';
 import { moveOrder, removeOrder, reviseOrder } from '@/db/repos/orders';
 import { removePayment } from '@/db/repos/payments';
 
-import { buyer, entry } from './shop';
+import { buyer, entry, EVERYTHING } from './shop';
 
 // Random days in a shop, played through the repos and into a paper notebook that shares no code
 // with them. The notebook also says which actions the rules should refuse.
@@ -51,6 +53,7 @@ export const anyActions = fc.array(
     { weight: 3, arbitrary: action('pay', paymentFields) },
     { weight: 3, arbitrary: action('move', { to: fc.constantFrom(...STATUS_STEPS) }) },
     { weight: 2, arbitrary: action('undo') },
+    { weight: 2, arbitrary: action('lumpSum', paymentFields) },
     action('revise', orderFields),
     action('correct', paymentFields),
     action('unpay'),
@@ -150,6 +153,41 @@ export async function playOnPaperToo(shop, actions) {
         livePayments(order).find(({ amount }) => amount > 0),
         step,
       ),
+    async lumpSum({ share, daysAgo, method }, { customer }) {
+      const theirs = orders.filter(
+        (order) => order.customer === customer && !order.deleted && !order.cancelled,
+      );
+      const owed = theirs.reduce((total, order) => total + balanceOf(order), 0);
+      const handed = Math.round(owed * share);
+      const details = { method, paidAt: localDay(shop.clock.time - daysAgo * 24 * HOUR) };
+      const [{ id: customerId }] = await shop.read(customersPage, customer, EVERYTHING);
+      let reversal;
+      await attempt(
+        handed > 0 && handed <= owed,
+        () => shop.write(payLumpSum, customerId, { ...details, amount: handed, note: null }, owed),
+        (result) => (reversal = result),
+      );
+      if (!reversal) return;
+
+      const made = [];
+      let left = handed;
+      for (const order of theirs) {
+        const amount = Math.min(left, balanceOf(order));
+        if (!amount) continue;
+        left -= amount;
+        const { payments } = await shop.order(order.id);
+        const { id } = payments.find((each) => !order.payments.some(({ id }) => id === each.id));
+        order.payments.push({ ...details, id, amount });
+        made.push({ order, payment: order.payments.at(-1) });
+      }
+      const canGo = ({ order, payment }) =>
+        !order.deleted && (payment.deleted || canHold(order, -payment.amount));
+      undos.push({
+        reversal,
+        allowed: () => made.every(canGo),
+        note: () => made.forEach(({ payment }) => (payment.deleted = true)),
+      });
+    },
     unpay(_, order) {
       const payment = livePayments(order).at(-1);
       if (!payment) return;

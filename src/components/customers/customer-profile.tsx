@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DebtActions } from '@/components/collecting/debt-actions';
 import { AmountLine } from '@/components/ui/amount-line';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
+import { Labelled } from '@/components/ui/field';
 import { FigureCard } from '@/components/ui/figure-card';
 import { layout } from '@/components/ui/layout';
 import { useQuestion } from '@/components/ui/question';
@@ -15,6 +17,9 @@ import { Text } from '@/components/ui/text';
 import { removeCustomer, type CustomerAccount } from '@/db/repos/customers';
 import { useUndoable } from '@/hooks/use-undoable';
 
+import { ContactActions } from './contact-actions';
+import { useLanguageChoice } from './use-language-choice';
+
 const DETAILS = ['phone', 'address', 'notes'] as const;
 
 /** What stands above a customer's order history. */
@@ -22,6 +27,7 @@ export function CustomerProfile({ customer }: { customer: CustomerAccount }): Re
   const { t } = useTranslation();
   const { outstanding, spent, orderCount, saved } = customer;
   const details = DETAILS.filter((detail) => customer[detail]);
+  const { picker } = useLanguageChoice(customer.id, customer.language);
   return (
     <View style={layout.stack}>
       {!saved && <Banner tone="blue" glyph="information-circle" message={t('customers.oneOff')} />}
@@ -30,22 +36,27 @@ export function CustomerProfile({ customer }: { customer: CustomerAccount }): Re
         amount={outstanding}
         tone={outstanding > 0 ? 'amber' : 'green'}
       >
+        {outstanding > 0 && <DebtActions debtor={customer} />}
         <Divider />
         <AmountLine label={t('customers.spent')} amount={spent} />
       </FigureCard>
-      <Card style={layout.flow}>
-        <View style={[layout.closeStack, styles.details]}>
-          {details.map((detail) => (
-            <View key={detail}>
-              <Text variant="caption" ink="muted">
-                {t(`common.${detail}`)}
-              </Text>
-              <Text selectable>{customer[detail] ?? ''}</Text>
-            </View>
-          ))}
-          {details.length === 0 && <Text ink="muted">{t('customers.noDetails')}</Text>}
+      <ContactActions customer={customer} />
+      <Card>
+        <View style={layout.flow}>
+          <View style={[layout.closeStack, styles.details]}>
+            {details.map((detail) => (
+              <View key={detail}>
+                <Text variant="caption" ink="muted">
+                  {t(`common.${detail}`)}
+                </Text>
+                <Text selectable>{customer[detail] ?? ''}</Text>
+              </View>
+            ))}
+            {details.length === 0 && <Text ink="muted">{t('customers.noDetails')}</Text>}
+          </View>
+          <DeleteButton customer={customer} />
         </View>
-        <DeleteButton customer={customer} />
+        <Labelled label={t('receipts.language')}>{picker}</Labelled>
       </Card>
       {orderCount > 0 && (
         <Section title={t('customers.history')} aside={t('orders.count', { count: orderCount })} />

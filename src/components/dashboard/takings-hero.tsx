@@ -43,7 +43,7 @@ export function TakingsHero({ range, periodName, figures, outstanding }: Props):
           amount={figures.orderValue}
           href={{ pathname: '/figures/orders', params }}
         />
-        <Tile label={t('dashboard.outstanding')} amount={outstanding} href="/figures/outstanding" />
+        <Tile label={t('dashboard.outstanding')} amount={outstanding} href="/who-owes" />
       </View>
     </BrandPanel>
   );

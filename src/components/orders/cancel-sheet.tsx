@@ -82,7 +82,7 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
             label={t('cancelling.refund')}
             hint={kept >= 0 ? t('cancelling.youKeep', { amount: format.money(kept) }) : undefined}
           />
-          {refund !== 0 && <MethodField name="method" />}
+          {refund !== 0 && <MethodField name="method" isRefund />}
         </FormProvider>
       )}
     </Sheet>

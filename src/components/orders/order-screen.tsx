@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmationRow } from '@/components/collecting/confirmation-row';
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts/receipt-buttons';
@@ -21,6 +22,7 @@ import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
 import { refundableOn } from '@/lib/payment-rules';
+import { isOpen } from '@/lib/status';
 
 import { OrderActions } from './order-actions';
 import { OrderFigure } from './order-figure';
@@ -81,6 +83,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
               caption={[customer.phone, customer.address].filter(Boolean).join('\n')}
               onPress={() => router.navigate(`/customers/${customer.id}`)}
             />
+            {isOpen(status) && <ConfirmationRow orderId={order.id} />}
           </RowCard>
         )}
         {status !== 'Cancelled' && <StatusStepper order={{ ...order, status }} />}

@@ -6,10 +6,10 @@ import { Labelled } from '@/components/ui/field';
 import { Segments } from '@/components/ui/segments';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/contract/records';
 
-export function MethodField({ name }: { name: string }): ReactNode {
+export function MethodField({ name, isRefund }: { name: string; isRefund?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController<Record<string, PaymentMethod>>({ name }).field;
-  const label = t('payments.method');
+  const label = t(isRefund ? 'cancelling.method' : 'payments.method');
   return (
     <Labelled label={label}>
       <Segments<PaymentMethod>

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { DayField } from '@/components/ui/day-field';
-import { AmountField, FormField } from '@/components/ui/form-field';
+import { AmountField } from '@/components/ui/form-field';
 import { layout } from '@/components/ui/layout';
 import { useDiscardQuestion } from '@/components/ui/question';
 import { Sheet } from '@/components/ui/sheet';
@@ -26,7 +25,7 @@ import { refundableOn } from '@/lib/payment-rules';
 import { amountText } from '@/lib/typed-number';
 import { showNotice } from '@/stores/notice';
 
-import { MethodField } from './method-field';
+import { PaymentDetails } from './payment-details';
 
 const PAYMENT_WORDS = {
   add: 'payments.add',
@@ -124,14 +123,7 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
           hint={t(words.room, { amount: format.money(room) })}
           onSubmitEditing={submit}
         />
-        <MethodField name="method" />
-        <Controller
-          name="paidAt"
-          render={({ field: { value, onChange } }) => (
-            <DayField label={t('payments.date')} value={value} max={today} onChange={onChange} />
-          )}
-        />
-        <FormField name="note" label={t('payments.note')} placeholder={t('common.optional')} />
+        <PaymentDetails isRefund={isRefund} />
       </FormProvider>
       {dialog}
       {saving.dialog}

@@ -40,7 +40,8 @@ export const records: string[] = [
   `create table order_summaries (id text primary key, number integer not null,
     customer_id text not null, due_date text, created_at integer not null, twin integer not null,
     status text not null, quoted integer not null, total integer not null, paid integer not null,
-    balance integer not null, payment_status text not null, flaw text, attention text) strict`,
+    balance integer not null, payment_status text not null, flaw text, attention text,
+    last_paid_at text) strict`,
   'create index summaries_by_number on order_summaries (number)',
   `create index summaries_by_date on order_summaries
     (${listOrder}, status, total, balance, customer_id)`,
@@ -48,7 +49,9 @@ export const records: string[] = [
     (status, ${listOrder}, payment_status, total, balance)`,
   `create index summaries_by_payment on order_summaries (payment_status, ${listOrder}, status)`,
   `create index summaries_by_customer on order_summaries
-    (customer_id, ${listOrder}, status, total, paid, balance)`,
+    (customer_id, ${listOrder}, status, total, paid, balance, last_paid_at)`,
+  `create index debts_by_customer on order_summaries (customer_id, ${listOrder}, balance)
+    where balance > 0`,
   `create index summaries_owing on order_summaries (${listOrder}, total, balance) where balance > 0`,
   `create index summaries_needing_attention on order_summaries (attention, ${listOrder})
     where attention is not null`,

@@ -64,7 +64,7 @@ export function ordersWhere(filter: OrderFilter): SQL | undefined {
     paymentStatus && eq(summaries.paymentStatus, paymentStatus),
     // A literal, so that SQLite can use the partial index.
     owing ? sql`${summaries.balance} > 0` : undefined,
-    customerId ? eq(summaries.customerId, customerId) : undefined,
+    customerId === undefined ? undefined : eq(summaries.customerId, customerId),
     period && and(gte(summaries.createdAt, period.start), lt(summaries.createdAt, period.end)),
   );
 }

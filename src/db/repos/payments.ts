@@ -8,11 +8,11 @@ import type { OrderNumber } from '@/lib/order-number';
 import { paymentProblem } from '@/lib/payment-rules';
 import type { DayRange } from '@/lib/periods';
 
-import { amend, stillThere, UNDELETED } from '../amend';
+import { stillThere, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
-import { recordById } from '../record-tables';
+import { recordById, recordsById } from '../record-tables';
 import { customers, orderSummaries, payments } from '../schema';
-import { sumOf, type Db, type Page } from '../sql';
+import { isOneOf, sumOf, type Db, type Page } from '../sql';
 import type { Tx } from '../transaction';
 import { paymentsOf, readSummary } from './order-detail';
 
@@ -35,14 +35,33 @@ export async function savePayment(
   ]);
 }
 
+/** Each must be on a different order. */
+export async function removePayments(tx: Tx, ids: readonly string[]): Promise<void> {
+  const held = await recordsById(tx.db, 'payment', ids);
+  const going = ids.map((id) => stillThere(held.get(id)));
+  const orderIds = going.map(({ orderId }) => orderId);
+  const shown = await tx.db
+    .select()
+    .from(orderSummaries)
+    .where(isOneOf(orderSummaries.id, orderIds));
+  const summaries = new Map(shown.map((order) => [order.id, order]));
+  const deleted = going.map((payment) => {
+    const after = { ...payment, deleted: true };
+    const problem = paymentProblem(stillThere(summaries.get(payment.orderId)), payment, after);
+    if (problem) throw new Refusal(problem);
+    return after;
+  });
+  await tx.save('payment', deleted);
+  // A deleted order that is shown only for a payment's sake must not vanish with it.
+  const orders = await recordsById(tx.db, 'order', orderIds);
+  await tx.save(
+    'order',
+    [...orders.values()].map((order) => ({ ...order, ...UNDELETED })),
+  );
+}
+
 export async function removePayment(tx: Tx, id: string): Promise<Reversal> {
-  const payment = stillThere(await recordById(tx.db, 'payment', id));
-  const order = stillThere(await readSummary(tx.db, payment.orderId));
-  const problem = paymentProblem(order, payment, { ...payment, deleted: true });
-  if (problem) throw new Refusal(problem);
-  await tx.save('payment', [{ ...payment, deleted: true }]);
-  // A deleted order that is shown only for this payment's sake must not vanish with it.
-  await amend(tx, 'order', payment.orderId, UNDELETED);
+  await removePayments(tx, [id]);
   return async (undo) => savePayment(undo, stillThere(await recordById(undo.db, 'payment', id)));
 }
 

@@ -35,6 +35,7 @@ export const cancelling = {
     ta: 'ஆர்டர் #{{number}} மீளத் திறக்கப்பட்டது',
   },
   refund: { en: 'Refund', si: 'ආපසු ගෙවීම', ta: 'மீளளிப்பு' },
+  method: { en: 'Refunded by', si: 'ආපසු දුන් ආකාරය', ta: 'மீளளித்த முறை' },
   addRefund: { en: 'Add refund', si: 'ආපසු ගෙවීමක් එක් කරන්න', ta: 'மீளளிப்பைச் சேர்' },
   editRefund: { en: 'Edit refund', si: 'ආපසු ගෙවීම සංස්කරණය', ta: 'மீளளிப்பைத் திருத்து' },
   refundable: {

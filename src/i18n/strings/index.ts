@@ -4,12 +4,14 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { cancelling } from './cancelling';
 import { cloudProblems } from './cloud-problems';
+import { collecting } from './collecting';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { items } from './items';
+import { messages } from './messages';
 import { money } from './money';
 import { orders } from './orders';
 import { payments } from './payments';
@@ -22,6 +24,7 @@ import { replaced } from './replaced';
 import { reports } from './reports';
 import { restore } from './restore';
 import { shell } from './shell';
+import { statements } from './statements';
 import { status } from './status';
 import { sync } from './sync';
 import { trial } from './trial';
@@ -31,12 +34,14 @@ export const STRINGS = {
   account,
   calendar,
   cancelling,
+  collecting,
   common,
   customers,
   dashboard,
   editor,
   exporting,
   items,
+  messages,
   money,
   orders,
   payments,
@@ -49,6 +54,7 @@ export const STRINGS = {
   reports,
   receipts,
   shell,
+  statements,
   status,
   sync,
   trial,

@@ -1,12 +1,15 @@
 import { STATUS_STEPS } from '@/contract/records';
 import { cancelOrder, reopenOrder } from '@/db/repos/cancelling';
 import { removeCustomer, saveCustomer } from '@/db/repos/customers';
+import { debtsOf } from '@/db/repos/debts';
 import { removeItem, saveItem } from '@/db/repos/items';
+import { payLumpSum } from '@/db/repos/lump-sum';
 import { readSummary } from '@/db/repos/order-detail';
 import { moveOrder, placeOrder, removeOrder } from '@/db/repos/orders';
 import { removePayment, savePayment } from '@/db/repos/payments';
 import { dismissEdit, putEditBack, replacedEditsPage } from '@/db/repos/replaced-edits';
 import { dayOf } from '@/lib/days';
+import { owedOn } from '@/lib/debts';
 
 import { anyLine } from './forms';
 import { versionName } from './ledger';
@@ -34,6 +37,18 @@ async function pay(tx, { dice, anyOrder }) {
   const amount = Math.ceil(balance * dice.pick([0.2, 0.5, 1]));
   const details = { method: 'cash', paidAt: dayOf(tx.now), note: null };
   await savePayment(tx, { ...details, id: tx.newId(), orderId, amount });
+}
+
+async function paySeveral(tx, { dice, anyId }) {
+  const customerId = anyId('select customer_id as id from order_summaries where balance > 0');
+  const owed = owedOn(await debtsOf(tx.db, customerId));
+  const amount = Math.ceil(owed * dice.pick([0.3, 0.8, 1]));
+  return payLumpSum(
+    tx,
+    customerId,
+    { amount, method: 'cash', paidAt: dayOf(tx.now), note: null },
+    owed,
+  );
 }
 
 async function cancelOrReopen(tx, { dice, anyOrder }) {
@@ -70,6 +85,7 @@ const addItem = (tx, { dice }) =>
 export const ACTIONS = [
   [3, takeOrder],
   [5, pay],
+  [2, paySeveral],
   [4, moveStatus],
   [2, cancelOrReopen],
   [1, refundSome],

@@ -1,0 +1,1 @@
+export { WhoOwesScreen as default } from '@/components/collecting/who-owes-screen';
