@@ -4,6 +4,7 @@ import type { Language, Profile } from '@/contract/records';
 import type { Order } from '@/db/repos/order-detail';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
+import { waivedOn } from '@/lib/payment-rules';
 
 import { balanceLine, closing, CLOSING_CSS, sumLine } from './closing';
 import { FRAME_CSS, framed, pill, type Letterhead } from './frame';
@@ -42,6 +43,7 @@ function lineTable({ lines }: Order, { t, format }: Wording): Markup {
 
 function sums(order: Order, { t, format }: Wording): Content {
   const { subtotal, discount, deliveryFee, quoted, payments, paid, balance } = order;
+  const waived = waivedOn(order);
   const sum = (label: string, amount: number, look = ''): Markup =>
     sumLine(label, format.money(amount), look);
   const eachPayment = payments.map(({ paidAt, method, amount }) =>
@@ -57,6 +59,7 @@ function sums(order: Order, { t, format }: Wording): Content {
     deliveryFee > 0 && sum(t('money.deliveryFee'), deliveryFee),
     sum(t('money.total'), quoted, 'total'),
     html`<div class="payments">${eachPayment} ${sum(t('money.paid'), paid)}</div>`,
+    waived > 0 && sum(t('status.Cancelled'), waived),
     balanceLine(t(balance < 0 ? 'orders.overpaid' : 'money.balance'), balance, format),
   ];
 }

@@ -12,11 +12,11 @@ import { A4, type Printable } from './page';
 import { wordingFor, type Wording } from './wording';
 
 const STATEMENT_CSS = `
-  .entries { font-size: 20px }
-  .entries .row { gap: 12px }
-  .entries .row > .day { flex: none; width: 20% }
+  .entries { font-size: 19px }
+  .entries .row { gap: 8px }
+  .entries .row > .day { flex: none; width: 21% }
   .entries .what { flex: 1 }
-  .entries .amount { min-width: 20% }
+  .entries .amount { min-width: 18% }
   .entries .received { color: ${SCHEMES.light.ink.green} }`;
 
 function describe(movement: Movement, { t }: Wording): string {
@@ -28,9 +28,13 @@ function describe(movement: Movement, { t }: Wording): string {
 
 function entryTable({ range, opening, entries }: Ledger, wording: Wording): Markup {
   const { t, format } = wording;
+  // The period above the table gives the year, if there is only one.
+  const oneYear = range.from.slice(0, 4) === range.to.slice(0, 4);
+  const dateOf = (day: Day): string =>
+    oneYear ? format.dateAs('dayThisYear', day) : format.day(day);
   const row = (day: Day | null, what: string, change: number | null, balance: number): Markup =>
     html`<div role="row" class="row">
-      <span role="cell" class="day quiet">${day && format.day(day)}</span>
+      <span role="cell" class="day quiet">${day && dateOf(day)}</span>
       <span role="cell" class="what">${what}</span>
       <span role="cell" class="amount ${(change ?? 0) < 0 && 'received'}"
         >${change !== null && format.money(change)}</span

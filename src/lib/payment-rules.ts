@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@/contract/problems';
-import type { Stage } from '@/contract/records';
+import type { Payment, PaymentMethod, Stage } from '@/contract/records';
 
 interface OrderMoney {
   status: Stage;
@@ -15,6 +15,16 @@ interface Version {
 /** How much may go back: all that a cancelled order holds, or what a merge left overpaid. */
 export function refundableOn({ status, quoted, paid }: OrderMoney): number {
   return Math.max(0, status === 'Cancelled' ? paid : paid - quoted);
+}
+
+/** The part of a cancelled order's total that is no longer asked for. */
+export function waivedOn({ status, quoted, paid }: OrderMoney): number {
+  return status === 'Cancelled' ? Math.max(0, quoted - paid) : 0;
+}
+
+/** Money usually goes back the way that it last came. */
+export function refundMethodFor(payments: readonly Payment[]): PaymentMethod {
+  return payments.filter(({ amount }) => amount > 0).at(-1)?.method ?? 'cash';
 }
 
 const counting = (version?: Version): number => (version && !version.deleted ? version.amount : 0);

@@ -5,6 +5,7 @@ import { attentionPage } from '@/db/repos/order-lists';
 import { moveOrder } from '@/db/repos/orders';
 import { removePayment } from '@/db/repos/payments';
 
+import { receiptPage } from '../support/receipts';
 import { ALL_DAYS, EVERYTHING, openShop, rupees } from '../support/shop';
 
 let shop, id;
@@ -38,6 +39,12 @@ test('a cancelled order leaves the figures, and its refund lowers revenue on its
   expect(await shop.read(readPeriodFigures, ALL_DAYS)).toMatchObject({ orderValue: 0 });
   expect(await shop.read(readStanding)).toMatchObject({ outstanding: 0, attentionCount: 0 });
   expect((await shop.read(readCustomer, order.customerId)).spent).toBe(400_00);
+});
+
+test("a cancelled order's receipt adds up to its balance of nothing", async () => {
+  await cancel(600);
+  const text = (await receiptPage(shop, id)).replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+  expect(text).toMatch(/Total Rs 3,000 .* Paid Rs 400 Cancelled Rs 2,600 Balance Rs 0/);
 });
 
 test('a refund of more than was paid cancels nothing', async () => {

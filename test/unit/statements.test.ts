@@ -24,12 +24,12 @@ test('a statement runs from its opening balance, and charges a cancelled order w
   expect(text).toContain(
     [
       'Statement Period 8–31 Jan 2027 Date 10 Jan 2027 Date Details Amount Balance',
-      '8 Jan 2027 Opening balance Rs 1,000',
-      '8 Jan 2027 Order #2, cancelled: amount kept Rs 400 Rs 1,400',
-      '9 Jan 2027 Order #3 Rs 500 Rs 1,900',
-      '10 Jan 2027 Paid on #1 · Bank −Rs 1,000 Rs 900',
-      '10 Jan 2027 Paid on #2 · Bank −Rs 1,500 −Rs 600',
-      '10 Jan 2027 Refund on #2 · Cash Rs 1,100 Rs 500',
+      '8 Jan Opening balance Rs 1,000',
+      '8 Jan Order #2, cancelled: amount kept Rs 400 Rs 1,400',
+      '9 Jan Order #3 Rs 500 Rs 1,900',
+      '10 Jan Paid on #1 · Bank −Rs 1,000 Rs 900',
+      '10 Jan Paid on #2 · Bank −Rs 1,500 −Rs 600',
+      '10 Jan Refund on #2 · Cash Rs 1,100 Rs 500',
       'Opening balance Rs 1,000 Orders Rs 900 Payments −Rs 2,500 Refunds Rs 1,100',
       'Closing balance Rs 500 How to pay Sample Bank',
     ].join(' '),

@@ -66,7 +66,7 @@ export function DebtorRow({ debtor, onCollect }: Props): ReactNode {
 const styles = StyleSheet.create({
   foot: {
     gap: SPACE.xs,
-    marginTop: -SPACE.sm,
+    marginTop: -SPACE.xs,
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.md,
   },

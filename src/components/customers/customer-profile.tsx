@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DebtActions } from '@/components/collecting/debt-actions';
 import { AmountLine } from '@/components/ui/amount-line';
@@ -41,23 +41,20 @@ export function CustomerProfile({ customer }: { customer: CustomerAccount }): Re
         <AmountLine label={t('customers.spent')} amount={spent} />
       </FigureCard>
       <ContactActions customer={customer} />
-      <Card>
-        <View style={layout.flow}>
-          <View style={[layout.closeStack, styles.details]}>
-            {details.map((detail) => (
-              <View key={detail}>
-                <Text variant="caption" ink="muted">
-                  {t(`common.${detail}`)}
-                </Text>
-                <Text selectable>{customer[detail] ?? ''}</Text>
-              </View>
-            ))}
-            {details.length === 0 && <Text ink="muted">{t('customers.noDetails')}</Text>}
-          </View>
-          <DeleteButton customer={customer} />
-        </View>
-        <Labelled label={t('receipts.language')}>{picker}</Labelled>
-      </Card>
+      <Section title={t('editor.customer')} aside={<DeleteButton customer={customer} />}>
+        <Card>
+          {details.map((detail) => (
+            <View key={detail}>
+              <Text variant="label" ink="neutral">
+                {t(`common.${detail}`)}
+              </Text>
+              <Text selectable>{customer[detail] ?? ''}</Text>
+            </View>
+          ))}
+          {details.length === 0 && <Text ink="muted">{t('customers.noDetails')}</Text>}
+          <Labelled label={t('receipts.language')}>{picker}</Labelled>
+        </Card>
+      </Section>
       {orderCount > 0 && (
         <Section title={t('customers.history')} aside={t('orders.count', { count: orderCount })} />
       )}
@@ -97,15 +94,9 @@ function DeleteButton({
         look="plain"
         tone="red"
         small
-        style={styles.remove}
         onPress={remove}
       />
       {dialog}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexBasis: 170 },
-  remove: { alignSelf: 'flex-end', marginStart: 'auto' },
-});

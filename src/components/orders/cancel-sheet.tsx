@@ -13,16 +13,17 @@ import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { cancelOrder } from '@/db/repos/cancelling';
-import type { OrderSummary } from '@/db/repos/order-lists';
+import type { Order } from '@/db/repos/order-detail';
 import { useShop } from '@/hooks/use-shop';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWriteWithUndo } from '@/hooks/use-undoable';
 import { cancellationFields } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
+import { refundMethodFor } from '@/lib/payment-rules';
 import { amountText, readAmount } from '@/lib/typed-number';
 
 interface Props {
-  order: OrderSummary;
+  order: Order;
   onClose(): void;
 }
 
@@ -35,7 +36,7 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
   const paid = Math.max(0, order.paid);
   const form = useForm({
     resolver: zodResolver(cancellationFields(currency)),
-    defaultValues: { refund: amountText(paid, currency), method: 'cash' as const },
+    defaultValues: { refund: amountText(paid, currency), method: refundMethodFor(order.payments) },
   });
   const refund = readAmount(useWatch({ control: form.control, name: 'refund' }), currency).value;
   const kept = paid - (refund ?? Infinity);
@@ -70,7 +71,8 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <Text ink="neutral">{t('cancelling.body')}</Text>
-      {paid > 0 && (
+      {/* A sync can take the payments away while a refund is still typed here. */}
+      {(paid > 0 || refund !== 0) && (
         <FormProvider {...form}>
           <Text variant="strong">{t('cancelling.howMuch', { paid: format.money(paid) })}</Text>
           <View style={layout.flow}>

@@ -9,11 +9,13 @@ import { Row } from '@/components/ui/row';
 import { SPACE } from '@/constants/theme';
 import type { Order } from '@/db/repos/order-detail';
 import { useShop } from '@/hooks/use-shop';
+import { waivedOn } from '@/lib/payment-rules';
 
 export function OrderLinesCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
   const { lines, subtotal, discount, deliveryFee, quoted, paid } = order;
+  const waived = waivedOn(order);
   return (
     <RowCard>
       {lines.map(({ id, name, qty, unit, unitPrice, amount }) => (
@@ -30,6 +32,7 @@ export function OrderLinesCard({ order }: { order: Order }): ReactNode {
         {deliveryFee > 0 && <AmountLine label={t('money.deliveryFee')} amount={deliveryFee} />}
         <AmountLine label={t('money.total')} amount={quoted} strong />
         {paid > 0 && <AmountLine label={t('money.paid')} amount={paid} ink="green" />}
+        {waived > 0 && <AmountLine label={t('status.Cancelled')} amount={waived} />}
       </View>
     </RowCard>
   );

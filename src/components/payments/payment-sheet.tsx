@@ -21,7 +21,7 @@ import { useSubmit } from '@/hooks/use-submit';
 import { useUndoable } from '@/hooks/use-undoable';
 import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
-import { refundableOn } from '@/lib/payment-rules';
+import { refundableOn, refundMethodFor } from '@/lib/payment-rules';
 import { amountText } from '@/lib/typed-number';
 import { showNotice } from '@/stores/notice';
 
@@ -43,7 +43,7 @@ const REFUND_WORDS = {
 } as const;
 
 interface Props {
-  order: OrderSummary;
+  order: OrderSummary & { payments?: Payment[] };
   /** The payment to correct. Without it the sheet adds one, for the whole balance. */
   payment?: Payment;
   /** Adds a refund instead, of all that may go back. */
@@ -67,7 +67,7 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
     resolver: zodResolver(paymentFields(format.currency)),
     defaultValues: {
       amount: amount > 0 ? amountText(amount, format.currency) : '',
-      method: payment?.method ?? 'cash',
+      method: payment?.method ?? (refunding ? refundMethodFor(order.payments ?? []) : 'cash'),
       paidAt: payment?.paidAt ?? today,
       note: payment?.note ?? '',
     },
