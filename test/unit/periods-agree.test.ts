@@ -72,7 +72,11 @@ async function topCustomersAgree({ shop, range, paper, report: { customers } }) 
   expect(customers).toEqual(largestFirst(customers));
   for (const sales of customers) {
     const theirs = having(paper.orders, 'customer', sales.name);
-    const listed = await shop.read(ordersPage, { range, customerId: sales.id }, EVERYTHING);
+    const listed = await shop.read(
+      ordersPage,
+      { range, customerId: sales.id, standing: true },
+      EVERYTHING,
+    );
     expect(sales).toMatchObject(tally(theirs, 'total'));
     expect(ids(listed)).toEqual(ids(theirs));
   }
