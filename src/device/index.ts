@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
 import type { Device } from '@/contract/device';
@@ -9,6 +10,7 @@ import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { openPhoneLink } from './links';
 import { phoneNetwork } from './network';
+import { pickFromPhoneBook } from './phone-book';
 import { phonePrinter } from './printer';
 import { phoneSecrets } from './secrets';
 import { sharePhoneText } from './text-sharing';
@@ -18,6 +20,8 @@ export const phone: Device = {
   openDatabase: openPhoneDatabase,
   newId: randomUUID,
   pickFile: pickPhoneFile,
+  pickFromPhoneBook,
+  readClipboard: getStringAsync,
   secrets: phoneSecrets,
   network: phoneNetwork,
   haptics: phoneHaptics,

@@ -10,11 +10,15 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { help } from './help';
 import { items } from './items';
 import { messages } from './messages';
 import { money } from './money';
 import { orders } from './orders';
+import { paste } from './paste';
 import { payments } from './payments';
+import { phoneBook } from './phone-book';
+import { privacy } from './privacy';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
@@ -40,11 +44,15 @@ export const STRINGS = {
   dashboard,
   editor,
   exporting,
+  help,
   items,
   messages,
   money,
   orders,
+  paste,
   payments,
+  phoneBook,
+  privacy,
   problems: { ...problems, ...cloudProblems },
   profile,
   progress,
