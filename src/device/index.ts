@@ -8,6 +8,7 @@ import { openPhoneDatabase } from './database';
 import { pickPhoneFile } from './file-picker';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
+import { openPhoneLink } from './links';
 import { phoneNetwork } from './network';
 import { pickFromPhoneBook } from './phone-book';
 import { phoneNotifications } from './notifications';
@@ -31,6 +32,7 @@ export const phone: Device = {
   screenLock: phoneScreenLock,
   printer: phonePrinter,
   hasWhatsApp: phoneHasWhatsApp,
+  openLink: openPhoneLink,
   files: phoneFiles,
   shareText: sharePhoneText,
 };

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { DayField } from '@/components/ui/day-field';
-import { AmountField, FormField } from '@/components/ui/form-field';
+import { AmountField } from '@/components/ui/form-field';
 import { layout } from '@/components/ui/layout';
 import { useDiscardQuestion } from '@/components/ui/question';
 import { Sheet } from '@/components/ui/sheet';
@@ -22,11 +21,11 @@ import { useSubmit } from '@/hooks/use-submit';
 import { useUndoable } from '@/hooks/use-undoable';
 import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
-import { refundableOn } from '@/lib/payment-rules';
+import { refundableOn, refundMethodFor } from '@/lib/payment-rules';
 import { amountText } from '@/lib/typed-number';
 import { showNotice } from '@/stores/notice';
 
-import { MethodField } from './method-field';
+import { PaymentDetails } from './payment-details';
 
 const PAYMENT_WORDS = {
   add: 'payments.add',
@@ -44,7 +43,7 @@ const REFUND_WORDS = {
 } as const;
 
 interface Props {
-  order: OrderSummary;
+  order: OrderSummary & { payments?: Payment[] };
   /** The payment to correct. Without it the sheet adds one, for the whole balance. */
   payment?: Payment;
   /** Adds a refund instead, of all that may go back. */
@@ -68,7 +67,7 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
     resolver: zodResolver(paymentFields(format.currency)),
     defaultValues: {
       amount: amount > 0 ? amountText(amount, format.currency) : '',
-      method: payment?.method ?? 'cash',
+      method: payment?.method ?? (refunding ? refundMethodFor(order.payments ?? []) : 'cash'),
       paidAt: payment?.paidAt ?? today,
       note: payment?.note ?? '',
     },
@@ -124,14 +123,7 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
           hint={t(words.room, { amount: format.money(room) })}
           onSubmitEditing={submit}
         />
-        <MethodField name="method" />
-        <Controller
-          name="paidAt"
-          render={({ field: { value, onChange } }) => (
-            <DayField label={t('payments.date')} value={value} max={today} onChange={onChange} />
-          )}
-        />
-        <FormField name="note" label={t('payments.note')} placeholder={t('common.optional')} />
+        <PaymentDetails isRefund={isRefund} />
       </FormProvider>
       {dialog}
       {saving.dialog}

@@ -4,6 +4,7 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { cancelling } from './cancelling';
 import { cloudProblems } from './cloud-problems';
+import { collecting } from './collecting';
 import { common } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
@@ -14,6 +15,7 @@ import { help } from './help';
 import { items } from './items';
 import { labels } from './labels';
 import { lock } from './lock';
+import { messages } from './messages';
 import { money } from './money';
 import { morning } from './morning';
 import { orders } from './orders';
@@ -30,6 +32,7 @@ import { replaced } from './replaced';
 import { reports } from './reports';
 import { restore } from './restore';
 import { shell } from './shell';
+import { statements } from './statements';
 import { status } from './status';
 import { sync } from './sync';
 import { trial } from './trial';
@@ -39,6 +42,7 @@ export const STRINGS = {
   account,
   calendar,
   cancelling,
+  collecting,
   common,
   customers,
   dashboard,
@@ -49,6 +53,7 @@ export const STRINGS = {
   items,
   labels,
   lock,
+  messages,
   money,
   morning,
   orders,
@@ -65,6 +70,7 @@ export const STRINGS = {
   reports,
   receipts,
   shell,
+  statements,
   status,
   sync,
   trial,
