@@ -7,9 +7,9 @@ const inNode = (name) => ({
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   moduleNameMapper,
   modulePathIgnorePatterns,
-  // d3 ships as ES modules only.
+  // d3 and saxen ship as ES modules only.
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
+  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|saxen)'],
 });
 
 const onPhone = (platform) => ({
@@ -21,7 +21,7 @@ const onPhone = (platform) => ({
   modulePathIgnorePatterns,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap)',
+    '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap|saxen)',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

@@ -20,6 +20,13 @@ export function TransferSection(): ReactNode {
           caption={t('exporting.summary')}
           onPress={() => router.navigate('/export')}
         />
+        <LinkRow
+          glyph="download"
+          tone="green"
+          title={t('importing.title')}
+          caption={t('importing.summary')}
+          onPress={() => router.navigate('/import')}
+        />
         <RestoreRow />
       </RowCard>
     </Section>

@@ -6,11 +6,14 @@ import { mayCreateOrder } from '@/lib/trial';
 import { orders } from '../schema';
 import type { Tx } from '../transaction';
 
-/** Takes the next order number and a place in the trial. Neither is ever given back. */
-export async function takeOrderNumber(tx: Tx, proUnlocked: boolean): Promise<number> {
+/** Takes the next order number, or a run of them, and places in the trial. None is ever given back. */
+export async function takeOrderNumber(tx: Tx, proUnlocked: boolean, run = 1): Promise<number> {
   const { nextOrderNo, ordersCreatedCount } = tx.local;
-  if (!mayCreateOrder(ordersCreatedCount, proUnlocked)) throw new Refusal('trialEnded');
-  await tx.setLocal({ nextOrderNo: nextOrderNo + 1, ordersCreatedCount: ordersCreatedCount + 1 });
+  if (!mayCreateOrder(ordersCreatedCount + run - 1, proUnlocked)) throw new Refusal('trialEnded');
+  await tx.setLocal({
+    nextOrderNo: nextOrderNo + run,
+    ordersCreatedCount: ordersCreatedCount + run,
+  });
   return nextOrderNo;
 }
 

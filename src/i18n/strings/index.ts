@@ -9,6 +9,9 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { importFields } from './import-fields';
+import { importFindings } from './import-findings';
+import { importing } from './importing';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
@@ -36,6 +39,9 @@ export const STRINGS = {
   dashboard,
   editor,
   exporting,
+  importFields,
+  importFindings,
+  importing,
   items,
   money,
   orders,

@@ -1,0 +1,129 @@
+/** What the import's preview says about one line of a file. */
+export const importFindings = {
+  blank: { en: 'This is empty.', si: 'මෙය හිස්ය.', ta: 'இது வெறுமையாக உள்ளது.' },
+  badDate: {
+    en: 'Write a date with its day, month and year.',
+    si: 'දිනය, මාසය සහ වර්ෂය සමඟ ලියන්න.',
+    ta: 'நாள், மாதம், ஆண்டுடன் திகதியை எழுதுங்கள்.',
+  },
+  shifted: {
+    en: 'It has more cells than there are headings. Look for a stray comma, as in 1,500.',
+    si: 'මාතෘකාවලට වඩා කොටු ඇත. 1,500 වැනි අමතර කොමාවක් තිබේදැයි බලන්න.',
+    ta: 'தலைப்புகளைவிடக் கட்டங்கள் அதிகம். 1,500 போல மேலதிக காற்புள்ளி உள்ளதா எனப் பாருங்கள்.',
+  },
+  aboveHeadings: {
+    en: 'It stands above the headings.',
+    si: 'එය මාතෘකාවලට ඉහළින් ඇත.',
+    ta: 'இது தலைப்புகளுக்கு மேலே உள்ளது.',
+  },
+  nothingRead: {
+    en: 'It has nothing in the columns that are imported.',
+    si: 'ආයාත කරන තීරුවල කිසිවක් නැත.',
+    ta: 'இறக்குமதியாகும் நிரல்களில் எதுவும் இல்லை.',
+  },
+  otherCurrency: {
+    en: 'Your shop counts in {{currency}}, and amounts are not converted.',
+    si: 'ඔබේ ව්‍යාපාරය {{currency}} භාවිත කරයි. මුදල් පරිවර්තනය නොකෙරේ.',
+    ta: 'உங்கள் கடை {{currency}} இல் உள்ளது. தொகைகள் மாற்றப்படாது.',
+  },
+  withOrder: {
+    en: "Another line of the same order can't be read.",
+    si: 'එම ඇණවුමේම වෙනත් පේළියක් කියවිය නොහැක.',
+    ta: 'இதே ஆர்டரின் இன்னொரு வரியை வாசிக்க முடியவில்லை.',
+  },
+  noSuchOrder: {
+    en: 'A payment needs exactly one order of its number in the same import.',
+    si: 'ගෙවීමකට එම අංකය ඇති එක් ඇණවුමක් මෙම ආයාතයේම තිබිය යුතුය.',
+    ta: 'கொடுப்பனவுக்கு அதே இலக்கமுள்ள ஒரே ஆர்டர் இதே இறக்குமதியில் இருக்க வேண்டும்.',
+  },
+  repeated: {
+    en: 'It repeats an earlier line.',
+    si: 'එය පෙර පේළියක පිටපතකි.',
+    ta: 'இது முந்திய வரியின் பிரதி.',
+  },
+  twoPrices: {
+    en: 'An earlier line gives this item another price.',
+    si: 'පෙර පේළියක මෙම අයිතමයට වෙනත් මිලක් ඇත.',
+    ta: 'முந்திய வரியில் இந்தப் பொருளுக்கு வேறு விலை உள்ளது.',
+  },
+  paidTooMuch: {
+    en: 'This is more than the order comes to.',
+    si: 'මෙය ඇණවුමේ මුළු එකතුවට වඩා වැඩිය.',
+    ta: 'இது ஆர்டரின் மொத்தத்தைவிட அதிகம்.',
+  },
+  partUnknown: {
+    en: "It is partly paid, but the file doesn't say how much.",
+    si: 'කොටසක් ගෙවා ඇතත් කීයදැයි ගොනුවේ නැත.',
+    ta: 'பகுதியளவு செலுத்தப்பட்டது, ஆனால் தொகை கோப்பில் இல்லை.',
+  },
+  totalRow: {
+    en: 'Taken as a total, so it is not imported.',
+    si: 'එකතුවක් ලෙස සැලකූ නිසා ආයාත නොකෙරේ.',
+    ta: 'மொத்தம் எனக் கருதியதால் இறக்குமதியாகாது.',
+  },
+  totalDiffers: {
+    en: 'The file says {{theirs}}, but Kadebook works out {{ours}}.',
+    si: 'ගොනුවේ {{theirs}} ලෙස ඇතත් Kadebook ගණනය {{ours}} වේ.',
+    ta: 'கோப்பில் {{theirs}}, ஆனால் Kadebook கணக்கில் {{ours}}.',
+  },
+  balanceDiffers: {
+    en: 'The file says {{theirs}} is owed, but Kadebook works out {{ours}}.',
+    si: 'ගොනුවේ ඉතිරිය {{theirs}} වුවත් Kadebook ගණනය {{ours}} වේ.',
+    ta: 'கோப்பில் மீதி {{theirs}}, ஆனால் Kadebook கணக்கில் {{ours}}.',
+  },
+  paymentsDiffer: {
+    en: 'Its listed payments come to {{ours}}. One more is added to make {{theirs}}.',
+    si: 'ලැයිස්තුවේ ගෙවීම් {{ours}}කි. {{theirs}} වීමට තවත් එකක් එක් කෙරේ.',
+    ta: 'பட்டியலிட்ட கொடுப்பனவுகள் {{ours}}. {{theirs}} ஆக்க இன்னொன்று சேர்க்கப்படும்.',
+  },
+  changedSinceImport: {
+    en: 'This order is already here at {{ours}}, and stays so. The file says {{theirs}}.',
+    si: 'මෙම ඇණවුම දැනටමත් {{ours}} ලෙස ඇති අතර වෙනස් නොවේ. ගොනුවේ {{theirs}}.',
+    ta: 'இந்த ஆர்டர் ஏற்கனவே {{ours}} ஆக உள்ளது; மாறாது. கோப்பில் {{theirs}}.',
+  },
+  priceKept: {
+    en: 'Your price of {{ours}} stays. The file says {{theirs}}.',
+    si: 'ඔබේ {{ours}} මිල වෙනස් නොවේ. ගොනුවේ {{theirs}}.',
+    ta: 'உங்கள் விலை {{ours}} மாறாது. கோப்பில் {{theirs}}.',
+  },
+  dateFromAbove: {
+    en: 'It has no date, so it takes the one above.',
+    si: 'දිනයක් නැති නිසා ඉහත දිනය ගැනේ.',
+    ta: 'திகதி இல்லாததால் மேலுள்ள திகதி எடுக்கப்படும்.',
+  },
+  undated: {
+    en: 'The sheet has no dates, so this order is dated today.',
+    si: 'පත්‍රයේ දින නැති නිසා මෙම ඇණවුමට අද දිනය යෙදේ.',
+    ta: 'தாளில் திகதிகள் இல்லாததால் இன்றைய திகதி இடப்படும்.',
+  },
+  futureDate: {
+    en: 'This day is still to come.',
+    si: 'මෙම දිනය තවම පැමිණ නැත.',
+    ta: 'இந்தத் திகதி இன்னும் வரவில்லை.',
+  },
+  noCustomer: {
+    en: 'It names nobody, so it goes to a walk-in customer.',
+    si: 'නමක් නැති නිසා නම නැති ගනුදෙනුකරු යටතේ සටහන් වේ.',
+    ta: 'பெயர் இல்லாததால் பெயரில்லா வாடிக்கையாளரின் கீழ் பதியப்படும்.',
+  },
+  badPhone: {
+    en: "A number here is incomplete or doesn't fit, and is not saved.",
+    si: 'මෙහි අංකයක් අසම්පූර්ණ හෝ දිග වැඩි නිසා සුරැකෙන්නේ නැත.',
+    ta: 'இங்குள்ள ஓர் இலக்கம் முழுமையற்றது அல்லது நீளமானது; சேமிக்கப்படாது.',
+  },
+  unknownWord: {
+    en: "Kadebook doesn't know this word, and goes on without it.",
+    si: 'Kadebook මෙම වචනය නොදන්නා නිසා එය නොසලකයි.',
+    ta: 'Kadebook க்கு இந்தச் சொல் தெரியாததால் அது கருதப்படாது.',
+  },
+  refundAsDiscount: {
+    en: 'This refund is also taken off the total, so that it is not owed again.',
+    si: 'නැවත ණයක් නොවන පිණිස මෙම ආපසු ගෙවීම මුළු එකතුවෙන් ද අඩු කෙරේ.',
+    ta: 'மீண்டும் கடனாகாதிருக்க, திருப்பிய தொகை மொத்தத்திலும் கழிக்கப்படும்.',
+  },
+  numberNotKept: {
+    en: 'Its notes are full, so the old number is not kept.',
+    si: 'සටහන් පිරී ඇති නිසා පැරණි අංකය නොතබයි.',
+    ta: 'குறிப்புகள் நிரம்பியதால் பழைய இலக்கம் வைக்கப்படாது.',
+  },
+};

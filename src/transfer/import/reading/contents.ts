@@ -1,0 +1,72 @@
+import { stageOf, type OnProgress } from '@/lib/progress';
+
+import { columnsOf, type Columns } from './columns';
+import { ReadingLog, type Answers, type ImportSetting } from './context';
+import { readCustomerRow, type FileCustomer } from './customers';
+import { readItemRows, type FileItem } from './items';
+import { OrderGatherer, type OrderRows } from './order-rows';
+import { readOrderRows, type FileOrder } from './orders';
+import type { TableRow } from './row';
+import { siftRows, type SiftedRows } from './sift';
+import { checkTotalRows, type PlacedOrder } from './total-rows';
+import { fileUnder } from '../collections';
+import type { TableKind } from '../headings';
+import { visitPaced } from '../pace';
+import { missingField, type Table } from '../table';
+
+/** What the tables hold, before it is held against the book. */
+export interface FileContents {
+  customers: FileCustomer[];
+  /** By their names' search keys. */
+  items: Map<string, FileItem>;
+  orders: FileOrder[];
+  log: ReadingLog;
+}
+
+const SIFTING_SHARE = 0.2;
+const GATHERING_SHARE = 0.35;
+
+export async function readContents(
+  tables: readonly Table[],
+  answers: Answers,
+  setting: ImportSetting,
+  onProgress?: OnProgress,
+): Promise<FileContents> {
+  const log = new ReadingLog(answers);
+  const contents: FileContents = { customers: [], items: new Map(), orders: [], log };
+
+  const sifted: (SiftedRows & { columns: Columns })[] = [];
+  const step = SIFTING_SHARE / tables.length;
+  for (const [index, table] of tables.entries()) {
+    if (!table.kind || missingField(table)) continue;
+    const columns = columnsOf(table, index, setting, log);
+    const stage = stageOf(onProgress, index * step, (index + 1) * step);
+    sifted.push({ columns, ...(await siftRows(columns, stage)) });
+  }
+  const rowsOf = (kind: TableKind): TableRow[] =>
+    sifted.flatMap(({ columns, rows }) => (columns.table.kind === kind ? rows : []));
+
+  await readItemRows(rowsOf('items'), contents.items);
+  await visitPaced(rowsOf('customers'), (row) =>
+    log.attempt([row], () => contents.customers.push(readCustomerRow(row))),
+  );
+
+  const gatherer = new OrderGatherer();
+  const gathering = stageOf(onProgress, SIFTING_SHARE, GATHERING_SHARE);
+  await visitPaced(rowsOf('orders'), (row) => gatherer.addOrderRow(row), gathering);
+  await visitPaced(rowsOf('payments'), (row) => gatherer.addPaymentRow(row));
+
+  const placed = new Map<Columns, PlacedOrder[]>();
+  const readOrder = (group: OrderRows): void =>
+    log.attempt([...group.rows, ...group.paymentRows], () => {
+      const order = readOrderRows(group);
+      contents.orders.push(order);
+      group.rows.forEach(({ columns, line }, index) => {
+        if (columns !== group.rows[index - 1]?.columns) fileUnder(placed, columns, { line, order });
+      });
+    });
+  await visitPaced(gatherer.orders, readOrder, stageOf(onProgress, GATHERING_SHARE, 1));
+
+  for (const { columns, totalRows } of sifted) checkTotalRows(totalRows, placed.get(columns) ?? []);
+  return contents;
+}

@@ -1,0 +1,47 @@
+import { RECORD_SHAPES, type RecordData } from '@/contract/records';
+
+import type { Place } from './context';
+import type { TableRow } from './row';
+import { FLAG_WORDS } from './words';
+import { visitPaced } from '../pace';
+
+export type FileItem = RecordData<'item'> & Place;
+
+const SHAPE = RECORD_SHAPES.item.shape;
+// What Shopify and Square call the only variant of a plain product.
+const ONLY_VARIANT = /^(default title|regular)?$/i;
+
+export function itemNameOf(row: TableRow, product: string = row.text('item')): string {
+  const variant = row.text('variant');
+  const isPlain = !product || !row.says('variant') || ONLY_VARIANT.test(variant);
+  return row.checked('item', SHAPE.name, isPlain ? product : `${product} - ${variant}`);
+}
+
+/** Adds a table's items to those read so far, which are kept by their names' search keys. */
+export function readItemRows(
+  rows: readonly TableRow[],
+  items: Map<string, FileItem>,
+): Promise<void> {
+  let named: TableRow | undefined;
+  return visitPaced(rows, (row) => {
+    if (row.text('item')) named = row;
+    const sameProduct = row.text('handle') === named?.text('handle');
+    const isNameless = !row.text('item') && !row.says('variant');
+    // Shopify gives each further photo of a product a row.
+    if (isNameless && sameProduct && row.says('handle') && !row.says('price')) return;
+
+    row.columns.log.attempt([row], () => {
+      const name = itemNameOf(row, sameProduct && !isNameless ? named?.text('item') : '');
+      const defaultPrice = row.amount('price') ?? row.fail('blank', 'price');
+      const unit = row.checked('unit', SHAPE.unit);
+      // Shopify says it once, for all of a product's variants.
+      const offered = (row.says('active') ? row : named)?.meaning('active', FLAG_WORDS);
+      const active = offered !== 'no' && row.meaning('archived', FLAG_WORDS) !== 'yes';
+
+      const key = row.columns.nameKey(name);
+      const twin = items.get(key);
+      if (twin) row.fail(twin.defaultPrice === defaultPrice ? 'repeated' : 'twoPrices', 'item');
+      items.set(key, { name, defaultPrice, unit, active, sheet: row.sheet, line: row.line });
+    });
+  });
+}
