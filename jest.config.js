@@ -21,7 +21,7 @@ const onPhone = (platform) => ({
   modulePathIgnorePatterns,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap|saxen)',
+    '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap|saxen|uuid)',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

@@ -5,7 +5,11 @@ import { fileSharedBy, pickWith } from '../../dev/scripts/owner-files';
 import { GOOGLE_CONTACTS, OWN_SHEET, SQUARE_ITEMS } from '../support/sample-sheets';
 import { workbookOf } from '../support/workbook';
 
-const fileOf = (name, content) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+const fileOf = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
 const card = (owner, name) => owner.the('region', name);
 
 async function choose(owner, name, content) {
@@ -27,9 +31,11 @@ async function finish(owner, tab, button = 'Import') {
   await owner.tab(tab);
 }
 
-test("an owner's orders are imported once the questions are answered, and only once", async ({ owner }) => {
+test("an owner's orders are imported once the questions are answered, and only once", async ({
+  owner,
+}) => {
   const sheet = OWN_SHEET.replace('2026-11-03', '3/11/2026');
-  await choose(owner, 'orders.csv', `${sheet}2026-12-05,Ann,Bun,2,,`);
+  await choose(owner, 'orders.csv', `${sheet}2026-12-05,Ann,,Bun,2,,`);
   await expect(card(owner, 'Lines left out')).toContainText('Line 6 · PriceThis is empty.');
   await expect(owner.the('button', 'Import')).toBeDisabled();
   await answer(owner, '3 Nov 2026', 'Delivered', 'Balance still owed');
@@ -38,14 +44,16 @@ test("an owner's orders are imported once the questions are answered, and only o
   await expect(orderRows(owner)).toHaveCount(3);
   await expect(orderRows(owner).last()).toContainText('3 Nov');
 
-  await choose(owner, 'orders.csv', `${sheet}2026-12-05,Ann,Bun,2,80,`);
+  await choose(owner, 'orders.csv', `${sheet}2026-12-05,Ann,,Bun,2,80,`);
   await answer(owner, '3 Nov 2026', 'Delivered', 'Paid in full');
   await expect(card(owner, 'To be added')).toContainText('3 already here');
   await finish(owner, 'Orders');
   await expect(orderRows(owner)).toHaveCount(4);
 });
 
-test('contacts become customers, and a price list items, after a wrong file is refused', async ({ owner }) => {
+test('contacts become customers, and a price list items, after a wrong file is refused', async ({
+  owner,
+}) => {
   await choose(owner, 'photo.jpg', [0xff, 0xd8, 0xff]);
   await expect(owner.the('alert')).toContainText('Save it as Excel (.xlsx)');
   await pickWith(owner, 'Choose file', fileOf('contacts.csv', GOOGLE_CONTACTS));
@@ -59,7 +67,16 @@ test('contacts become customers, and a price list items, after a wrong file is r
 });
 
 test("the owner corrects a workbook's columns", async ({ owner }) => {
-  await choose(owner, 'menu.xlsx', workbookOf({ Menu: [['Item', 'We charge'], ['කිරිබත්', 450.5]] }));
+  await choose(
+    owner,
+    'menu.xlsx',
+    workbookOf({
+      Menu: [
+        ['Item', 'We charge'],
+        ['කිරිබත්', 450.5],
+      ],
+    }),
+  );
   await expect(owner.the('button', 'Import')).toBeDisabled();
   await owner.tap(/Menu.*Choose the column: Unit price/);
   await owner.tap(/^We charge/);
@@ -69,7 +86,9 @@ test("the owner corrects a workbook's columns", async ({ owner }) => {
   await expect(owner.the('button', /කිරිබත්/)).toContainText('450.50');
 });
 
-test('more orders than the trial has left offer Pro, or their customers and items alone', async ({ owner }) => {
+test('more orders than the trial has left offer Pro, or their customers and items alone', async ({
+  owner,
+}) => {
   const rows = Array.from({ length: 21 }, (_, at) => `2026-11-03,Buyer ${at},Cake,100,Yes,Yes`);
   const sheet = ['Date,Name,Item,Price,Paid,Delivered', ...rows].join('\n');
   await choose(owner, 'orders.csv', sheet);
@@ -80,14 +99,16 @@ test('more orders than the trial has left offer Pro, or their customers and item
 
   await choose(owner, 'orders.csv', sheet);
   await owner.tap('Get Pro');
-  await owner.tap(/^Unlock Pro/);
-  await expect(owner.all('button', /^Unlock Pro/)).toHaveCount(0);
+  await owner.tap('Buy Pro');
+  await expect(owner.all('button', 'Buy Pro')).toHaveCount(0);
   await owner.tap('Back');
   await finish(owner, 'Orders');
   await expect(owner.text('21 orders')).toBeVisible();
 });
 
-test("Kadebook's own export fills an empty shop with the same orders and payments", async ({ owner }) => {
+test("Kadebook's own export fills an empty shop with the same orders and payments", async ({
+  owner,
+}) => {
   await takeOrder(owner, { Customer: '<b>A & B</b>', Advance: '1000' });
   await owner.tap('Back');
   await owner.tab('More');

@@ -13,7 +13,11 @@ export const STILL_OWED = { delivered: 'Delivered', settled: 'owed' };
 export const AS_PRO = { withOrders: true, proUnlocked: true };
 
 export const previewTables = (shop, tables, answers = STILL_OWED) =>
-  shop.read(previewImport, { tables, answers }, { currency: LKR, today: dayOf(shop.clock.time), wording });
+  shop.read(
+    previewImport,
+    { tables, answers },
+    { currency: LKR, today: dayOf(shop.clock.time), wording },
+  );
 
 /** Of one file's content, or of several that are added in turn. */
 export async function previewOf(shop, contents, answers = STILL_OWED) {
@@ -34,4 +38,5 @@ export const figuresOf = async (shop, range = ALL_DAYS) => ({
   ...(await shop.read(readStanding)),
 });
 
-export const causesOf = (findings) => findings.map(({ line, cause }) => [line, cause.rule ?? cause]);
+export const causesOf = (findings) =>
+  findings.map(({ line, cause }) => [line, cause.rule ?? cause]);

@@ -27,12 +27,12 @@ kurta,Linen kurta,,true,Size,S,3900.00,,c.jpg,draft
 kurta,,,,,L,4200.00,,,
 `;
 
-export const SHOPIFY_ORDERS = `Name,Financial Status,Paid at,Fulfillment Status,Currency,Subtotal,Shipping,Taxes,Total,Discount Amount,Created at,Lineitem quantity,Lineitem name,Lineitem price,Billing Name,Billing Phone,Shipping Address1,Shipping City,Cancelled at,Payment Method,Refunded Amount,Outstanding Balance
+export const SHOPIFY_ORDERS = `Name,Financial Status,Paid at,Fulfillment Status,Currency,Subtotal,Shipping,Taxes,Total,Discount Amount,Created at,Lineitem quantity,Lineitem name,Lineitem price,Billing Name,Billing Phone,Shipping Address1,Shipping City,Cancelled at,Payment Method,Refunded Amount,Outstanding Balance,Receipt Number
 #501,paid,2026-07-19 08:00:00 +0530,fulfilled,LKR,8500.00,350.00,0.00,8850.00,200.00,2026-07-18 23:41:37 +0530,2,Batik sarong,2400.00,Amaya Silva,0771112233,4 Temple Lane,Galle,,Bank Deposit,0.00,0.00
 #501,,,,,,,,,,2026-07-18 23:41:37 +0530,1,Linen kurta - S,3900.00,,,,,,,,
 #502,partially_paid,,unfulfilled,LKR,2400.00,0.00,432.00,2832.00,0.00,2026-07-20 10:00:00 +0530,1,Batik sarong,2400.00,Ravi Kumar,,,,,,0.00,832.00
 #503,refunded,,unfulfilled,LKR,2400.00,0.00,366.10,2400.00,0.00,2026-07-21 10:00:00 +0530,1,Batik sarong,2400.00,Ravi Kumar,,,,2026-07-22 09:00:00 +0530,,2400.00,0.00
-#504,partially_refunded,,fulfilled,LKR,4800.00,0.00,0.00,4800.00,0.00,2026-07-23 10:00:00 +0530,2,Batik sarong,2400.00,,,,,,Cash,400.00,0.00
+#504,partially_refunded,,fulfilled,LKR,4800.00,0.00,0.00,4800.00,0.00,2026-07-23 10:00:00 +0530,2,Batik sarong,2400.00,,,,,,Cash,400.00,0.00,9
 `;
 
 export const WOOCOMMERCE_ORDERS = `Order Number,Order Status,Order Date,First Name (Billing),Last Name (Billing),Address 1&2 (Billing),City (Billing),Phone (Billing),First Name (Shipping),Payment Method Title,Cart Discount Amount,Order Shipping Amount,Order Total Amount,Item #,Item Name,Quantity (- Refund),Item Cost

@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
-const escaped = (text) => text.replace(/[&<>"]|[^\0-\x7f]/gu, (char) => `&#${char.codePointAt(0)};`);
+const escaped = (text) =>
+  text.replace(/[&<>"]|[^\0-\x7f]/gu, (char) => `&#${char.codePointAt(0)};`);
 
 /** An XLSX file of these tabs. A cell is text, a number, a Date, null, or `{ xml }` as it is stored. */
 export function workbookOf(tabs, otherParts = {}) {

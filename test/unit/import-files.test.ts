@@ -11,9 +11,15 @@ import * as samples from '../support/sample-sheets';
 import { openShop } from '../support/shop';
 import { workbookOf, zipOf } from '../support/workbook';
 
-const PRICES = { Prices: [['Item', 'Price'], ['Cake', 1500]] };
+const PRICES = {
+  Prices: [
+    ['Item', 'Price'],
+    ['Cake', 1500],
+  ],
+};
 const SHEET_PATH = 'xl/worksheets/sheet0.xml';
-const cellsIn = async (content) => (await openTables(picked(content)))[0].rows.map(({ cells }) => cells);
+const cellsIn = async (content) =>
+  (await openTables(picked(content)))[0].rows.map(({ cells }) => cells);
 
 function claimingToUnzipTo(size) {
   const zip = workbookOf(PRICES);
@@ -40,20 +46,27 @@ test.each([
 
 test('a file over 20 MB is refused unread, and one of 200,000 rows is taken', async () => {
   const read = jest.fn();
-  await expect(openTables({ name: 'big', size: 20 * 2 ** 20 + 1, read })).rejects.toThrow('tooLarge');
+  await expect(openTables({ name: 'big', size: 20 * 2 ** 20 + 1, read })).rejects.toThrow(
+    'tooLarge',
+  );
   expect(read).not.toHaveBeenCalled();
   expect((await cellsIn(`Title\nName,Phone\n${'A\n'.repeat(200_000)}`)).length).toBe(200_000);
 });
 
 test('a quote that would swallow the rows after it is named by its line', async () => {
-  await expect(cellsIn('Item,Price\nBun,80\n"Cake,1500\nRoll,90')).rejects.toMatchObject({ code: 'openQuote', line: 3 });
+  await expect(cellsIn('Item,Price\nBun,80\n"Cake,1500\nRoll,90')).rejects.toMatchObject({
+    code: 'openQuote',
+    line: 3,
+  });
   expect(await cellsIn('Item,Price\n8" cake,1500')).toEqual([['8" cake', '1500']]);
 });
 
 test("a workbook's cells read as the spreadsheet shows them", async () => {
   const row = [
     'A & B 🎂 &#38;',
-    { xml: 't="inlineStr"><is><r><t>Two </t></r><r><rPr><b/></rPr><t>runs_x000A_here</t></r></is>' },
+    {
+      xml: 't="inlineStr"><is><r><t>Two </t></r><r><rPr><b/></rPr><t>runs_x000A_here</t></r></is>',
+    },
     { xml: 's="2"><v>0.07</v>' },
     { xml: 't="b"><v>1</v>' },
     { xml: 't="e"><f>1/0</f><v>#DIV/0!</v>' },
@@ -74,12 +87,19 @@ test('a workbook that is unzipped in many pieces loses nothing between them', as
 test('any bytes give a preview or a named refusal', async () => {
   const shop = await openShop();
   const spliced = (wholes, insertion) =>
-    fc.tuple(fc.constantFrom(...wholes), fc.nat(), fc.nat(20), insertion).map(([whole, at, cut, added]) => {
-      const bytes = Buffer.from(whole);
-      const start = at % bytes.length;
-      return Buffer.concat([bytes.subarray(0, start), Buffer.from(added), bytes.subarray(start + cut)]);
-    });
-  const xml = '<a><row r="1"><c r="B1" t="s"><v>0</v></c><c s="1"><v>46085</v></c></row><row><c><v>1</v></c></row></a>';
+    fc
+      .tuple(fc.constantFrom(...wholes), fc.nat(), fc.nat(20), insertion)
+      .map(([whole, at, cut, added]) => {
+        const bytes = Buffer.from(whole);
+        const start = at % bytes.length;
+        return Buffer.concat([
+          bytes.subarray(0, start),
+          Buffer.from(added),
+          bytes.subarray(start + cut),
+        ]);
+      });
+  const xml =
+    '<a><row r="1"><c r="B1" t="s"><v>0</v></c><c s="1"><v>46085</v></c></row><row><c><v>1</v></c></row></a>';
   const anyFile = fc.oneof(
     fc.uint8Array(),
     fc.string({ unit: 'binary' }),
@@ -87,7 +107,10 @@ test('any bytes give a preview or a named refusal', async () => {
     spliced([workbookOf(PRICES), zipOf({ 'a.csv': samples.OWN_SHEET })], fc.uint8Array()),
     spliced([xml], fc.string()).map((part) => workbookOf(PRICES, { [SHEET_PATH]: `${part}` })),
     // Long runs are what makes a careless pattern hang.
-    spliced([samples.OWN_SHEET], fc.constantFrom(...`1 (-'a/.`, '1 / ', '-1\u2028').map((run) => run.repeat(100_000))),
+    spliced(
+      [samples.OWN_SHEET],
+      fc.constantFrom(...`1 (-'a/.`, '1 / ', '-1\u2028').map((run) => run.repeat(100_000)),
+    ),
   );
   const property = fc.asyncProperty(anyFile, async (content) => {
     const result = await previewOf(shop, content).catch((error) => error);
@@ -97,21 +120,58 @@ test('any bytes give a preview or a named refusal', async () => {
 });
 
 test('whatever the cells hold, what the preview promises is what gets written', async () => {
-  const extras = 'Order no,Phone,Amount,Discount,Delivery,Tax,Total,Advance,Paid,Balance,Refund,Status,Notes'.split(',');
-  const odd = fc.constantFrom('', '', '', '', '0', '1', '50', '-50', '10%', '1,250', '999999999', 'Paid', 'Cancelled', 'Refunded', '\u200b', '\u0001');
-  const mostly = (...usual) => fc.oneof({ weight: 9, arbitrary: fc.constantFrom(...usual) }, odd, fc.string());
-  const anyRow = fc.tuple(mostly('3/4/2026', '2026-05-06', ''), mostly('Ann', 'Ben', ''), mostly('Cake', 'Bun'), mostly('1', '0.145', '3'), mostly('125', '999.99', ''), odd, odd, odd, odd);
-  const anySheet = fc.tuple(fc.shuffledSubarray(extras, { minLength: 4, maxLength: 4 }), fc.array(anyRow, { minLength: 1 }));
+  const extras =
+    'Order no,Phone,Amount,Discount,Delivery,Tax,Total,Advance,Paid,Balance,Refund,Status,Notes'.split(
+      ',',
+    );
+  const odd = fc.constantFrom(
+    '',
+    '',
+    '',
+    '',
+    '0',
+    '1',
+    '50',
+    '-50',
+    '10%',
+    '1,250',
+    '999999999',
+    'Paid',
+    'Cancelled',
+    'Refunded',
+    '\u200b',
+    '\u0001',
+  );
+  const mostly = (...usual) =>
+    fc.oneof({ weight: 30, arbitrary: fc.constantFrom(...usual) }, odd, fc.string());
+  const anyRow = fc.tuple(
+    mostly('3/4/2026', '2026-05-06', ''),
+    mostly('Ann', 'Ben', ''),
+    mostly('Cake', 'Bun'),
+    mostly('1', '0.145', '3'),
+    mostly('125', '999.99'),
+    ...Array(4).fill(fc.oneof(fc.constant(''), odd)),
+  );
+  const anySheet = fc.tuple(
+    fc.shuffledSubarray(extras, { minLength: 4, maxLength: 4 }),
+    fc.array(anyRow, { minLength: 1 }),
+  );
   let written = 0;
   const property = fc.asyncProperty(anySheet, async ([headings, rows]) => {
     const shop = await openShop();
-    const preview = await previewOf(shop, Papa.unparse([['Date', 'Name', 'Item', 'Qty', 'Price', ...headings], ...rows]), {});
-    const answers = Object.fromEntries(preview.questions.map(({ id, options }) => [id, options[0]]));
+    const preview = await previewOf(
+      shop,
+      Papa.unparse([['Date', 'Name', 'Item', 'Qty', 'Price', ...headings], ...rows]),
+      {},
+    );
+    const answers = Object.fromEntries(
+      preview.questions.map(({ id, options }) => [id, options[0]]),
+    );
     expect(await shop.write(writeImport, { ...preview, answers }, AS_PRO)).toEqual(preview.added);
     const { orderValue, revenue, outstanding } = await figuresOf(shop);
     expect({ value: orderValue, paid: revenue, owed: outstanding }).toEqual(preview.money);
     written += preview.added.orders;
   });
   await fc.assert(property, { seed: 13, numRuns: 120 });
-  expect(written).toBeGreaterThan(40);
+  expect(written).toBeGreaterThan(60);
 });

@@ -8,7 +8,14 @@ import { isPartOfExport } from '@/transfer/import/table';
 import { writeImport } from '@/transfer/import/write';
 
 import { backupOf, restoreOn, sheetOf } from '../support/files';
-import { AS_PRO, causesOf, figuresOf, importInto, previewOf, STILL_OWED } from '../support/importing';
+import {
+  AS_PRO,
+  causesOf,
+  figuresOf,
+  importInto,
+  previewOf,
+  STILL_OWED,
+} from '../support/importing';
 import { anyActions, anyRange, playOnPaperToo } from '../support/notebook';
 import { send } from '../support/rows';
 import { OWN_SHEET } from '../support/sample-sheets';
@@ -17,7 +24,8 @@ import { buyer, line, openShop } from '../support/shop';
 const NOTHING = { orders: 0, customers: 0, items: 0, payments: 0 };
 const PARTS = ['payments', 'lines', 'items', 'orders', 'customers'];
 const sheet = (...rows) => ['Date,Name,Phone,Item,Qty,Price', ...rows].join('\n');
-const manyOrders = (count) => sheet(...Array.from({ length: count }, (_, at) => `2026-11-03,Buyer ${at},,Cake,1,100`));
+const manyOrders = (count) =>
+  sheet(...Array.from({ length: count }, (_, at) => `2026-11-03,Buyer ${at},,Cake,1,100`));
 
 beforeEach(() => setTimeZone('Asia/Colombo'));
 
@@ -48,14 +56,21 @@ async function textOf(shop) {
   return rows.map((row) => JSON.stringify(row, kept).replace(/(\\n)?Old number: \d+/, '')).sort();
 }
 
-test.each([[['zip']], [PARTS]])('our own export (%s) comes back with equal totals and unchanged text', async (parts) => {
-  const [old, fresh] = [await awkwardShop(), await openShop({ time: Date.UTC(2027, 5) })];
-  const files = await Promise.all(parts.map((part) => backupOf(old, part)));
-  expect(await importInto(fresh, files, {})).toMatchObject({ faults: [], remarks: [], questions: [] });
-  expect(await figuresOf(fresh)).toEqual(await figuresOf(old));
-  expect(await textOf(fresh)).toEqual(await textOf(old));
-  expect((await previewOf(fresh, files)).added).toEqual(NOTHING);
-});
+test.each([[['zip']], [PARTS]])(
+  'our own export (%s) comes back with equal totals and unchanged text',
+  async (parts) => {
+    const [old, fresh] = [await awkwardShop(), await openShop({ time: Date.UTC(2027, 5) })];
+    const files = await Promise.all(parts.map((part) => backupOf(old, part)));
+    expect(await importInto(fresh, files, {})).toMatchObject({
+      faults: [],
+      remarks: [],
+      questions: [],
+    });
+    expect(await figuresOf(fresh)).toEqual(await figuresOf(old));
+    expect(await textOf(fresh)).toEqual(await textOf(old));
+    expect((await previewOf(fresh, files)).added).toEqual(NOTHING);
+  },
+);
 
 test('whatever was done in a shop, its sheets give an empty one the same figures for any period', async () => {
   const property = fc.asyncProperty(anyActions, anyRange, async (actions, range) => {
@@ -63,19 +78,25 @@ test('whatever was done in a shop, its sheets give an empty one the same figures
     await playOnPaperToo(old, actions);
     await old.place();
     const fresh = await openShop({ time: Date.UTC(2030, 0) });
-    expect(await importInto(fresh, await backupOf(old, 'zip'), {})).toMatchObject({ faults: [], remarks: [] });
+    expect(await importInto(fresh, await backupOf(old, 'zip'), {})).toMatchObject({
+      faults: [],
+      remarks: [],
+    });
     expect(await figuresOf(fresh)).toEqual(await figuresOf(old));
     expect(await figuresOf(fresh, range)).toEqual(await figuresOf(old, range));
   });
   await fc.assert(property, { seed: 7, numRuns: 12 });
 });
 
-test.each(['zip', 'orders', 'lines', 'customers', 'items'])('a shop gains nothing from its own %s', async (part) => {
-  const shop = await awkwardShop();
-  const { added, tables } = await previewOf(shop, await backupOf(shop, part));
-  expect(added).toEqual(NOTHING);
-  expect(isPartOfExport(tables)).toBe(part === 'orders' || part === 'lines');
-});
+test.each(['zip', 'orders', 'lines', 'customers', 'items'])(
+  'a shop gains nothing from its own %s',
+  async (part) => {
+    const shop = await awkwardShop();
+    const { added, tables } = await previewOf(shop, await backupOf(shop, part));
+    expect(added).toEqual(NOTHING);
+    expect(isPartOfExport(tables)).toBe(part === 'orders' || part === 'lines');
+  },
+);
 
 test('orders.csv alone keeps the totals, and payments.csv after it is not counted twice', async () => {
   const [old, fresh] = [await awkwardShop(), await openShop({ time: Date.UTC(2027, 5) })];
@@ -100,7 +121,9 @@ test('an order that has changed in the file is not made twice, and the owner is 
   await importInto(shop, OWN_SHEET);
   const { added, remarks, questions } = await previewOf(shop, OWN_SHEET.replace('2700', '2800'));
   expect([added, questions]).toEqual([NOTHING, []]);
-  expect(remarks).toMatchObject([{ line: 4, cause: 'changedSinceImport', theirs: 4200_00, ours: 4050_00 }]);
+  expect(remarks).toMatchObject([
+    { line: 4, cause: 'changedSinceImport', theirs: 4200_00, ours: 4050_00 },
+  ]);
 });
 
 test('what was imported is known on the other phone and after a restore, even once deleted', async () => {
@@ -111,7 +134,10 @@ test('what was imported is known on the other phone and after a restore, even on
   await send(shop, other);
   await restoreOn(restored, await backupOf(shop));
   for (const phone of [shop, other, restored]) {
-    expect(await previewOf(phone, OWN_SHEET)).toMatchObject({ added: NOTHING, known: { orders: 3 } });
+    expect(await previewOf(phone, OWN_SHEET)).toMatchObject({
+      added: NOTHING,
+      known: { orders: 3 },
+    });
   }
 });
 
@@ -126,7 +152,10 @@ test('two phones that import one file while offline end with one set of records'
 
 test('saved customers and items are recognised and left as they are', async () => {
   const shop = await openShop();
-  await shop.place({ buyer: buyer('Ann', { phone: '0771234567' }), lines: [line('Cake', 1, 900, { saveItem: true })] });
+  await shop.place({
+    buyer: buyer('Ann', { phone: '0771234567' }),
+    lines: [line('Cake', 1, 900, { saveItem: true })],
+  });
   const orders = sheet(
     '2026-11-03,ANN,+94 (0)77 123 4567,cake,1,100',
     '2026-11-04,Ann,0719999999,Cake,1,100',
@@ -135,8 +164,14 @@ test('saved customers and items are recognised and left as they are', async () =
     '2026-11-07,Cara,9.47712E+10,Cake,1,100',
   );
   const { added, known, remarks } = await importInto(shop, [orders, 'Item,Price\nCAKE,950']);
-  expect([added, known]).toMatchObject([{ customers: 3, items: 0 }, { customers: 1, items: 1 }]);
-  expect(causesOf(remarks)).toEqual([[2, 'priceKept'], [6, 'badPhone']]);
+  expect([added, known]).toMatchObject([
+    { customers: 3, items: 0 },
+    { customers: 1, items: 1 },
+  ]);
+  expect(causesOf(remarks)).toEqual([
+    [2, 'priceKept'],
+    [6, 'badPhone'],
+  ]);
   expect(await sheetOf(shop, 'items')).toMatchObject([{ Name: 'Cake', 'Default price': '900' }]);
 });
 
@@ -148,8 +183,14 @@ test('imported orders take the next numbers and count towards the trial', async 
 
   const { outcome } = await importInto(shop, manyOrders(20), {}, { ...onTrial, withOrders: false });
   expect(outcome).toEqual({ ...NOTHING, customers: 20, items: 1 });
-  expect((await importInto(shop, manyOrders(19), STILL_OWED, onTrial)).outcome).toEqual({ ...NOTHING, orders: 19 });
-  expect(await shop.read(readLocalState)).toMatchObject({ nextOrderNo: 21, ordersCreatedCount: 20 });
+  expect((await importInto(shop, manyOrders(19), STILL_OWED, onTrial)).outcome).toEqual({
+    ...NOTHING,
+    orders: 19,
+  });
+  expect(await shop.read(readLocalState)).toMatchObject({
+    nextOrderNo: 21,
+    ordersCreatedCount: 20,
+  });
 });
 
 test('an import that fails part of the way leaves nothing, and one that runs twice adds once', async () => {
@@ -163,5 +204,8 @@ test('an import that fails part of the way leaves nothing, and one that runs twi
 
   await shop.write(writeImport, preview, AS_PRO);
   expect(await shop.write(writeImport, preview, AS_PRO)).toEqual(NOTHING);
-  expect((await sheetOf(shop, 'orders')).at(-1)).toMatchObject({ 'Order number': '1001', Customer: 'Buyer 1000' });
+  expect((await sheetOf(shop, 'orders')).at(-1)).toMatchObject({
+    'Order number': '1001',
+    Customer: 'Buyer 1000',
+  });
 });

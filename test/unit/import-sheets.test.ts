@@ -1,7 +1,14 @@
 import { withField, withKind } from '@/transfer/import/table';
 
 import { sheetOf } from '../support/files';
-import { causesOf, figuresOf, importInto, previewOf, previewTables, STILL_OWED } from '../support/importing';
+import {
+  causesOf,
+  figuresOf,
+  importInto,
+  previewOf,
+  previewTables,
+  STILL_OWED,
+} from '../support/importing';
 import { OWN_SHEET } from '../support/sample-sheets';
 import { openShop } from '../support/shop';
 import { workbookOf } from '../support/workbook';
@@ -14,7 +21,8 @@ const read = (content, answers) => previewOf(empty, content, answers);
 const ordersIn = async (content, answers) => (await read(content, answers)).contents.orders;
 const unplaced = (orders) => orders.map((order) => ({ ...order, sheet: '', line: 0 }));
 const sheet = (...rows) => ['Date,Name,Item,Qty,Price,Advance', ...rows].join('\n');
-const oneOrder = (headings, cells) => `Date,Name,Item,Qty,Price,${headings}\n2026-11-03,Ann,Cake,2,1500,${cells}`;
+const oneOrder = (headings, cells) =>
+  `Date,Name,Item,Qty,Price,${headings}\n2026-11-03,Ann,Cake,2,1500,${cells}`;
 
 test("an owner's sheet becomes orders with their dates, lines, advances, customers and items", async () => {
   const shop = await openShop();
@@ -22,7 +30,11 @@ test("an owner's sheet becomes orders with their dates, lines, advances, custome
   expect([faults, remarks]).toEqual([[], []]);
   expect(outcome).toEqual({ orders: 3, customers: 2, items: 4, payments: 2 });
   expect(money).toEqual({ value: 10350_50, paid: 1500_00, owed: 8850_50 });
-  expect(await figuresOf(shop)).toMatchObject({ orderValue: 10350_50, revenue: 1500_00, outstanding: 8850_50 });
+  expect(await figuresOf(shop)).toMatchObject({
+    orderValue: 10350_50,
+    revenue: 1500_00,
+    outstanding: 8850_50,
+  });
   expect(await sheetOf(shop, 'orders')).toMatchObject([
     { 'Order number': '1', Date: '2026-11-03', Total: '4800', Paid: '1000', Status: 'Delivered' },
     { 'Order number': '2', Date: '2026-11-25', Total: '4050', Customer: 'கவிதா' },
@@ -38,13 +50,24 @@ test.each(
     'a total with a longer label': `${OWN_SHEET},Total for the year,,,,10350.50,`,
     'semicolons and decimal commas': `sep=;\n${OWN_SHEET.replaceAll(',', ';').replaceAll('.', ',')}`,
     'tabs, a byte-order mark and CRLF': `\ufeff${OWN_SHEET.replaceAll(',', '\t').replaceAll('\n', '\r\n')}`,
+    'dots for thousands beside decimal commas': OWN_SHEET.replaceAll(',', ';')
+      .replaceAll('.', ',')
+      .replace(/;(\d)(\d00\b)/g, ';$1.$2'),
     'a separator after each row': OWN_SHEET.replaceAll('\n', ',\n').replace(',\n', '\n'),
-    'handwritten prices': OWN_SHEET.replace(',1500,', ',"Rs. 1,500/=",').replace('2700', 'රු.2700/-'),
+    'handwritten prices': OWN_SHEET.replace(',1500,', ',"Rs. 1,500/=",').replace(
+      '2700',
+      'රු.2700/-',
+    ),
     'units and dashes': OWN_SHEET.replace('1.5,', '1.5 kg,').replace('12,150,', 'x12,150,-'),
     'day-first dates': OWN_SHEET.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1'),
     'month-first dates': OWN_SHEET.replace(/20(\d\d)-(\d\d)-0?(\d+)/g, '$2/$3/$1'),
-    'repeated headings': OWN_SHEET.replace('2026-12', 'Date,Name,Phone,Item,Qty,Price,Advance\n2026-12'),
-    'other headings': withHeadings(' ORDER DATE ,customer_name,Tel.,Product,QUANTITY,Price (Rs.),Deposit Rs'),
+    'repeated headings': OWN_SHEET.replace(
+      '2026-12',
+      'Date,Name,Phone,Item,Qty,Price,Advance\n2026-12',
+    ),
+    'other headings': withHeadings(
+      ' ORDER DATE ,customer_name,Tel.,Product,QUANTITY,Price (Rs.),Deposit Rs',
+    ),
     'Sinhala headings': withHeadings('දිනය,නම,දුරකථන අංකය,අයිතමය,ප්රමාණය,මිල,අත්තිකාරම්'),
     'Tamil headings': withHeadings('திகதி,பெயர்,தொலைபேசி,பொருள்,அளவு,விலை,முற்பணம்'),
     'a workbook': workbookOf({
@@ -57,7 +80,10 @@ test.each(
         [null, '25 Nov 2026', 'கவிதா', '0712345678', 'Chocolate cake', 1.5, 2700, 500],
         [null, new Date('2026-12-04T23:00Z'), 'Nimal Perera', null, 'කිරිබත්', 1, 1500.5],
       ],
-      Expenses: [['Date', 'Item', 'Qty', 'Amount'], ['2026-11-01', 'Flour', 5, 1200]],
+      Expenses: [
+        ['Date', 'Item', 'Qty', 'Amount'],
+        ['2026-11-01', 'Flour', 5, 1200],
+      ],
       Unused: [],
     }),
   }),
@@ -69,9 +95,19 @@ test.each(
 });
 
 test.each([
-  '2026/3/4', '2026.03.04', '20260304', '4 Mar 2026', '04-MAR-26', 'March 4th, 2026',
-  'Wednesday, 4 March 2026 at 9:15 PM', '2026 මාර්තු 4', '4 மார்ச் 2026', '46085',
-  '2026-03-04 23:41:37 +0530', '2026-03-04T00:10:00', '2026-03-03T18:45:00Z',
+  '2026/3/4',
+  '2026.03.04',
+  '20260304',
+  '4 Mar 2026',
+  '04-MAR-26',
+  'March 4th, 2026',
+  'Wednesday, 4 March 2026 at 9:15 PM',
+  '2026 මාර්තු 4',
+  '4 மார்ச் 2026',
+  '46085',
+  '2026-03-04 23:41:37 +0530',
+  '2026-03-04T00:10:00',
+  '2026-03-03T18:45:00Z',
 ])('%s is 4 March', async (text) => {
   expect(await ordersIn(sheet(`"${text}",Ann,Cake,1,100,`))).toMatchObject([{ day: '2026-03-04' }]);
 });
@@ -129,13 +165,17 @@ test('each row that cannot be read is named with its cause, and takes its whole 
 test("where the file's own totals differ from ours, both are given", async () => {
   const { remarks } = await read(`${oneOrder('Total', '3100')}\nTotal,,,,,3100`);
   const differs = { cause: 'totalDiffers', theirs: 3100_00, ours: 3000_00 };
-  expect(remarks).toMatchObject([{ line: 2, ...differs }, { line: 3, ...differs }]);
+  expect(remarks).toMatchObject([
+    { line: 2, ...differs },
+    { line: 3, ...differs },
+  ]);
 });
 
 test.each([
   ['Paid', 'Yes', 3000],
   ['Paid', 'no', 0],
   ['Paid', '1200', 1200],
+  ['Payment', 'Rs 700', 700],
   ['Balance', '500', 2500],
   ['Advance,Balance', '500,-', 3000],
   ['Advance,Paid', '500,2500', 3000],
@@ -151,7 +191,11 @@ test('old history does not turn into debts when the owner says it was delivered 
   const shop = await openShop();
   await expect(importInto(shop, OWN_SHEET, {})).rejects.toThrow('unanswered');
   await importInto(shop, OWN_SHEET, { ...STILL_OWED, settled: 'paid' });
-  expect(await figuresOf(shop)).toMatchObject({ revenue: 10350_50, outstanding: 0, attentionCount: 0 });
+  expect(await figuresOf(shop)).toMatchObject({
+    revenue: 10350_50,
+    outstanding: 0,
+    attentionCount: 0,
+  });
   expect((await figuresOf(shop, { from: '2026-12-01', to: '2027-12-31' })).revenue).toBe(1500_50);
 });
 
@@ -162,11 +206,16 @@ test.each([
   ['Tax,Total', '540,3540', 3540],
   ['Tax,Total', '457.63,3000', 3000],
 ])('%s of %s makes Rs %d', async (headings, cells, value) => {
-  expect(await read(oneOrder(headings, cells))).toMatchObject({ money: { value: value * 100 }, remarks: [] });
+  expect(await read(oneOrder(headings, cells))).toMatchObject({
+    money: { value: value * 100 },
+    remarks: [],
+  });
 });
 
 test('a price comes from the amount only if it divides exactly', async () => {
-  const orders = await ordersIn('Date,Name,Item,Qty,Total\n2026-11-03,Ann,Bun,4,1000\n,,Roll,3,500');
+  const orders = await ordersIn(
+    'Date,Name,Item,Qty,Total\n2026-11-03,Ann,Bun,4,1000\n,,Roll,3,500',
+  );
   expect(orders[0].lines).toMatchObject([
     { name: 'Bun', qty: 4000, unitPrice: 250_00 },
     { name: '3 × Roll', qty: 1000, unitPrice: 500_00 },
@@ -174,14 +223,33 @@ test('a price comes from the amount only if it divides exactly', async () => {
 });
 
 test('an amount that stands on every line of an order is asked about', async () => {
-  const content = 'Bill no,Date,Name,Item,Price,Delivery\n7,2026-11-03,Ann,Cake,900,300\n7,2026-11-03,Ann,Bun,100,300';
+  const content =
+    'Bill no,Date,Name,Item,Price,Delivery\n7,2026-11-03,Ann,Cake,900,300\n7,2026-11-03,Ann,Bun,100,300';
   const { id } = (await read(content)).questions.find(({ topic }) => topic === 'repeats');
   expect((await read(content, { [id]: 'once' })).money.value).toBe(1300_00);
   expect((await read(content, { [id]: 'each' })).money.value).toBe(1600_00);
 });
 
+test('an order that two sheets both hold is taken once', async () => {
+  const { money, faults } = await read([OWN_SHEET, `${OWN_SHEET}2026-12-05,Ann,,Bun,1,100,`]);
+  expect(money.value).toBe(10450_50);
+  expect(causesOf(faults).join(' ')).toBe('2,repeated 3,withOrder 4,repeated 5,repeated');
+});
+
+test('the parts of a name and an address are joined in their own order', async () => {
+  const { contents } = await read(
+    'City,Last name,Street,First name\nGalle,Silva,4 Lake Road,Amaya\n,Kumar,,Kumar',
+  );
+  expect(contents.customers).toMatchObject([
+    { name: 'Amaya Silva', address: '4 Lake Road, Galle' },
+    { name: 'Kumar Kumar' },
+  ]);
+});
+
 test('amounts in another currency are not taken for rupees', async () => {
-  expect(causesOf((await read(oneOrder('Currency', 'USD'))).faults)).toEqual([[2, 'otherCurrency']]);
+  expect(causesOf((await read(oneOrder('Currency', 'USD'))).faults)).toEqual([
+    [2, 'otherCurrency'],
+  ]);
   expect(causesOf((await read('Item,Price (USD)\nCake,5')).faults)).toEqual([[2, 'otherCurrency']]);
 });
 

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { FigureCard } from '@/components/ui/figure-card';
+import { layout } from '@/components/ui/layout';
 import { Footer, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { queries } from '@/hooks/queries';
@@ -93,7 +94,10 @@ export function ImportReview({ preview, problem, actions }: Props): ReactNode {
       <ScrollBody>
         <SheetList tables={preview.tables} onChange={(tables) => actions.revise({ tables })} />
         {isPartOfExport(preview.tables) && (
-          <Banner tone="amber" message={t('importing.partOfExport')} action={addFile} />
+          <View style={layout.closeStack}>
+            <Banner tone="amber" message={t('importing.partOfExport')} />
+            <Button {...addFile} look="tinted" />
+          </View>
         )}
         {anyIn(known) && !anyIn(added) && (
           <Banner tone="green" glyph="checkmark-circle" message={t('importing.nothingNew')} />
@@ -102,14 +106,18 @@ export function ImportReview({ preview, problem, actions }: Props): ReactNode {
         <RecordCounts title={t('importing.toAdd')} added={added} known={known}>
           {added.orders > 0 && (
             <FigureCard label={t('dashboard.orderValue')} amount={money.value} tone="brand">
-              <Divider />
-              <AmountLine label={t('money.paid')} amount={money.paid} />
-              <AmountLine
-                label={t('money.balance')}
-                amount={money.owed}
-                ink={money.owed ? 'amber' : undefined}
-                strong
-              />
+              {isAnswered(preview, true) && (
+                <>
+                  <Divider />
+                  <AmountLine label={t('money.paid')} amount={money.paid} />
+                  <AmountLine
+                    label={t('money.balance')}
+                    amount={money.owed}
+                    ink={money.owed ? 'amber' : undefined}
+                    strong
+                  />
+                </>
+              )}
             </FigureCard>
           )}
         </RecordCounts>
@@ -117,7 +125,7 @@ export function ImportReview({ preview, problem, actions }: Props): ReactNode {
         <FindingList list="remarks" preview={preview} />
         <View>
           <Button {...addFile} look="plain" />
-          <Button label={t('restore.chooseAnother')} look="plain" onPress={actions.chooseFile} />
+          <Button label={t('importing.replaceFile')} look="plain" onPress={actions.chooseFile} />
         </View>
       </ScrollBody>
       <Decision preview={preview} problem={problem} actions={actions} />

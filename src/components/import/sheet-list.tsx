@@ -6,17 +6,20 @@ import { RowCard } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { missingField, type Table } from '@/transfer/import/table';
 
+import { cellExcerpt } from './cell-excerpt';
 import { ColumnsSheet } from './columns-sheet';
 import { KIND_LOOKS } from './record-counts';
 
 function TableLink({ table, onPress }: { table: Table; onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const { name, kind, mapping } = table;
+  const { name, kind, mapping, headings } = table;
   const missing = missingField(table);
-  const columns = t('importing.columnsUsed', {
-    used: mapping.filter(Boolean).length,
-    all: mapping.length,
-  });
+  const unused = headings.flatMap((heading, at) =>
+    mapping[at] ? [] : heading || t('importing.column', { number: at + 1 }),
+  );
+  const columns = unused.length
+    ? t('importing.without', { columns: cellExcerpt(unused.join(', ')) })
+    : t('importing.everyColumn');
   const caption = kind ? `${t(KIND_LOOKS[kind].title)} · ${columns}` : t('importing.notImported');
   const request = kind
     ? missing && t('importing.sayColumn', { field: t(`importFields.${missing}`) })

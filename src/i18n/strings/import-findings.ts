@@ -2,9 +2,9 @@
 export const importFindings = {
   blank: { en: 'This is empty.', si: 'මෙය හිස්ය.', ta: 'இது வெறுமையாக உள்ளது.' },
   badDate: {
-    en: 'Write a date with its day, month and year.',
-    si: 'දිනය, මාසය සහ වර්ෂය සමඟ ලියන්න.',
-    ta: 'நாள், மாதம், ஆண்டுடன் திகதியை எழுதுங்கள்.',
+    en: 'Write a real date, with its day, month and year.',
+    si: 'නිවැරදි දිනය, මාසය සහ වර්ෂය ලියන්න.',
+    ta: 'நாள், மாதம், ஆண்டுடன் சரியான திகதியை எழுதுங்கள்.',
   },
   shifted: {
     en: 'It has more cells than there are headings. Look for a stray comma, as in 1,500.',

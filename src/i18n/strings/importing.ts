@@ -1,9 +1,9 @@
 export const importing = {
   title: { en: 'Import', si: 'ආයාත කරන්න', ta: 'இறக்குமதி' },
   summary: {
-    en: 'Orders, customers or items from a sheet',
-    si: 'පත්‍රයකින් ඇණවුම්, ගනුදෙනුකරුවන් හෝ අයිතම',
-    ta: 'தாளிலிருந்து ஆர்டர்கள், வாடிக்கையாளர்கள், பொருட்கள்',
+    en: 'Bring in an Excel or CSV sheet',
+    si: 'Excel හෝ CSV පත්‍රයක් ගෙන එන්න',
+    ta: 'Excel அல்லது CSV தாளிலிருந்து',
   },
   invite: { en: 'Bring in your sheet', si: 'ඔබේ පත්‍රය ගෙන එන්න', ta: 'உங்கள் தாளைக் கொண்டுவாருங்கள்' },
   inviteBody: {
@@ -70,10 +70,16 @@ export const importing = {
   addFile: { en: 'Add another file', si: 'තවත් ගොනුවක් එක් කරන්න', ta: 'இன்னொரு கோப்பைச் சேர்' },
   holds: { en: 'This sheet holds', si: 'මෙම පත්‍රයේ ඇත්තේ', ta: 'இந்தத் தாளில் இருப்பவை' },
   notImported: { en: 'Not imported', si: 'ආයාත නොකෙරේ', ta: 'இறக்குமதி இல்லை' },
-  columnsUsed: {
-    en: '{{used}} of {{all}} columns',
-    si: 'තීරු {{all}}න් {{used}}',
-    ta: '{{all}} இல் {{used}} நிரல்கள்',
+  everyColumn: { en: 'every column', si: 'සියලු තීරු', ta: 'எல்லா நிரல்களும்' },
+  without: {
+    en: 'without {{columns}}',
+    si: 'නොගන්නා තීරු: {{columns}}',
+    ta: 'விடப்படும் நிரல்கள்: {{columns}}',
+  },
+  replaceFile: {
+    en: 'Use a different file instead',
+    si: 'මේ වෙනුවට වෙනත් ගොනුවක්',
+    ta: 'இதற்குப் பதிலாக வேறு கோப்பு',
   },
   sayKind: { en: 'Say what it holds', si: 'එහි ඇති දේ තෝරන්න', ta: 'வகையைத் தெரிவுசெய்க' },
   sayColumn: {
@@ -121,7 +127,7 @@ export const importing = {
     ta: 'முதலில் மேலுள்ள கேள்விகளுக்குப் பதிலளியுங்கள்.',
   },
   overTrial: {
-    en: 'This file has more orders than your free ones left ({{left}}).',
+    en: 'Free orders left: {{left}}. This file has more.',
     si: 'ඉතිරි නොමිලේ ඇණවුම්වලට ({{left}}) වඩා ඇණවුම් මෙම ගොනුවේ ඇත.',
     ta: 'மீதமுள்ள இலவச ஆர்டர்களைவிட ({{left}}) இதில் அதிகம் உள்ளன.',
   },

@@ -34,8 +34,8 @@ const HEADINGS = {
     price point name, size + colour + color`,
   handle: `handle`,
   number: `order number, order no, order #, invoice number, invoice no, invoice #, invoice,
-    bill number, bill no, bill #, receipt number, receipt no, receipt #, order ref, ref no, ref,
-    ඇණවුම් අංකය, බිල් අංකය, ஆர்டர் எண், ஆர்டர் இலக்கம், order id, transaction id, name`,
+    bill number, bill no, bill #, name, receipt number, receipt no, receipt #, order ref, ref no, ref,
+    ඇණවුම් අංකය, බිල් අංකය, ஆர்டர் எண், ஆர்டர் இலக்கம், order id, transaction id`,
   date: `order date, date, created at, date created, invoice date, bill date, sale date, ordered on,
     payment date, timestamp, added, දිනය, ඇණවුම් දිනය, திகதி, தேதி, ஆர்டர் திகதி`,
   dueDate: `due date, delivery date, due on, needed by, නියමිත දිනය, භාර දෙන දිනය, உரிய திகதி,
@@ -130,6 +130,14 @@ const KNOWN = new Set([...NAMES.values()].flat(2));
 
 export function knownHeadingCount(cells: readonly string[]): number {
   return cells.filter((cell) => keysOf(cell).some((key) => KNOWN.has(key))).length;
+}
+
+/** Where a column comes among the parts of its field: a first name is before a last name. */
+export function partRank(field: Field, heading = ''): number {
+  const keys = keysOf(heading);
+  const parts = NAMES.get(field)?.flat() ?? [];
+  const ranks = keys.map((key) => parts.indexOf(key));
+  return ranks.find((rank) => rank >= 0) ?? parts.length;
 }
 
 export function mappingFor(kind: TableKind | null, headings: readonly string[]): Mapping {

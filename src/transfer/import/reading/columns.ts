@@ -6,8 +6,8 @@ import type { ImportSetting, ReadingLog } from './context';
 import { dayReadings, possibleOrders, type DayOrder, type DayReadings } from './dates';
 import { textCell } from '../../csv';
 import { distinct, fileUnder, remembering } from '../collections';
-import { wordKey, type Field } from '../headings';
-import type { Table } from '../table';
+import { partRank, wordKey, type Field } from '../headings';
+import { PRICING, type Table } from '../table';
 
 /** What the rows of one table share while they are read. */
 export interface Columns extends ImportSetting {
@@ -19,6 +19,7 @@ export interface Columns extends ImportSetting {
   /** Those under a heading such as "Price (USD)" in a shop that counts in rupees. */
   inOtherCurrency: ReadonlySet<Field | null>;
   dayOrders: readonly DayOrder[];
+  hasDecimalCommas: boolean;
   days(text: string): DayReadings;
   amount(text: string): Reading;
   quantity(text: string): Reading;
@@ -41,11 +42,17 @@ export function columnsOf(
 ): Columns {
   const of = new Map<Field, number[]>();
   table.mapping.forEach((field, column) => field && fileUnder(of, field, column));
+  of.forEach((parts, field) =>
+    parts.sort((a, b) => partRank(field, table.headings[a]) - partRank(field, table.headings[b])),
+  );
+  const textsUnder = (fields: readonly Field[]): string[] =>
+    fields
+      .flatMap((field) => of.get(field) ?? [])
+      .flatMap((column) => distinct(table.rows.map(({ cells }) => unguarded(cells[column]))));
+  const numbers = textsUnder([...PRICING, 'quantity']);
+  const anyEndsIn = (decimals: RegExp): boolean => numbers.some((text) => decimals.test(text));
 
   const days = remembering(dayReadings);
-  const dateTexts = DATE_FIELDS.flatMap((field) => of.get(field) ?? []).flatMap((column) =>
-    distinct(table.rows.map(({ cells }) => unguarded(cells[column]))),
-  );
   const namesOtherCurrency = (heading = ''): boolean =>
     ISO_CURRENCIES.some(
       ({ code }) => code !== setting.currency.code && heading.includes(`(${code})`),
@@ -60,7 +67,8 @@ export function columnsOf(
     inOtherCurrency: new Set(
       table.mapping.filter((_, at) => namesOtherCurrency(table.headings[at])),
     ),
-    dayOrders: possibleOrders(dateTexts.map(days)),
+    dayOrders: possibleOrders(textsUnder(DATE_FIELDS).map(days)),
+    hasDecimalCommas: anyEndsIn(/\d,\d\d?$/) && !anyEndsIn(/\d\.\d\d?$/),
     days,
     amount: remembering((text) => readAmount(text, setting.currency)),
     quantity: remembering(readQuantity),

@@ -57,9 +57,15 @@ export async function readContents(
   await visitPaced(rowsOf('payments'), (row) => gatherer.addPaymentRow(row));
 
   const placed = new Map<Columns, PlacedOrder[]>();
+  const firstSeenIn = new Map<string, Columns>();
   const readOrder = (group: OrderRows): void =>
     log.attempt([...group.rows, ...group.paymentRows], () => {
       const order = readOrderRows(group);
+      // A workbook may keep a copy of a tab, or each month beside the whole year.
+      const likeness = `${order.id} ${order.quoted}`;
+      const { head } = group;
+      if ((firstSeenIn.get(likeness) ?? head.columns) !== head.columns) head.fail('repeated');
+      firstSeenIn.set(likeness, head.columns);
       contents.orders.push(order);
       group.rows.forEach(({ columns, line }, index) => {
         if (columns !== group.rows[index - 1]?.columns) fileUnder(placed, columns, { line, order });

@@ -25,7 +25,7 @@ export function readItemRows(
   let named: TableRow | undefined;
   return visitPaced(rows, (row) => {
     if (row.text('item')) named = row;
-    const sameProduct = row.text('handle') === named?.text('handle');
+    const sameProduct = row.key('handle') === named?.key('handle');
     const isNameless = !row.text('item') && !row.says('variant');
     // Shopify gives each further photo of a product a row.
     if (isNameless && sameProduct && row.says('handle') && !row.says('price')) return;

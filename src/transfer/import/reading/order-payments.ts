@@ -17,6 +17,10 @@ interface Circumstances {
   refunded: number;
 }
 
+/** Under Payment, owners write whether it was paid, or how, or how much. */
+const amountUnderPayment = (row: TableRow): number | undefined =>
+  row.columns.amount(row.text('paymentStatus')).value;
+
 /** What the order's rows say in words about its payment. */
 export function readSettlement(order: OrderRows): Settlement {
   const own = rowSaying(order, 'paymentStatus');
@@ -24,7 +28,9 @@ export function readSettlement(order: OrderRows): Settlement {
     own?.meaning('paymentStatus', SETTLEMENT_WORDS) ??
     rowSaying(order, 'paid')?.meaning('paid', SETTLEMENT_WORDS);
   if (said) return said;
-  own?.remark('unknownWord', 'paymentStatus');
+  if (own && amountUnderPayment(own) === undefined && !own.meaning('paymentStatus', METHOD_WORDS)) {
+    own.remark('unknownWord', 'paymentStatus');
+  }
 
   // Under Status, "Paid" is about money, but "Done" and "Pending" are about the work.
   const status = rowSaying(order, 'status');
@@ -57,14 +63,17 @@ export function readPayments(
   const { head } = order;
   const { log, today } = head.columns;
   const advance = figure('advance') ?? 0;
-  const paid = figure('paid', (row) =>
-    row.meaning('paid', SETTLEMENT_WORDS) ? undefined : row.signedAmount('paid'),
-  );
+  const paid =
+    figure('paid', (row) =>
+      row.meaning('paid', SETTLEMENT_WORDS) ? undefined : row.signedAmount('paid'),
+    ) ?? figure('paymentStatus', amountUnderPayment);
   const balance = cancelled ? undefined : figure('balance', balanceOn);
   const paidRow = rowSaying(order, 'paid') ?? head;
 
   const paidAt = rowSaying(order, 'paidOn')?.day('paidOn') ?? (day < today ? day : today);
-  const method = methodOf(rowSaying(order, 'method'));
+  const method =
+    rowSaying(order, 'paymentStatus')?.meaning('paymentStatus', METHOD_WORDS) ??
+    methodOf(rowSaying(order, 'method'));
   const paymentOf = (amount: number): PaymentEntry[] =>
     amount ? [{ amount, method, paidAt, note: null }] : [];
 

@@ -11,7 +11,7 @@ import {
 import { quantityText, readPercent } from '@/lib/typed-number';
 
 import { itemNameOf } from './items';
-import { rowSaying, type OrderRows } from './order-rows';
+import type { OrderRows } from './order-rows';
 import type { TableRow } from './row';
 import { addUp } from '../collections';
 import type { Field } from '../headings';
@@ -119,7 +119,7 @@ export function readPricing(order: OrderRows): Pricing {
   const repeatsAll =
     isRepeated(totals) && shared !== false && amounts.some((amount) => amount !== totals[0]);
   const figure: Figure = (field, read = (row) => row.amount(field)) => {
-    const row = rowSaying(order, field);
+    const row = rows.find((any) => any.text(field));
     const values = row ? statedBy(read) : [];
     if (!row || values.length < 2) return values[0];
     return isRepeated(values) && (repeatsAll || countsOnce(row, field)) ? values[0] : addUp(values);

@@ -125,7 +125,8 @@ export function readOrderRows(order: OrderRows): FileOrder {
   const status =
     stage === 'Cancelled' || (cancelled && !stage)
       ? 'New'
-      : (stage ?? log.ask({ id: 'delivered', topic: 'delivered', options: ['Delivered', 'New'] }));
+      : (stage ??
+        log.ask<Status>({ id: 'delivered', topic: 'delivered', options: ['Delivered', 'New'] }));
 
   return {
     id: identityOf(order, statedDay, buyer),

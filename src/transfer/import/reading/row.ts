@@ -12,6 +12,7 @@ import { JOINERS, type Field } from '../headings';
 
 const NOTHING = /^([-–—]*|n\/?a|nil|none|null)$/i;
 const NEGATIVE = /^\((.*)\)$|^([^\d/]{0,8})[-−–](.{1,60})$/;
+const LONE_DOT = /^(\D*\d{1,3})\.(\d{3}\D*)$/;
 // Not grams: 500 g at a price for the kilo is not 500 of them.
 const COUNTING_WORDS = /^[x×] ?| ?(x|×|kgs?|pcs?|nos?|pieces?|ක්)\.?$/i;
 
@@ -38,7 +39,7 @@ export class TableRow implements Place {
     if (!at) return '';
     if (at.length === 1) return unguarded(this.cells[at[0] ?? 0]);
     const parts = at.map((column) => unguarded(this.cells[column])).filter(Boolean);
-    return distinct(parts).join(JOINERS[field]);
+    return (field === 'customer' ? parts : distinct(parts)).join(JOINERS[field]);
   }
 
   /** A dash or "n/a" says as little as an empty cell. */
@@ -83,7 +84,9 @@ export class TableRow implements Place {
     return words.get(this.columns.wordKey(this.text(field)));
   }
 
-  private number(field: Field, text: string, read: (text: string) => Reading): number {
+  private number(field: Field, typed: string, read: (text: string) => Reading): number {
+    // Where decimals follow a comma, 1.500 is what 1,500 is elsewhere.
+    const text = this.columns.hasDecimalCommas ? typed.replace(LONE_DOT, '$1,$2') : typed;
     const { value, problem } = read(text);
     if (!problem) return value;
     if (problem !== 'ambiguousComma') return this.fail({ rule: problem }, field);
@@ -95,7 +98,8 @@ export class TableRow implements Place {
       options: ['thousands', 'decimals'],
       example: { ...this.cell(field), readings },
     });
-    return this.number(field, readings[answer], read);
+    const settled = read(readings[answer]);
+    return settled.problem ? this.fail({ rule: settled.problem }, field) : settled.value;
   }
 
   /** A minus or brackets make it negative. */
