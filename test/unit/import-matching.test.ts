@@ -209,3 +209,8 @@ test('an import that fails part of the way leaves nothing, and one that runs twi
     Customer: 'Buyer 1000',
   });
 });
+
+test("an order's id stays what earlier versions made it, or its file would be imported again", async () => {
+  const { contents } = await previewOf(await openShop(), sheet('2026-03-04,නිමල් 🎂 A&B,,Cake,1,9'));
+  expect(contents.orders[0].id).toBe('5f922523-d0d8-50d0-8fbf-f982bec99ace');
+});
