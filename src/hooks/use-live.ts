@@ -1,6 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 
 import type { Db, Page } from '@/db/sql';
 
@@ -15,18 +20,38 @@ export interface Answer<T> {
   retry(): void;
 }
 
+/** A screen that is drawn ahead of its first visit also listens until it has its first answer. */
+function useListening(): [listening: boolean, heard: (data: unknown) => void] {
+  const focused = useIsFocused();
+  const [early, setEarly] = useState(!focused);
+  return [focused || early, (data) => early && data !== undefined && setEarly(false)];
+}
+
 /** Follows every write while its screen is showing. A hidden screen catches up when it returns. */
 export function useLive<Args extends unknown[], Result>(
   query: LiveQuery<Args, Result>,
   ...args: Args
 ): Answer<Result> {
   const { book } = useServices();
+  const [listening, heard] = useListening();
   const { data, isError, refetch } = useQuery({
     ...optionsFor(book, query, ...args),
-    subscribed: useIsFocused(),
+    subscribed: listening,
     placeholderData: keepPreviousData,
   });
+  heard(data);
   return { data, failed: isError, retry: () => void refetch() };
+}
+
+/** Starts a read whose answer a part of the screen will want. Reads are answered in turn. */
+export function useReadAhead<Args extends unknown[]>(
+  query: LiveQuery<Args, unknown>,
+  ...args: Args
+): void {
+  const { book } = useServices();
+  const client = useQueryClient();
+  const read = useEffectEvent(() => client.prefetchQuery(optionsFor(book, query, ...args)));
+  useEffect(() => void read(), []);
 }
 
 /** Reads once, past the cache. Forms start from this, so they never start from an old answer. */
@@ -53,7 +78,7 @@ export function useLivePages<Filter, Row>(
   filter: Filter,
 ): PagedAnswer<Row> {
   const { book } = useServices();
-  const focused = useIsFocused();
+  const [listening, heard] = useListening();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [query.name, filter],
     queryFn: ({ pageParam: offset }) =>
@@ -61,15 +86,16 @@ export function useLivePages<Filter, Row>(
     initialPageParam: 0,
     getNextPageParam: (rows, _, offset) => (rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
     meta: { topics: query.topics },
-    subscribed: focused,
+    subscribed: listening,
     placeholderData: keepPreviousData,
   });
+  heard(data);
   return {
     data: data?.pages.flat(),
     failed: isError,
     retry: () => void refetch(),
     loadMore() {
-      if (focused && hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (listening && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
     question: JSON.stringify(filter),
   };

@@ -9,13 +9,17 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { help } from './help';
 import { importFields } from './import-fields';
 import { importFindings } from './import-findings';
 import { importing } from './importing';
 import { items } from './items';
 import { money } from './money';
 import { orders } from './orders';
+import { paste } from './paste';
 import { payments } from './payments';
+import { phoneBook } from './phone-book';
+import { privacy } from './privacy';
 import { problems } from './problems';
 import { profile } from './profile';
 import { progress } from './progress';
@@ -39,13 +43,17 @@ export const STRINGS = {
   dashboard,
   editor,
   exporting,
+  help,
   importFields,
   importFindings,
   importing,
   items,
   money,
   orders,
+  paste,
   payments,
+  phoneBook,
+  privacy,
   problems: { ...problems, ...cloudProblems },
   profile,
   progress,
