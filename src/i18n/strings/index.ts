@@ -12,6 +12,9 @@ import { day } from './day';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { help } from './help';
+import { importFields } from './import-fields';
+import { importFindings } from './import-findings';
+import { importing } from './importing';
 import { items } from './items';
 import { labels } from './labels';
 import { lock } from './lock';
@@ -50,6 +53,9 @@ export const STRINGS = {
   editor,
   exporting,
   help,
+  importFields,
+  importFindings,
+  importing,
   items,
   labels,
   lock,
