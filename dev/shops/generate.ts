@@ -1,5 +1,6 @@
 import { PROFILE_ID } from '@/contract/record-types';
 import type { PaymentMethod, Status, Unstamped } from '@/contract/records';
+import { UNCANCELLED, UNDELETED } from '@/db/amend';
 import { raiseCounters } from '@/db/repos/counters';
 import { BATCH_SIZE } from '@/db/sql';
 import type { Tx } from '@/db/transaction';
@@ -79,6 +80,7 @@ function inventLines({ tx, dice, items }: Setting, orderId: string): Unstamped<'
     itemId: item.id,
     name: item.name,
     qty: dice.pick(item.quantities) * 1000,
+    unit: item.unit,
     unitPrice: item.defaultPrice,
   }));
 }
@@ -103,7 +105,8 @@ function inventOrder(setting: Setting, number: number) {
     deliveryFee: dice.pick([0, 0, 250, 300, 450]) * CENTS,
     dueDate: dice.chance(0.85) ? dayOf(dueAt) : null,
     notes: dice.chance(0.2) ? dice.pick(ORDER_NOTES) : null,
-    knownPayments: [],
+    ...UNDELETED,
+    ...UNCANCELLED,
   };
 
   const open = daysLate < 0 || dice.chance(daysLate < 2 ? 0.5 : plan.leftOpen);
@@ -129,7 +132,7 @@ function inventOrder(setting: Setting, number: number) {
     order,
     lines,
     payments,
-    status: { id, status, statusChangedAt: open ? createdAt : dueAt, cancelledAt: null },
+    status: { id, status, statusChangedAt: open ? createdAt : dueAt },
   };
 }
 

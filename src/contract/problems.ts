@@ -47,6 +47,7 @@ export const PROBLEM_CODES = [
   'changedSince',
   'writeFailed',
   'otherAccount',
+  'otherShop',
   'accountCurrency',
   'updateToSync',
   'purchaseFailed',

@@ -35,6 +35,7 @@ const instant = z.int().nonnegative();
 const day = z.iso.date();
 const amount = z.int().min(0, 'negative').max(LIMITS.amount, 'amountTooLarge');
 const note = orNull(text.max(LIMITS.noteLength, 'noteTooLong'));
+const unit = orNull(text.max(LIMITS.unitLength, 'unitTooLong'));
 const contact = {
   name: nameText(),
   phone: orNull(
@@ -63,7 +64,7 @@ export const RECORD_SHAPES = {
   item: z.object({
     name: nameText(),
     defaultPrice: amount,
-    unit: orNull(text.max(LIMITS.unitLength, 'unitTooLong')),
+    unit,
     active: z.boolean(),
   }),
   order: z.object({
@@ -74,20 +75,25 @@ export const RECORD_SHAPES = {
     dueDate: day.nullable(),
     notes: note,
     createdAt: instant,
+    cancelledAt: instant.nullable(),
+    /** What the owner chose to keep on cancelling. Any more arrived unseen, and needs a look. */
+    keptOnCancelling: z.int().nonnegative(),
     /** On a deleted order, the payments it had then. Any other payment brings it back. */
     knownPayments: z.array(id),
+    /** On a deleted order, each phone's latest edit of its parts by then. */
+    knownEdits: z.record(z.string(), instant),
   }),
   /** Shares its order's id. It is apart so that a status tap never overwrites another edit. */
   orderStatus: z.object({
     status: z.enum(STATUS_STEPS),
     statusChangedAt: instant,
-    cancelledAt: instant.nullable(),
   }),
   orderLine: z.object({
     orderId: id,
     itemId: id.nullable(),
     name: nameText('itemRequired'),
     qty: z.int().positive('mustBePositive').max(LIMITS.quantity, 'quantityTooLarge'),
+    unit,
     unitPrice: amount,
     position: z.int().nonnegative(),
   }),

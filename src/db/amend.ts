@@ -5,7 +5,8 @@ import type { Unstamped } from '@/contract/records';
 import { recordById } from './record-tables';
 import type { Tx } from './transaction';
 
-export const UNDELETED: Partial<Unstamped<'order'>> = { deleted: false, knownPayments: [] };
+export const UNDELETED = { deleted: false, knownPayments: [], knownEdits: {} };
+export const UNCANCELLED = { cancelledAt: null, keptOnCancelling: 0 };
 
 /** Refuses the write when the record that it is about has been deleted. */
 export function stillThere<T>(record: T | null | undefined): T {

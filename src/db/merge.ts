@@ -10,6 +10,8 @@ import { nextStamp } from '@/lib/versions';
 
 import { recordById, recordsById } from './record-tables';
 import { heldVersions } from './repos/held-versions';
+import { paymentsOf } from './repos/order-detail';
+import { latestEditsIn } from './repos/order-parts';
 import { isAsOnboarded } from './repos/profile';
 import { orders, replacedEdits, syncQueue } from './schema';
 import { isOneOf, upsert } from './sql';
@@ -54,6 +56,15 @@ async function keepReplaced<T extends RecordType>(
   if (edits.length) tx.announce('replacedEdit');
 }
 
+/** An order's deletion hides its lines, status and payments, which this phone may have changed since. */
+async function hidesUnseenWork(tx: Tx, record: Stored<RecordType>): Promise<boolean> {
+  if (!record.deleted || !('knownEdits' in record)) return false;
+  const ourLatest = (await latestEditsIn(tx.db, record.id))[tx.deviceId] ?? 0;
+  if (ourLatest <= (record.knownEdits[tx.deviceId] ?? 0)) return false;
+  // A new payment brings the order back by itself.
+  return (await paymentsOf(tx.db, record.id)).every(({ id }) => record.knownPayments.includes(id));
+}
+
 async function dequeue(tx: Tx, type: RecordType, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
   await tx.db.delete(syncQueue).where(and(eq(syncQueue.type, type), isOneOf(syncQueue.id, ids)));
@@ -75,7 +86,8 @@ async function mergeByStamp<T extends RecordType>(
     if (held && !supersedes(record, held)) continue;
     winners.push(record);
     const ours = held && (held.queued || held.deviceId === tx.deviceId);
-    if (ours && !hasSeen(record, held)) overUnseenEdits.push(record);
+    const unseen = ours && !hasSeen(record, held);
+    if (unseen || (held && (await hidesUnseenWork(tx, record)))) overUnseenEdits.push(record);
   }
 
   await keepReplaced(tx, type, overUnseenEdits);

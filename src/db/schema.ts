@@ -68,6 +68,9 @@ export const orders = sqliteTable('orders', {
   discount: integer('discount').notNull(),
   deliveryFee: integer('delivery_fee').notNull(),
   notes: text('notes'),
+  cancelledAt: integer('cancelled_at'),
+  keptOnCancelling: integer('kept_on_cancelling').notNull(),
+  knownEdits: text('known_edits', { mode: 'json' }).$type<Stamp['seen']>().notNull(),
   knownPayments: text('known_payments', { mode: 'json' }).$type<string[]>().notNull(),
 });
 
@@ -75,7 +78,6 @@ export const orderStatuses = sqliteTable('order_statuses', {
   ...synced,
   status: text('status').$type<Status>().notNull(),
   statusChangedAt: integer('status_changed_at').notNull(),
-  cancelledAt: integer('cancelled_at'),
 });
 
 export const orderLines = sqliteTable('order_lines', {
@@ -84,6 +86,7 @@ export const orderLines = sqliteTable('order_lines', {
   itemId: text('item_id'),
   name: text('name').notNull(),
   qty: integer('qty').notNull(),
+  unit: text('unit'),
   unitPrice: integer('unit_price').notNull(),
   position: integer('position').notNull(),
   /** Rounded when the line is stored, so that SQL only ever adds. */

@@ -6,6 +6,8 @@ import { RECORD_SHAPES, type RecordData, type Stamp, type Stored } from '@/contr
 const BOOKKEEPING = [
   'createdAt',
   'itemId',
+  'keptOnCancelling',
+  'knownEdits',
   'knownPayments',
   'number',
   'orderId',

@@ -31,7 +31,8 @@ export function orderProblem(order: OrderFigures): Problem | null {
 }
 
 /** A state that no one edit allows, but that merging two edits can leave. */
-export type Flaw = 'noLines' | 'discountTooLarge' | 'overpaid' | 'overRefunded';
+export type Flaw =
+  'noLines' | 'discountTooLarge' | 'overpaid' | 'overRefunded' | 'paidThoughCancelled';
 
 export function flawOf(order: {
   lineCount: number;
@@ -39,10 +40,13 @@ export function flawOf(order: {
   discount: number;
   status: Stage;
   paid: number;
+  keptOnCancelling: number;
   balance: number;
 }): Flaw | null {
   if (order.paid < 0) return 'overRefunded';
-  if (order.status === 'Cancelled') return null;
+  if (order.status === 'Cancelled') {
+    return order.paid > order.keptOnCancelling ? 'paidThoughCancelled' : null;
+  }
   if (order.lineCount === 0) return 'noLines';
   if (order.discount > order.subtotal) return 'discountTooLarge';
   return order.balance < 0 ? 'overpaid' : null;

@@ -7,7 +7,8 @@ export function phoneDigits(typed: string): string {
 }
 
 /** A phone field often holds two numbers: "077 123 4567 / 011 234 5678". */
-const numbersIn = (field: string | null): string[] => (field ?? '').split(/[/,;]/);
+const numbersIn = (field: string | null): string[] =>
+  (field ?? '').replace(/^(0(?: ?\d){9}) +(?=[0+])/, '$1/').split(/[/,;]/);
 
 export function phoneKeys(field: string | null): string[] {
   return numbersIn(field).map(phoneDigits).filter(Boolean);

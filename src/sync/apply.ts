@@ -7,6 +7,7 @@ import { clearAside, putAside, setAsidePage } from '@/db/repos/set-aside';
 import { takeStagedPage } from '@/db/repos/staged-pages';
 import { readSyncState, setSyncState } from '@/db/repos/sync-state';
 import type { Tx } from '@/db/transaction';
+import { searchKey } from '@/lib/search-key';
 
 import type { SyncRun } from './run';
 
@@ -25,10 +26,13 @@ export async function applyPull(
   let ordersArrived = false;
 
   async function profileWinsIn(rows: readonly PulledRow[]): Promise<boolean> {
-    const currency = rows.find(({ type }) => type === 'profile')?.data.currency;
-    if (typeof currency !== 'string') return false;
-    const differs = currency !== ((await readProfile(tx.db))?.currency ?? currency);
+    const { name, currency } = rows.find(({ type }) => type === 'profile')?.data ?? {};
+    if (typeof name !== 'string' || typeof currency !== 'string') return false;
+    const ours = (await readProfile(tx.db)) ?? { name, currency };
+    const differs = currency !== ours.currency;
     if (differs && hasAmounts) throw new Refusal('accountCurrency');
+    const isShopOfItsOwn = hasAmounts && !tx.local.accountId;
+    if (isShopOfItsOwn && searchKey(name) !== searchKey(ours.name)) throw new Refusal('otherShop');
     return differs || !joined || isAsOnboarded(tx.db);
   }
 

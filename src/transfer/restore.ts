@@ -25,7 +25,11 @@ export async function mergeBackup(
   onProgress?: OnProgress,
 ): Promise<RestoreOutcome> {
   await checkCurrency(tx.db, profile);
-  const options = { source: 'backup', profileWins: await isAsOnboarded(tx.db) } as const;
+  const isUnused = tx.local.ordersCreatedCount === 0 && !tx.local.accountId;
+  const options = {
+    source: 'backup',
+    profileWins: isUnused || (await isAsOnboarded(tx.db)),
+  } as const;
   // On a phone that has taken no orders of its own, this file is the backup of them all.
   if (tx.local.ordersCreatedCount === 0) await markMilestone(tx, 'backedUp', madeAt);
 

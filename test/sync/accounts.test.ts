@@ -118,3 +118,13 @@ test('a database carried to a new phone without its tokens asks for sign-in', as
   phone.restart();
   expect(await phone.sync()).toBe('unauthorized');
 });
+
+test("a shop with its own name and orders joins an account's shop only on the owner's word", async () => {
+  const other = await signedInShop(backend, { profile: { ...PROFILE, name: 'Sita Sarees' } });
+  await other.place();
+  expect(await other.sync()).toBe('otherShop');
+  expect([await other.read(orderCount), await ordersIn(OWNER)]).toEqual([1, 2]);
+  await other.cloud.copyRecordsIn();
+  await syncInTurn(other);
+  expect(await ordersIn(OWNER)).toBe(3);
+});

@@ -18,14 +18,16 @@ export const records: string[] = [
 
   `create table orders (${synced}, number integer not null, customer_id text not null,
     due_date text, created_at integer not null, discount integer not null,
-    delivery_fee integer not null, notes text, known_payments text not null) strict`,
+    delivery_fee integer not null, notes text, cancelled_at integer,
+    kept_on_cancelling integer not null, known_payments text not null,
+    known_edits text not null) strict`,
   'create index orders_by_number on orders (number)',
 
   `create table order_statuses (${synced}, status text not null,
-    status_changed_at integer not null, cancelled_at integer) strict`,
+    status_changed_at integer not null) strict`,
 
   `create table order_lines (${synced}, order_id text not null, item_id text, name text not null,
-    qty integer not null, unit_price integer not null, position integer not null,
+    qty integer not null, unit text, unit_price integer not null, position integer not null,
     amount integer not null, item_key text not null, sold_at integer) strict`,
   'create index lines_by_order on order_lines (order_id)',
   `create index lines_sold on order_lines (sold_at >> 31, item_key, sold_at, qty, amount)

@@ -116,7 +116,8 @@ export async function recogniseCustomer(
       ? sharePhone(known.phone, typed.phone)
       : !address || address === searchKey(known.address ?? ''),
   );
-  return match && !rival ? match : null;
+  // With one name and one phone, two records are one person whom two phones each added.
+  return match && (!rival || typed.phone?.trim()) ? match : null;
 }
 
 export async function saveCustomer(tx: Tx, id: string, entry: CustomerEntry): Promise<void> {

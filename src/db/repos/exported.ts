@@ -56,19 +56,19 @@ export function exportedOrders(db: Db, range: DayRange) {
 }
 
 export function exportedLines(db: Db, range: DayRange) {
-  const { id, orderId, itemId, name, qty, unitPrice, amount, position, deleted } = orderLines;
+  const { id, orderId, name, qty, unitPrice, amount, position, deleted } = orderLines;
   return selectInBatches(db, {
     columns: {
       ...ofOrder,
       status: summaries.status,
       name,
       qty,
-      unit: items.unit,
+      unit: orderLines.unit,
       unitPrice,
       amount,
     },
     from: orderLines,
-    joins: sql`${withOrder(orderId)} left join ${items} on ${items.id} = ${itemId}`,
+    joins: withOrder(orderId),
     where: and(ordersWhere({ range }), not(deleted)),
     orderBy: [...BY_DATE, position, id],
   });

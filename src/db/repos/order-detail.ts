@@ -6,21 +6,13 @@ import { searchKey } from '@/lib/search-key';
 import { subtotalOf, type Adjustments } from '@/lib/totals';
 
 import { recordsById } from '../record-tables';
-import {
-  customers,
-  items,
-  orderLines,
-  orders,
-  orderStatuses,
-  orderSummaries,
-  payments,
-} from '../schema';
+import { customers, orderLines, orders, orderStatuses, orderSummaries, payments } from '../schema';
 import type { Db } from '../sql';
 import { contactColumns } from './customers';
 import { itemsNamed } from './items';
 import { selectSummaries, type OrderSummary } from './order-lists';
 
-export type ShownLine = OrderLine & { amount: number; unit: string | null };
+export type ShownLine = OrderLine & { amount: number };
 
 export interface Order extends OrderSummary, Adjustments {
   customer: Contact | null;
@@ -37,14 +29,12 @@ export async function readSummary(db: Db, id: string): Promise<OrderSummary | nu
   return summary ?? null;
 }
 
-export async function linesOf(db: Db, orderId: string): Promise<ShownLine[]> {
-  const rows = await db
-    .select({ line: orderLines, unit: items.unit })
+export function linesOf(db: Db, orderId: string): Promise<ShownLine[]> {
+  return db
+    .select()
     .from(orderLines)
-    .leftJoin(items, eq(items.id, orderLines.itemId))
     .where(and(eq(orderLines.orderId, orderId), not(orderLines.deleted)))
     .orderBy(orderLines.position, orderLines.id);
-  return rows.map(({ line, unit }) => ({ ...line, unit }));
 }
 
 export function paymentsOf(db: Db, orderId: string): Promise<Payment[]> {
@@ -65,7 +55,7 @@ export async function readOrder(db: Db, id: string): Promise<Order | null> {
       deliveryFee: orders.deliveryFee,
       notes: orders.notes,
       statusChangedAt: orderStatuses.statusChangedAt,
-      cancelledAt: orderStatuses.cancelledAt,
+      cancelledAt: orders.cancelledAt,
     })
     .from(orderSummaries)
     .innerJoin(orders, eq(orders.id, orderSummaries.id))

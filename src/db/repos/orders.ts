@@ -6,9 +6,10 @@ import { orderProblem } from '@/lib/order-rules';
 import { searchKey } from '@/lib/search-key';
 import { isOneStep } from '@/lib/status';
 
-import { amend, stillThere, UNDELETED } from '../amend';
+import { latestEditsIn } from './order-parts';
+import { amend, stillThere, UNCANCELLED, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
-import { recordById } from '../record-tables';
+import { recordById, recordsById } from '../record-tables';
 import type { Tx } from '../transaction';
 import { takeOrderNumber } from './counters';
 import { recogniseCustomer } from './customers';
@@ -61,10 +62,18 @@ async function saveLines(
   before: readonly OrderLine[],
 ): Promise<void> {
   let nextPosition = Math.max(-1, ...before.map((line) => line.position)) + 1;
-  const lines = (await linkItems(tx, entries)).map(({ lineId, itemId = null, ...line }) => {
+  const linked = await linkItems(tx, entries);
+  const items = await recordsById(
+    tx.db,
+    'item',
+    linked.flatMap(({ itemId }) => itemId ?? []),
+  );
+  const lines = linked.map(({ lineId, itemId = null, ...line }) => {
     const kept = before.find(({ id }) => id === lineId);
     const { id, position } = kept ?? { id: lineId ?? tx.newId(), position: nextPosition++ };
-    return { ...line, id, position, orderId, itemId };
+    // Like its name and price, a line keeps the unit that it was sold in.
+    const unit = (kept?.itemId === itemId ? kept : items.get(itemId ?? ''))?.unit ?? null;
+    return { ...line, id, position, orderId, itemId, unit };
   });
   const removed = before.filter((old) => !lines.some(({ id }) => id === old.id));
   await tx.save('orderLine', [...lines, ...removed.map((line) => ({ ...line, deleted: true }))]);
@@ -83,10 +92,10 @@ export async function placeOrder(
 
   const customerId = await customerIdFor(tx, entry.buyer);
   const createdAt = tx.now;
-  await tx.save('order', [{ ...entry, id, number, customerId, createdAt, knownPayments: [] }]);
-  await tx.save('orderStatus', [
-    { id, status: 'New', statusChangedAt: createdAt, cancelledAt: null },
+  await tx.save('order', [
+    { ...entry, id, number, customerId, createdAt, ...UNDELETED, ...UNCANCELLED },
   ]);
+  await tx.save('orderStatus', [{ id, status: 'New', statusChangedAt: createdAt }]);
   await saveLines(tx, id, entry.lines, []);
   if (entry.advance === 0) return;
 
@@ -110,8 +119,7 @@ export async function moveOrder(tx: Tx, id: string, from: Stage, to: Status): Pr
   if (from === 'Cancelled' || !isOneStep(from, to)) throw new Refusal('statusStep');
   const { status } = stillThere(await readSummary(tx.db, id));
   if (status === 'Cancelled') throw new Refusal('orderCancelled');
-  if (status === from)
-    await tx.save('orderStatus', [{ id, status: to, statusChangedAt: tx.now, cancelledAt: null }]);
+  if (status === from) await tx.save('orderStatus', [{ id, status: to, statusChangedAt: tx.now }]);
   else if (status !== to) throw new Refusal('changedSince');
   return (undo) => moveOrder(undo, id, to, from);
 }
@@ -124,6 +132,7 @@ export async function removeOrder(tx: Tx, id: string, paidShown?: number): Promi
   const paid = (await readSummary(tx.db, id))?.paid ?? 0;
   if (paid > (paidShown ?? paid)) throw new Refusal('changedSince');
   const knownPayments = (await paymentsOf(tx.db, id)).map((payment) => payment.id);
-  await amend(tx, 'order', id, { deleted: true, knownPayments });
+  const knownEdits = await latestEditsIn(tx.db, id);
+  await amend(tx, 'order', id, { deleted: true, knownPayments, knownEdits });
   return (undo) => amend(undo, 'order', id, UNDELETED);
 }

@@ -8,7 +8,7 @@ import type { OrderNumber } from '@/lib/order-number';
 import { paymentProblem } from '@/lib/payment-rules';
 import type { DayRange } from '@/lib/periods';
 
-import { stillThere, UNDELETED } from '../amend';
+import { amend, stillThere, UNDELETED } from '../amend';
 import type { Reversal } from '../book';
 import { recordById, recordsById } from '../record-tables';
 import { customers, orderSummaries, payments } from '../schema';
@@ -33,6 +33,16 @@ export async function savePayment(
   await tx.save('payment', [
     { ...payment, deleted: false, createdAt: before?.createdAt ?? tx.now },
   ]);
+}
+
+/** Money in the owner's hand is recorded even if another phone has just deleted its order. */
+export async function takePayment(
+  tx: Tx,
+  payment: Parameters<typeof savePayment>[1],
+): Promise<void> {
+  await amend(tx, 'order', payment.orderId, UNDELETED);
+  await tx.refreshOrders();
+  await savePayment(tx, payment);
 }
 
 /** Each must be on a different order. */

@@ -61,7 +61,6 @@ export async function putVersionBack(tx: Tx, { type, record }: TypedRecord): Pro
       return amend(tx, type, id, {
         status: record.status,
         statusChangedAt: tx.now,
-        cancelledAt: record.cancelledAt,
       });
     case 'orderLine':
       return putLineBack(tx, record);

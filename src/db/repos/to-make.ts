@@ -12,7 +12,8 @@ import { BY_DATE, type OrderSummary } from './order-lists';
 // A saved item's lines follow it through a rename. A typed line joins the item of its name.
 const itemOfLine = sql`coalesce(${lines.itemId},
   (select min(id) from items where name_key = ${lines.itemKey} and not deleted))`;
-const item = sql<string>`coalesce(${items.nameKey}, ${lines.itemKey}) || char(10) || coalesce(${items.unit}, '')`;
+const unit = sql<string | null>`coalesce(${lines.unit}, ${items.unit})`;
+const item = sql<string>`coalesce(${items.nameKey}, ${lines.itemKey}) || char(10) || coalesce(${unit}, '')`;
 const name = sql<string>`coalesce(${items.name}, ${lines.name})`;
 
 function selectLines<F extends SelectedFields>(db: Db, fields: F, where: SQL | undefined) {
@@ -30,7 +31,7 @@ export async function readWorkloads(db: Db, range: DayRange): Promise<Workload[]
     day: summaries.dueDate,
     item,
     name: sql<string>`min(${name})`,
-    unit: items.unit,
+    unit,
     qty: sumOf(lines.qty),
     orders: orderCount,
     ordersWithNotes: sql<number>`${orderCount} filter (where ${orders.notes} is not null)`,
@@ -59,7 +60,7 @@ export function linesToMakePage(
     id: lines.id,
     orderId: lines.orderId,
     name,
-    unit: items.unit,
+    unit,
     qty: lines.qty,
     number,
     twin,

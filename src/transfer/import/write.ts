@@ -1,4 +1,5 @@
 import type { Day, Unstamped } from '@/contract/records';
+import { UNCANCELLED, UNDELETED } from '@/db/amend';
 import { takeOrderNumber } from '@/db/repos/counters';
 import { BATCH_SIZE } from '@/db/sql';
 import type { Tx } from '@/db/transaction';
@@ -47,6 +48,7 @@ async function saveOrders(
   for (const [index, order] of orders.entries()) {
     const { id, discount, deliveryFee, dueDate, notes, status, cancelledOn } = order;
     const createdAt = instantOf(order.day);
+    const paid = order.payments.reduce((sum, { amount }) => sum + amount, 0);
     headings.push({
       id,
       number: firstNumber + index,
@@ -56,13 +58,22 @@ async function saveOrders(
       dueDate,
       notes,
       createdAt,
-      knownPayments: [],
+      ...UNDELETED,
+      ...(cancelledOn
+        ? { cancelledAt: instantOf(cancelledOn), keptOnCancelling: Math.max(0, paid) }
+        : UNCANCELLED),
     });
-    const cancelledAt = cancelledOn ? instantOf(cancelledOn) : null;
-    statuses.push({ id, status, statusChangedAt: createdAt, cancelledAt });
+    statuses.push({ id, status, statusChangedAt: createdAt });
     order.lines.forEach(({ item, ...line }, position) => {
       const itemId = (item && items.idByKey.get(item.key)) ?? null;
-      lines.push({ ...line, id: importedLineId(id, position), orderId: id, itemId, position });
+      lines.push({
+        ...line,
+        id: importedLineId(id, position),
+        orderId: id,
+        itemId,
+        unit: item?.unit ?? null,
+        position,
+      });
     });
     order.payments.forEach((payment, at) =>
       payments.push({

@@ -64,7 +64,7 @@ function totalsAreRight(phone) {
       Number((BigInt(line.qty) * BigInt(line.unit_price) + 500n) / 1000n),
     );
     const total = Math.max(0, sum(amounts) - order.discount + order.delivery_fee);
-    const cancelled = currentVersion(phone, 'orderStatus', order.id).cancelled_at !== null;
+    const cancelled = order.cancelled_at !== null;
     const paid = sum(live('payments', order.id).map(({ amount }) => amount));
     assert.deepEqual(
       [summary.total, summary.paid, summary.balance],

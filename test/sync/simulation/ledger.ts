@@ -5,7 +5,8 @@ import { TABLES } from './phone';
 
 const NOT_CHOSEN_BY_OWNERS = [
   ...['id', 'updated_at', 'device_id', 'seen', 'created_at', 'status_changed_at', 'number'],
-  ...['known_payments', 'item_id', 'order_id', 'position', 'counted', 'sold_at'],
+  ...['known_payments', 'known_edits', 'kept_on_cancelling'],
+  ...['item_id', 'order_id', 'position', 'counted', 'sold_at'],
 ];
 
 export const versionName = (type, id, deviceId, updatedAt) =>

@@ -85,6 +85,7 @@ export async function simulate(seed, { server: realServer, tamper = () => undefi
 
   async function signInIfNeeded(phone) {
     const [{ user_id, last_error }] = phone.select('select * from sync_state');
+    if (last_error === 'otherShop') return on(phone, phone.cloud.copyRecordsIn);
     assert.ok(PASSING_TROUBLES.includes(last_error), `A sync failed with ${last_error}`);
     if (user_id && last_error !== 'unauthorized') return;
     phone.fuse = Infinity;
@@ -155,8 +156,8 @@ export async function simulate(seed, { server: realServer, tamper = () => undefi
 
   phones.forEach((phone) => (phone.fuse = Infinity));
   await network.becomeReliable();
-  // One round finds who must sign in again, one sends everything, and one hands it round.
-  for (const phone of [...phones, ...phones, ...phones, await addPhone()]) {
+  // Two rounds find who must sign in or agree to join, one sends everything, and one hands it round.
+  for (const phone of [...Array(4).fill(phones).flat(), await addPhone()]) {
     await signInIfNeeded(phone);
     await phone.cloud.syncNow();
   }
