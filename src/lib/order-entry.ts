@@ -26,8 +26,7 @@ export interface LineEntry extends PricedLine {
 
 export type Buyer =
   /** A stored customer, with only those details that were changed in the editor. */
-  | ({ id: string } & Partial<Pick<Contact, 'phone' | 'address'>>)
-  | (Omit<Contact, 'id'> & { saved: boolean });
+  ({ id: string } & Partial<Contact>) | (Omit<Contact, 'id'> & { saved: boolean });
 
 /** A draft that has been read: what the order repo stores. */
 export interface OrderEntry extends Adjustments {
@@ -112,6 +111,7 @@ export function readDraft(draft: OrderDraft, currency: Currency): DraftReading {
   const buyer: Buyer = picked
     ? {
         id: picked.id,
+        ...(name !== picked.name && { name }),
         ...(phone !== picked.phone && { phone }),
         ...(address !== picked.address && { address }),
       }

@@ -34,7 +34,7 @@ export function AccountActions({ state }: { state: SyncStanding }): ReactNode {
     });
     if (!sure) return;
     await cloud.deleteAccount();
-    // Pro is for good, but the account's Cloud plan went with the account.
+    // This phone keeps Pro, but there is nothing left for a Cloud plan to sync with.
     notePlan('account', { ...useKnownPlans.getState().account, cloudExpiresAt: null });
     showNotice({ message: t('account.deleted') });
   });

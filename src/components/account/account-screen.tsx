@@ -14,7 +14,7 @@ import { useLive } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
 
 import { AccountActions } from './account-actions';
-import { OtherAccountCard } from './other-account-card';
+import { OBSTACLES, OtherAccountCard } from './other-account-card';
 import { SignInButtons } from './sign-in-buttons';
 import { SyncCard } from './sync-card';
 
@@ -57,10 +57,11 @@ function SignedIn({ state }: { state: SyncStanding }): ReactNode {
   const { t } = useTranslation();
   const planText = useCloudPlanText();
   const { email, lastError, setAsideCount } = state;
+  const obstacle = OBSTACLES.find((code) => code === lastError);
   return (
     <>
-      {lastError === 'otherAccount' || lastError === 'accountCurrency' ? (
-        <OtherAccountCard email={email ?? ''} obstacle={lastError} />
+      {obstacle ? (
+        <OtherAccountCard email={email ?? ''} obstacle={obstacle} />
       ) : (
         <SyncCard state={state} />
       )}

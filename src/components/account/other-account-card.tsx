@@ -12,9 +12,12 @@ import { useErrand } from '@/hooks/use-errand';
 import { useCloud } from '@/hooks/use-services';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
 
+/** What stops a sync until the owner has chosen. */
+export const OBSTACLES = ['otherAccount', 'otherShop', 'accountCurrency'] as const;
+
 interface Props {
   email: string;
-  obstacle: 'otherAccount' | 'accountCurrency';
+  obstacle: (typeof OBSTACLES)[number];
 }
 
 /** Asks what becomes of records that cannot simply join the account that is signed in. */
@@ -40,7 +43,7 @@ export function OtherAccountCard({ email, obstacle }: Props): ReactNode {
     <Card>
       <TileHeading glyph="swap-horizontal" tone="amber" title={t('sync.whose')} caption={email} />
       <Text>{t(`problems.${obstacle}`)}</Text>
-      {obstacle === 'otherAccount' && <Button {...copy} label={t('sync.copy')} glyph="copy" />}
+      {obstacle !== 'accountCurrency' && <Button {...copy} label={t('sync.copy')} glyph="copy" />}
       <Divider />
       <Text ink="neutral">{t('sync.removeHint')}</Text>
       <Button

@@ -14,13 +14,14 @@ export function SyncStoppedBanner(): ReactNode {
   const { joined, lastError, hasWaiting, setAsideCount: count } = state;
   // An account that was made only to hold Pro was never meant to sync.
   const neverSubscribed = lastError === 'plan_inactive' && !joined;
-  const stopped = lastError === 'otherAccount' || (!!lastError && hasWaiting && !neverSubscribed);
+  const stopped = lastError !== null && !neverSubscribed;
+  const stoppedText = t(hasWaiting ? 'sync.stoppedWithChanges' : 'sync.stopped');
   if (!stopped && count === 0) return null;
   return (
     <Banner
       glyph="cloud-offline"
       tone="amber"
-      message={stopped ? t('sync.stoppedWithChanges') : t('sync.setAsideCount', { count })}
+      message={stopped ? stoppedText : t('sync.setAsideCount', { count })}
       action={{ label: t('sync.see'), onPress: () => router.navigate('/account') }}
     />
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PeriodPicker } from '@/components/periods/period-picker';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { BehindProgress } from '@/components/ui/progress-screen';
@@ -32,7 +33,7 @@ export function ExportScreen(): ReactNode {
   const { format, today } = useShop();
   const [period, setPeriod] = useState<Period>({ name: 'month' });
   const range = daysOf(period, today);
-  const { progress, share } = useExport(range);
+  const { progress, share, confirmSaved } = useExport(range);
   const orders = useLive(queries.orderTally, { range }).data;
   const takings = useLive(queries.takingsTally, range).data;
 
@@ -94,6 +95,14 @@ export function ExportScreen(): ReactNode {
           </Section>
         </ScrollBody>
         <Footer>
+          {confirmSaved && (
+            <Banner
+              tone="amber"
+              glyph="help-circle"
+              message={t('exporting.didItLeave')}
+              action={{ label: t('exporting.itIsSaved'), onPress: confirmSaved }}
+            />
+          )}
           <Button label={t('exporting.zip')} glyph="share-outline" onPress={() => share('zip')} />
         </Footer>
       </Screen>

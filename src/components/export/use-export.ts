@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { markMilestone } from '@/db/repos/milestones';
@@ -11,6 +12,8 @@ import { writeExport, type ExportChoice } from '@/transfer/export';
 interface Exporting {
   progress: JobProgress | null;
   share(choice: ExportChoice): void;
+  /** After a backup was shared. The system does not report cancelling, so only the owner knows. */
+  confirmSaved?(): void;
 }
 
 export function useExport(range: DayRange): Exporting {
@@ -18,6 +21,7 @@ export function useExport(range: DayRange): Exporting {
   const { book, device } = useServices();
   const { currency } = useShop().format;
   const { progress, run } = useLongJob();
+  const [offeredAt, setOfferedAt] = useState<number | null>(null);
 
   async function writeAndShare(choice: ExportChoice, now: number): Promise<void> {
     const file = await run(t('exporting.working'), (onProgress) =>
@@ -27,9 +31,13 @@ export function useExport(range: DayRange): Exporting {
     );
     if (!file) return;
     await file.share();
-    if (choice !== 'zip' && choice !== 'backup') return;
+    if (choice === 'zip' || choice === 'backup') setOfferedAt(now);
+  }
+
+  function noteSaved(madeAt: number): void {
+    setOfferedAt(null);
     // The file has left already; at worst the prompt to back up comes early.
-    await book.write((tx) => markMilestone(tx, 'backedUp', now)).catch(console.warn);
+    book.write((tx) => markMilestone(tx, 'backedUp', madeAt)).catch(console.warn);
   }
 
   function report(error: unknown): void {
@@ -37,5 +45,9 @@ export function useExport(range: DayRange): Exporting {
     showNotice({ message: t('exporting.failed'), isProblem: true });
   }
 
-  return { progress, share: (choice) => void writeAndShare(choice, Date.now()).catch(report) };
+  return {
+    progress,
+    share: (choice) => void writeAndShare(choice, Date.now()).catch(report),
+    confirmSaved: offeredAt === null ? undefined : () => noteSaved(offeredAt),
+  };
 }

@@ -27,6 +27,7 @@ export function notingOutings(device: Device): Device {
   return {
     ...device,
     pickFile: () => outing(device.pickFile),
+    pickFromPhoneBook: () => outing(device.pickFromPhoneBook),
     shareText(text) {
       textSharedAt = Date.now();
       return outing(() => device.shareText(text));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,10 +25,13 @@ export function CustomerCard(): ReactNode {
   const samePhone = useLive(queries.customersWithPhone, phone).data;
   const recognised = useLive(queries.recognisedCustomer, { name, phone, address }).data;
 
-  function pick(customer: Contact): void {
-    const part = customerPart(customer);
+  const [unpicked, setUnpicked] = useState<Contact | null>(null);
+
+  /** What was typed stays wherever the saved customer has nothing. */
+  function pick(customer: Contact, shownName = customer.name): void {
+    const part = { ...customerPart(customer), name: shownName };
     for (const field of ['picked', 'name', ...DETAILS] as const) {
-      setValue(field, part[field], { shouldDirty: true });
+      if (part[field]) setValue(field, part[field], { shouldDirty: true });
     }
   }
 
@@ -36,13 +39,16 @@ export function CustomerCard(): ReactNode {
   function unpick(): void {
     if (!picked) return;
     setValue('picked', null);
+    setUnpicked(picked);
     for (const field of DETAILS) {
       if (getValues(field) === picked[field]) setValue(field, '');
     }
   }
 
   const known = picked ?? recognised;
-  const edited = picked && (phone !== (picked.phone ?? '') || address !== (picked.address ?? ''));
+  const edited =
+    picked &&
+    (name !== picked.name || phone !== (picked.phone ?? '') || address !== (picked.address ?? ''));
   const phoneOffers = known ? [] : (samePhone ?? []);
   return (
     <Card>
@@ -55,6 +61,14 @@ export function CustomerCard(): ReactNode {
         beside={<PhoneBookButton onFill={unpick} />}
       />
       {!picked && <Offers customers={suggested ?? []} onPick={pick} />}
+      {unpicked && !known && name.trim() !== '' && (
+        <Banner
+          tone="blue"
+          glyph="create"
+          message={t('editor.stillThem', { name: unpicked.name })}
+          action={{ label: t('editor.correctName'), onPress: () => pick(unpicked, name) }}
+        />
+      )}
       <PhoneField hint={phoneOffers.length ? t('editor.knownPhone') : undefined} />
       <Offers customers={phoneOffers} onPick={pick} />
       <AddressField />

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +10,12 @@ import { Affix, AmountField, FormCheckbox, FormField } from '@/components/ui/for
 import { layout } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { SPACE } from '@/constants/theme';
-import type { Item } from '@/contract/records';
 import { useShop } from '@/hooks/use-shop';
 import { BLANK_LINE, type OrderDraft } from '@/lib/order-draft';
 import { draftLineAmount } from '@/lib/order-entry';
-import { amountText } from '@/lib/typed-number';
 
 import { ItemOffers } from './item-offers';
+import { useLineItem } from './use-line-item';
 
 interface Props {
   index: number;
@@ -29,45 +28,12 @@ interface Props {
 export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
-  const { control, getValues, setValue, setFocus } = useFormContext<OrderDraft>();
+  const { control, setFocus } = useFormContext<OrderDraft>();
   const at = `lines.${index}` as const;
   // For a moment after a line is removed, its card outlives its value.
   const line = useWatch({ control, name: at }) ?? BLANK_LINE;
   const amount = draftLineAmount(line, format.currency);
-  const prefilledPrice = useRef<string | null>(null);
-  const typingPrice = useRef(false);
-
-  function link(item: Item | null): void {
-    setValue(`${at}.itemId`, item?.id ?? null);
-    setValue(`${at}.unit`, item?.unit ?? null);
-    setValue(`${at}.lastPrice`, null);
-  }
-
-  function prefillPrice(item: Item | null): void {
-    prefilledPrice.current = item && amountText(item.defaultPrice, format.currency);
-    setValue(`${at}.unitPrice`, prefilledPrice.current ?? '', { shouldDirty: true });
-  }
-
-  function pick(item: Item): void {
-    setValue(`${at}.name`, item.name, { shouldDirty: true });
-    link(item);
-    prefillPrice(item);
-    onOffer(null);
-  }
-
-  function recognise(item: Item): void {
-    if (getValues(`${at}.itemId`)) return;
-    link(item);
-    if (!getValues(`${at}.unitPrice`) && !typingPrice.current) prefillPrice(item);
-  }
-
-  // "Cake" on the way to "Cake box" must not leave the cake's price behind.
-  function rename(): void {
-    onOffer(index);
-    if (!getValues(`${at}.itemId`)) return;
-    link(null);
-    if (getValues(`${at}.unitPrice`) === prefilledPrice.current) prefillPrice(null);
-  }
+  const item = useLineItem(at);
 
   return (
     <Card>
@@ -77,7 +43,10 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
         placeholder={t('editor.itemHint')}
         returnKeyType="next"
         onFocus={() => onOffer(index)}
-        onChangeText={rename}
+        onChangeText={() => {
+          onOffer(index);
+          item.forget();
+        }}
         onSubmitEditing={() => setFocus(`${at}.qty`)}
         beside={
           onRemove && (
@@ -90,7 +59,16 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
           )
         }
       />
-      {offering && <ItemOffers typed={line.name} onPick={pick} onRecognise={recognise} />}
+      {offering && (
+        <ItemOffers
+          typed={line.name}
+          onPick={(picked) => {
+            item.pick(picked);
+            onOffer(null);
+          }}
+          onRecognise={item.recognise}
+        />
+      )}
       <View style={styles.figures}>
         <FormField
           name={`${at}.qty`}
@@ -105,8 +83,7 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
         <AmountField
           name={`${at}.unitPrice`}
           label={t('editor.unitPrice')}
-          onFocus={() => (typingPrice.current = true)}
-          onBlur={() => (typingPrice.current = false)}
+          {...item.priceField}
           style={styles.price}
         />
       </View>

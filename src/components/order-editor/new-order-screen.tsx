@@ -7,6 +7,7 @@ import { Paywall } from '@/components/trial/paywall';
 import { Banner } from '@/components/ui/banner';
 import { Loaded } from '@/components/ui/loaded';
 import { useDiscardQuestion } from '@/components/ui/question';
+import { Refusal } from '@/contract/problems';
 import { recordById } from '@/db/record-tables';
 import { readCustomer } from '@/db/repos/customers';
 import { readToRepeat } from '@/db/repos/order-detail';
@@ -105,7 +106,13 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
   }
 
   async function save(entry: OrderEntry): Promise<void> {
-    await book.write((tx) => placeOrder(tx, id, entry, currentEntitlement()));
+    await book
+      .write((tx) => placeOrder(tx, id, entry, currentEntitlement()))
+      .catch((error: unknown) => {
+        // Another phone took the last free order meanwhile. The draft waits under the way to buy.
+        if (error instanceof Refusal && error.code === 'trialEnded') router.navigate('/purchases');
+        throw error;
+      });
     keepUnfinished(null);
     await client.prefetchQuery(optionsFor(book, queries.order, id));
   }

@@ -2,12 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LabelButton } from '@/components/labels/label-button';
 import { ConfirmationRow } from '@/components/collecting/confirmation-row';
+import { LabelButton } from '@/components/labels/label-button';
 import { PaymentRow } from '@/components/payments/payment-row';
-import { PaymentSheet } from '@/components/payments/payment-sheet';
+import { PaymentSheet, type PaymentTask } from '@/components/payments/payment-sheet';
 import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts/receipt-buttons';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
@@ -15,7 +14,6 @@ import { LinkRow } from '@/components/ui/row';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import type { Payment } from '@/contract/records';
 import type { Order } from '@/db/repos/order-detail';
 import { queries } from '@/hooks/queries';
 import { useLive } from '@/hooks/use-live';
@@ -25,6 +23,7 @@ import { orderLabel } from '@/lib/order-number';
 import { refundableOn } from '@/lib/payment-rules';
 import { isOpen } from '@/lib/status';
 
+import { MergeNotices } from './merge-notices';
 import { OrderActions } from './order-actions';
 import { OrderFigure } from './order-figure';
 import { OrderLinesCard } from './order-lines-card';
@@ -32,24 +31,41 @@ import { StatusStepper } from './status-stepper';
 
 export function OrderScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const answer = useLive(queries.order, id);
+  // Kept out here, so that a pull which deletes the order does not take a half-typed payment too.
+  const [sheet, setSheet] = useState<PaymentTask | null>(null);
   return (
-    <Loaded answer={useLive(queries.order, id)}>{(order) => <OrderPage order={order} />}</Loaded>
+    <>
+      <Loaded answer={answer}>{(order) => <OrderPage order={order} onPayment={setSheet} />}</Loaded>
+      {sheet && (
+        <PaymentSheet
+          {...sheet}
+          order={answer.data ?? sheet.order}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
   );
 }
 
-function OrderPage({ order }: { order: Order }): ReactNode {
+function OrderPage({
+  order,
+  onPayment,
+}: {
+  order: Order;
+  onPayment(task: PaymentTask): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
-  const [sheet, setSheet] = useState<{ payment?: Payment; refunding?: boolean } | null>(null);
-  const { customer, status, balance, flaw, notes, payments } = order;
+  const { customer, status, balance, notes, payments } = order;
   const addPayment = {
     label: t('payments.add'),
     glyph: 'add',
-    onPress: () => setSheet({}),
+    onPress: () => onPayment({ order }),
   } as const;
   const addRefund = {
     label: t('cancelling.addRefund'),
-    onPress: () => setSheet({ refunding: true }),
+    onPress: () => onPayment({ order, refunding: true }),
   };
   const settled = balance === 0 && status !== 'Cancelled';
   const sideAction = refundableOn(order) > 0 ? addRefund : settled && addPayment;
@@ -66,14 +82,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         }}
       />
       <ScrollBody>
-        {flaw && <Banner tone="amber" message={t(`orders.${flaw}Body`)} />}
-        {order.twin > 0 && (
-          <Banner
-            tone="blue"
-            glyph="information-circle"
-            message={t('orders.twinBody', { number: order.number, label: orderLabel(order) })}
-          />
-        )}
+        <MergeNotices order={order} />
         <OrderFigure order={order} />
         {customer && (
           <RowCard>
@@ -110,7 +119,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
                   payment={payment}
                   title={t(`payments.${payment.method}`)}
                   detail={payment.note}
-                  onPress={() => setSheet({ payment })}
+                  onPress={() => onPayment({ order, payment })}
                 />
               ))}
             </RowCard>
@@ -121,7 +130,6 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         <OrderActions order={order} />
       </ScrollBody>
       <ShareReceiptFooter orderId={order.id} mainAction={balance > 0 ? addPayment : undefined} />
-      {sheet && <PaymentSheet order={order} {...sheet} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

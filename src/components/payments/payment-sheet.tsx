@@ -14,11 +14,11 @@ import { Sheet } from '@/components/ui/sheet';
 import type { Payment } from '@/contract/records';
 import { rebaseEdit } from '@/db/rebase';
 import type { OrderSummary } from '@/db/repos/order-lists';
-import { removePayment, savePayment } from '@/db/repos/payments';
+import { removePayment, takePayment } from '@/db/repos/payments';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import { useSubmit } from '@/hooks/use-submit';
-import { useUndoable } from '@/hooks/use-undoable';
+import { useProblemNotice, useUndoable } from '@/hooks/use-undoable';
 import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
 import { refundableOn, refundMethodFor } from '@/lib/payment-rules';
@@ -42,20 +42,22 @@ const REFUND_WORDS = {
   deleted: 'cancelling.refundDeleted',
 } as const;
 
-interface Props {
+export interface PaymentTask {
   order: OrderSummary & { payments?: Payment[] };
   /** The payment to correct. Without it the sheet adds one, for the whole balance. */
   payment?: Payment;
   /** Adds a refund instead, of all that may go back. */
   refunding?: boolean;
-  onClose(): void;
 }
+
+type Props = PaymentTask & { onClose(): void };
 
 export function PaymentSheet({ order, payment, refunding, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { book, device } = useServices();
   const { format, today } = useShop();
   const undoable = useUndoable();
+  const report = useProblemNotice();
   const { mayDiscard, dialog } = useDiscardQuestion();
   const [id] = useState(() => payment?.id ?? device.newId());
 
@@ -76,15 +78,17 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
 
   const saving = useCarefulSave<PaymentEntry>(
     (db, typed) => rebaseEdit(db, 'payment', payment, typed),
-    (tx, entry) => savePayment(tx, { ...entry, id, orderId: order.id }),
+    (tx, entry) => takePayment(tx, { ...entry, id, orderId: order.id }),
   );
   const { submit, problem } = useSubmit(form, async (entry) => {
-    if (
-      (await saving.save({ ...entry, amount: isRefund ? -entry.amount : entry.amount })) === false
-    )
-      return;
+    const signed = { ...entry, amount: isRefund ? -entry.amount : entry.amount };
+    if ((await saving.save(signed)) === false) return;
     device.haptics.success();
-    showNotice({ message: t(words.saved, { amount: format.money(entry.amount) }) });
+    const takeBack = (): void => void book.write((tx) => removePayment(tx, id)).catch(report);
+    showNotice({
+      message: t(words.saved, { amount: format.money(entry.amount) }),
+      undo: payment ? undefined : takeBack,
+    });
     onClose();
   });
 

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SyncHold } from '@/components/account/sync-hold';
 import { AppLock } from '@/components/lock/app-lock';
 import { NoticeBar } from '@/components/ui/notice-bar';
+import { TapShield } from '@/components/ui/tap-shield';
 import { queries } from '@/hooks/queries';
 import { optionsFor } from '@/hooks/query-client';
 import { useCurrentDay } from '@/hooks/use-current-day';
@@ -63,6 +64,7 @@ function OpenShop(): ReactNode {
         </Stack>
       </SyncHold>
       <NoticeBar />
+      <TapShield />
     </ShopContext>
   );
 }

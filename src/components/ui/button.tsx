@@ -77,6 +77,7 @@ export function SquareButton({ label, glyph, tone, onPress }: SquareProps): Reac
     <Tappable
       aria-label={label}
       onPress={onPress}
+      repeats={glyph.startsWith('chevron')}
       style={[styles.square, tone && { backgroundColor: tint[tone] }]}
     >
       <Icon glyph={glyph} ink={tone ?? 'neutral'} size={22} />

@@ -56,10 +56,12 @@ export function FormScreen<Typed extends FieldValues, Entry>(
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const navigation = useNavigation();
   const finished = useRef(false);
 
   function finishUnless(staying: boolean): void {
-    if (staying || finished.current) return;
+    // A slow save can end after the owner has gone on to another screen.
+    if (staying || finished.current || !navigation.isFocused()) return;
     finished.current = true;
     onDone();
   }

@@ -14,6 +14,7 @@ import { useScheme } from '@/hooks/use-scheme';
 import { useLockState } from '@/stores/lock';
 
 import { layout } from './layout';
+import { TapShield } from './tap-shield';
 
 interface Props {
   title: string;
@@ -46,6 +47,7 @@ export function Overlay({ title, onDismiss, style, children }: Props): ReactNode
           {children}
         </KeyboardAvoidingView>
       </LockVeil>
+      <TapShield />
     </Modal>
   );
 }

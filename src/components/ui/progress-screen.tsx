@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +12,17 @@ import { layout } from './layout';
 import { Screen } from './screen';
 import { Text } from './text';
 
+/** A phone that locks itself suspends the work. Where this is refused, the work goes on at waking. */
+function keepScreenOn(): () => void {
+  const kept = activateKeepAwakeAsync().catch(() => undefined);
+  return () => void kept.then(() => deactivateKeepAwake()).catch(() => undefined);
+}
+
 /** A page for work that holds the whole book, during which nothing else can be done. */
 export function ProgressScreen({ title, share }: JobProgress): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useEffect(() => keepScreenOn(), []);
   const percent = Math.round(share * 100);
   return (
     <Screen>

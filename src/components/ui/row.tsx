@@ -6,6 +6,7 @@ import { themed } from '@/hooks/use-scheme';
 
 import { Icon, IconTile, type Glyph } from './icon';
 import { layout } from './layout';
+import { shieldSpotOf } from './tap-shield';
 import { Text } from './text';
 
 interface Props extends AccessibilityProps {
@@ -63,7 +64,10 @@ export function Row({
     <Pressable
       role="button"
       {...access}
-      onPress={onPress}
+      onPress={(press) => {
+        shieldSpotOf(press);
+        onPress();
+      }}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}

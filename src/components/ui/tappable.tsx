@@ -5,12 +5,16 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { MOTION } from '@/constants/theme';
 import { useWiring } from '@/hooks/use-services';
 
+import { shieldSpotOf } from './tap-shield';
+
 const MovingPressable = Animated.createAnimatedComponent(Pressable);
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   /** Whether being disabled dims it. */
   faded?: boolean;
+  /** It is meant to be tapped several times running. */
+  repeats?: boolean;
   onPress(): void;
 }
 
@@ -19,6 +23,7 @@ export function Tappable({
   style,
   onPress,
   disabled,
+  repeats,
   faded = !!disabled,
   role = 'button',
   ...rest
@@ -33,7 +38,8 @@ export function Tappable({
       disabled={disabled}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
-      onPress={() => {
+      onPress={(press) => {
+        if (role === 'button' && !repeats) shieldSpotOf(press);
         haptics.tap();
         onPress();
       }}

@@ -53,4 +53,5 @@ export const cancelling = {
     si: '{{amount}} ක ආපසු ගෙවීම මැකුණා',
     ta: '{{amount}} மீளளிப்பு நீக்கப்பட்டது',
   },
+  keepIt: { en: 'Keep it', si: 'තබා ගන්න', ta: 'வைத்துக்கொள்' },
 };

@@ -85,4 +85,10 @@ export const editor = {
     si: 'ඒ වෙනුවට ඇණවුම #{{number}} හි ගනුදෙනුකරු සහ අයිතම යෙදේ.',
     ta: 'அதற்குப் பதிலாக ஆர்டர் #{{number}} இன் வாடிக்கையாளரும் பொருட்களும் வரும்.',
   },
+  stillThem: {
+    en: 'Still {{name}}, with the name put right?',
+    si: 'මේ {{name}} ගේම නිවැරදි කළ නමද?',
+    ta: 'இது {{name}} இன் திருத்திய பெயரா?',
+  },
+  correctName: { en: 'Correct the name', si: 'නම නිවැරදි කරන්න', ta: 'பெயரைத் திருத்து' },
 };

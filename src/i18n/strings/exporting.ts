@@ -33,4 +33,10 @@ export const exporting = {
   },
   backUp: { en: 'Back up now', si: 'උපස්ථ කරන්න', ta: 'பிரதி எடு' },
   notNow: { en: 'Not now', si: 'පසුව', ta: 'பின்னர்' },
+  didItLeave: {
+    en: 'Did you send or save the backup outside Kadebook?',
+    si: 'උපස්ථය Kadebook වලින් පිටතට යැව්වාද, නැත්නම් සුරැකුවාද?',
+    ta: 'காப்புப்பிரதியை Kadebook க்கு வெளியே அனுப்பினீர்களா அல்லது சேமித்தீர்களா?',
+  },
+  itIsSaved: { en: 'Yes, it is saved', si: 'ඔව්, සුරැකුවා', ta: 'ஆம், சேமித்தேன்' },
 };

@@ -70,14 +70,20 @@ export const orders = {
     ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் செலுத்திய தொகை மொத்தத்தை விட அதிகம். ஒரே கொடுப்பனவு இரு தடவை உள்ளதா எனப் பாருங்கள்.',
   },
   twinBody: {
-    en: 'Two phones took an order #{{number}} before they had synced. Both are kept, and this later one is #{{label}}.',
-    si: 'සමමුහූර්ත වීමට පෙර දුරකථන දෙකකින් #{{number}} ඇණවුමක් ගෙන ඇත. දෙකම පවතී; පසුව ගත් මෙය #{{label}} වේ.',
-    ta: 'ஒத்திசைவுக்கு முன் இரு தொலைபேசிகளில் #{{number}} ஆர்டர் எடுக்கப்பட்டது. இரண்டும் உள்ளன; பிந்திய இது #{{label}}.',
+    en: 'Two phones took an order #{{number}} while apart. Both are kept, and this later one is #{{label}}.',
+    si: 'දුරකථන දෙකකින් වෙන වෙනම #{{number}} ඇණවුමක් ගෙන ඇත. දෙකම පවතී; පසුව ගත් මෙය #{{label}} වේ.',
+    ta: 'இரு தொலைபேசிகளில் தனித்தனியாக #{{number}} ஆர்டர் எடுக்கப்பட்டது. இரண்டும் உள்ளன; பிந்திய இது #{{label}}.',
   },
   overRefunded: { en: 'Refunded too much', si: 'වැඩිපුර ආපසු දී ඇත', ta: 'அதிகம் மீளளித்தது' },
   overRefundedBody: {
     en: 'Changes on two phones left more refunded than was paid. If a refund was recorded twice, delete one.',
     si: 'දුරකථන දෙකක වෙනස්කම් නිසා ගෙවූවාට වඩා ආපසු දී ඇත. ආපසු ගෙවීමක් දෙවරක් සටහන් වී ඇත්නම් එකක් මකන්න.',
     ta: 'இரு தொலைபேசிகளின் மாற்றங்களால் செலுத்தியதை விட அதிகம் மீளளிக்கப்பட்டுள்ளது. ஒரு மீளளிப்பு இருமுறை பதியப்பட்டிருந்தால் ஒன்றை நீக்குங்கள்.',
+  },
+  paidThoughCancelled: { en: 'Paid since', si: 'පසුව ගෙවා ඇත', ta: 'பின்னர் செலுத்தியது' },
+  paidThoughCancelledBody: {
+    en: 'This order holds more money than when it was cancelled. Refund it, reopen the order, or keep it.',
+    si: 'මෙම ඇණවුමේ, අවලංගු කරන විට තිබුණාට වඩා මුදල් ඇත. එය ආපසු දෙන්න, ඇණවුම නැවත විවෘත කරන්න, නැත්නම් තබා ගන්න.',
+    ta: 'இரத்துசெய்தபோது இருந்ததை விட இந்த ஆர்டரில் அதிக பணம் உள்ளது. அதை மீளளியுங்கள், ஆர்டரை மீளத் திறவுங்கள், அல்லது வைத்துக்கொள்ளுங்கள்.',
   },
 };

@@ -35,9 +35,9 @@ export const restore = {
     ta: 'இந்தத் தொலைபேசியில் உள்ளதைவிடப் புதிதாக இதில் எதுவும் இல்லை.',
   },
   otherName: {
-    en: "This backup has another business name. Its records will join those of {{ours}}, and that can't be undone.",
-    si: 'මෙම උපස්ථයේ ඇත්තේ වෙනත් ව්‍යාපාර නාමයකි. එහි දත්ත {{ours}} හි දත්තවලට එකතු වන අතර එය ආපසු හැරවිය නොහැක.',
-    ta: 'இதில் வேறு வணிகப் பெயர் உள்ளது. இதன் பதிவுகள் {{ours}} இன் பதிவுகளுடன் சேரும்; பின்னர் பிரிக்க முடியாது.',
+    en: "This backup has another business name. Its records will join those of {{ours}}, and that can't be undone. The shop may take the backup's name and details.",
+    si: 'මෙම උපස්ථයේ ඇත්තේ වෙනත් ව්‍යාපාර නාමයකි. එහි දත්ත {{ours}} හි දත්තවලට එකතු වන අතර එය ආපසු හැරවිය නොහැක. කඩයට උපස්ථයේ නම සහ විස්තර ලැබිය හැක.',
+    ta: 'இதில் வேறு வணிகப் பெயர் உள்ளது. இதன் பதிவுகள் {{ours}} இன் பதிவுகளுடன் சேரும்; பின்னர் பிரிக்க முடியாது. கடை இதிலுள்ள பெயரையும் விவரங்களையும் பெறலாம்.',
   },
   deletedSince: {
     en: 'Deleted since this backup',

@@ -63,6 +63,11 @@ export function pairAmounts(tokens: readonly string[], mentions: readonly Mentio
     const [before, after] = [pairings[next - 1], pairings[next]];
     const left = before && follows(amount, before) ? before : undefined;
     const right = after && leads(amount, after) ? after : undefined;
+    // In "a cake for Sunday, about 2kg", the "a" is not a kilo.
+    const [article] = before?.amounts ?? [];
+    if (!left && !right && amount.measure && article && !isNumeral(masked[article.start])) {
+      before?.amounts.splice(0, 1, { ...article, value: null });
+    }
     if (left && right && !amount.itemIs) disputed.push({ amount, left, right });
     else (amount.itemIs === 'after' ? (right ?? left) : (left ?? right))?.amounts.push(amount);
   }
