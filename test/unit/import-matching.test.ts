@@ -119,10 +119,14 @@ test('a file that has gained rows adds only those, wherever they were put', asyn
 test('an order that has changed in the file is not made twice, and the owner is told', async () => {
   const shop = await openShop();
   await importInto(shop, OWN_SHEET);
-  const { added, remarks, questions } = await previewOf(shop, OWN_SHEET.replace('2700', '2800'));
+  const { added, remarks, questions } = await previewOf(
+    shop,
+    OWN_SHEET.replace('2700,500', '2800,900'),
+  );
   expect([added, questions]).toEqual([NOTHING, []]);
   expect(remarks).toMatchObject([
     { line: 4, cause: 'changedSinceImport', theirs: 4200_00, ours: 4050_00 },
+    { line: 4, cause: 'paidSinceImport', theirs: 900_00, ours: 500_00 },
   ]);
 });
 

@@ -22,13 +22,13 @@ export function heldItems(db: Db): Promise<HeldItem[]> {
   return db.select({ id, name, defaultPrice, deleted }).from(items);
 }
 
-/** `quoted` is null for a deleted order. */
+/** The amounts are null for a deleted order. */
 export function heldOrders(
   db: Db,
   ids: readonly string[],
-): Promise<{ id: string; quoted: number | null }[]> {
+): Promise<{ id: string; quoted: number | null; paid: number | null }[]> {
   return db
-    .select({ id: orders.id, quoted: orderSummaries.quoted })
+    .select({ id: orders.id, quoted: orderSummaries.quoted, paid: orderSummaries.paid })
     .from(orders)
     .leftJoin(orderSummaries, eq(orderSummaries.id, orders.id))
     .where(isOneOf(orders.id, ids));

@@ -81,6 +81,11 @@ export const importFindings = {
     si: 'මෙම ඇණවුම දැනටමත් {{ours}} ලෙස ඇති අතර වෙනස් නොවේ. ගොනුවේ {{theirs}}.',
     ta: 'இந்த ஆர்டர் ஏற்கனவே {{ours}} ஆக உள்ளது; மாறாது. கோப்பில் {{theirs}}.',
   },
+  paidSinceImport: {
+    en: 'This order is already here with {{ours}} paid. The file says {{theirs}}, so add the rest on the order.',
+    si: 'මෙම ඇණවුම දැනටමත් {{ours}} ගෙවූ ලෙස ඇත. ගොනුවේ {{theirs}} නිසා ඉතිරිය ඇණවුමට එක් කරන්න.',
+    ta: 'இந்த ஆர்டர் ஏற்கனவே {{ours}} செலுத்தியதாக உள்ளது. கோப்பில் {{theirs}}; மீதியை ஆர்டரில் சேருங்கள்.',
+  },
   priceKept: {
     en: 'Your price of {{ours}} stays. The file says {{theirs}}.',
     si: 'ඔබේ {{ours}} මිල වෙනස් නොවේ. ගොනුවේ {{theirs}}.',

@@ -6,7 +6,7 @@ import type { TableKind } from './headings';
 import { matchContents } from './matching/matches';
 import { readContents, type FileContents } from './reading/contents';
 import type { Answers, Finding, ImportQuestion, ImportSetting } from './reading/context';
-import type { FileOrder } from './reading/orders';
+import { paidOn } from './reading/orders';
 import type { Table } from './table';
 
 /** What the owner has chosen so far. */
@@ -32,8 +32,6 @@ const READING_SHARE = 0.8;
 
 const aboutMoneyFirst = (a: Finding, b: Finding): number =>
   Number(a.theirs === undefined) - Number(b.theirs === undefined);
-
-const paidOn = ({ payments }: FileOrder): number => addUp(payments.map(({ amount }) => amount));
 
 export async function previewImport(
   db: Db,

@@ -70,15 +70,21 @@ export async function matchOrders(db: Db, orders: readonly FileOrder[]): Promise
     .concat(orders.map(ownIdOf).filter(Boolean));
   const found = await inBatches(ids, (batch) => heldOrders(db, batch));
   const held: HeldTotals = new Map(found.map(({ id, quoted }) => [id, quoted]));
+  const heldPaid = new Map(found.map(({ id, paid }) => [id, paid]));
 
   const added: FileOrder[] = [];
   const remarks: Finding[] = [];
   for (const order of lookalikes.flatMap((group) => withOwnIds(group, held))) {
     const { sheet, line, quoted: theirs } = order;
-    const ours = held.get(held.has(order.id) ? order.id : ownIdOf(order));
+    const id = held.has(order.id) ? order.id : ownIdOf(order);
+    const ours = held.get(id);
     if (ours === undefined) added.push(order);
     else if (ours !== null && ours !== theirs) {
       remarks.push({ sheet, line, cause: 'changedSinceImport', theirs, ours });
+    }
+    const paid = heldPaid.get(id) ?? Infinity;
+    if (order.statedPaid > paid) {
+      remarks.push({ sheet, line, cause: 'paidSinceImport', theirs: order.statedPaid, ours: paid });
     }
   }
   added.sort((a, b) => (a.day === b.day ? a.line - b.line : a.day < b.day ? -1 : 1));

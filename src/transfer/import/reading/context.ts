@@ -24,6 +24,7 @@ export type RemarkCode =
   | 'balanceDiffers'
   | 'paymentsDiffer'
   | 'changedSinceImport'
+  | 'paidSinceImport'
   | 'priceKept'
   | 'dateFromAbove'
   | 'undated'

@@ -9,7 +9,7 @@ import { readPayments, readSettlement } from './order-payments';
 import { readPricing, type FileLine } from './order-pricing';
 import { numberKeyOf, rowSaying, type OrderRows } from './order-rows';
 import { SETTLEMENT_WORDS, STAGE_WORDS } from './words';
-import { distinct } from '../collections';
+import { addUp, distinct } from '../collections';
 import { importedId } from '../ids';
 
 export interface FileOrder extends Adjustments, Place {
@@ -24,6 +24,8 @@ export interface FileOrder extends Adjustments, Place {
   payments: PaymentEntry[];
   /** What it comes to, cancelled or not. */
   quoted: number;
+  /** What the file itself says was paid, whatever the owner answers. */
+  statedPaid: number;
   status: Status;
   cancelledOn: Day | null;
   dueDate: Day | null;
@@ -31,6 +33,9 @@ export interface FileOrder extends Adjustments, Place {
   /** What rests on the owner's answer, because the file does not say. */
   unsaid: { delivered: boolean; settled: boolean };
 }
+
+export const paidOn = ({ payments }: Pick<FileOrder, 'payments'>): number =>
+  addUp(payments.map(({ amount }) => amount));
 
 /** Undefined if the table has no dates at all. */
 function readOrderDay(order: OrderRows): Day | undefined {
@@ -135,6 +140,7 @@ export function readOrderRows(order: OrderRows): FileOrder {
     sheet: head.sheet,
     line: head.line,
     quoted: total - reduction,
+    statedPaid: asked ? (pricing.figure('advance') ?? 0) : paidOn({ payments }),
     unsaid: { delivered: !stage && !cancelled, settled: asked },
     day,
     buyer,
