@@ -223,6 +223,7 @@ export async function playOnPaperToo(shop, actions) {
           shop.write(cancelOrder, order.id, { refund, method }).then(() => shop.order(order.id)),
         ({ payments }) => {
           order.cancelled = paidAt;
+          order.kept = paidOn(order) - refund;
           const { id } =
             payments.find((each) => !order.payments.some(({ id }) => id === each.id)) ?? {};
           if (refund) order.payments.push({ id, amount: -refund, method, paidAt });
