@@ -1,3 +1,4 @@
+import { readSyncState } from './repos/sync-state';
 import { and, eq } from 'drizzle-orm';
 
 import { rowKey, supersedes } from '@/contract/api';
@@ -113,7 +114,7 @@ async function adoptProfile(tx: Tx, incoming: Stored<'profile'>, source: Source)
 
   // Once a shop has synced, other phones may hold the loser, so the winner has to outrank it. It
   // does so by the least step, which leaves any edit made since then ahead of both.
-  const restamp = heldIsLater && tx.local.accountId !== null;
+  const restamp = heldIsLater && (await readSyncState(tx.db)).joined;
   const stamp = restamp && nextStamp({ ...held, seen: incoming.seen }, tx.deviceId, 0);
   await tx.store('profile', [{ ...incoming, ...stamp }]);
   if (restamp || source === 'backup') await tx.enqueue('profile', [PROFILE_ID]);

@@ -1,3 +1,4 @@
+import { setSyncState } from '@/db/repos/sync-state';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
@@ -150,7 +151,7 @@ describe('a profile that is made to win', () => {
       const old = await openShop();
       const fresh = await onboardLater(old);
       const other = await openShop({ profile: null });
-      await fresh.write((tx) => tx.setLocal({ accountId: 'account' }));
+      await fresh.write(setSyncState, { joined: true });
       await send(fresh, other);
       await fresh.takeQueue();
 

@@ -34,6 +34,7 @@ test.each([
   ['one and a half kg butter cake', '1.5 Butter cake'],
   ['butter cake කිලෝ දෙකක්', '2 Butter cake'],
   ['a 2kg butter cake', '2 Butter cake'],
+  ['a butter cake for the party? around 2kg', '? Butter cake'],
   ['500g butter cake ekak', '0.5 Butter cake'],
   ['a hundred and twenty cupcakes', '? Cupcake'],
   ['1kg cashews', '4 Cashews'],

@@ -34,6 +34,8 @@ export function watchEdits(phone) {
     'create temp table if not exists edits (type, id, device, at, content, old_device, old_at)',
   );
   phone.select('create temp table if not exists owner (device_id)');
+  phone.select('delete from owner');
+  phone.select('insert into owner values (?)', [phone.deviceId]);
   for (const [type, table] of Object.entries(TABLES)) {
     const edit = `'${type}', new.id, new.device_id, new.updated_at, ${contentOf(phone, table, 'new')}`;
     for (const [event, before] of [
@@ -47,28 +49,36 @@ export function watchEdits(phone) {
 }
 
 export function createLedger() {
+  const versions = new Map();
   const edits = new Map();
   const superseded = new Set();
-  const reviewed = new Set();
+
+  function collect(phone) {
+    return phone.select('delete from edits returning *').map((row) => {
+      const version = { ...row, name: versionName(row.type, row.id, row.device, row.at) };
+      versions.set(version.name, version);
+      return version;
+    });
+  }
 
   return {
+    /** All that any phone stamped: its owner's edits, and profiles that it adopted. */
+    versions,
     edits,
     /** Versions that an owner had on their phone when they changed the record. */
     superseded,
     /** Versions that an owner has dealt with under Replaced edits. */
-    reviewed,
+    reviewed: new Set(),
+    collect,
 
     /** Whatever the phone stamps between this and the returned call is its owner's doing. */
     open(phone) {
-      phone.select('insert into owner values (?)', [phone.deviceId]);
+      collect(phone);
       const paymentsInView = phone.select('select id from payments').map(({ id }) => id);
       return () => {
-        phone.select('delete from owner');
-        for (const edit of phone.select('delete from edits returning *')) {
-          const { type, id, content } = edit;
-          const name = versionName(type, id, edit.device, edit.at);
-          edits.set(name, { name, type, id, content, paymentsInView });
-          superseded.add(versionName(type, id, edit.old_device, edit.old_at));
+        for (const edit of collect(phone)) {
+          edits.set(edit.name, { ...edit, paymentsInView });
+          superseded.add(versionName(edit.type, edit.id, edit.old_device, edit.old_at));
         }
       };
     },
