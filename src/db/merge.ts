@@ -1,4 +1,3 @@
-import { readSyncState } from './repos/sync-state';
 import { and, eq } from 'drizzle-orm';
 
 import { rowKey, supersedes } from '@/contract/api';
@@ -14,6 +13,7 @@ import { heldVersions } from './repos/held-versions';
 import { paymentsOf } from './repos/order-detail';
 import { latestEditsIn } from './repos/order-parts';
 import { isAsOnboarded } from './repos/profile';
+import { readSyncState } from './repos/sync-state';
 import { orders, replacedEdits, syncQueue } from './schema';
 import { isOneOf, upsert } from './sql';
 import type { Tx } from './transaction';

@@ -29,6 +29,8 @@ void i18n.init({
   resources: Object.fromEntries(LANGUAGES.map((code) => [code, { translation: stringsIn(code) }])),
   lng: 'en',
   fallbackLng: 'en',
+  keySeparator: false,
+  nsSeparator: false,
   returnEmptyString: false,
   initAsync: false,
   // React and the documents escape text where they draw it.

@@ -11,4 +11,3 @@ interface Connection {
 export const useConnection = create<Connection>(() => ({ online: true, activity: null }));
 
 export const useOnline = (): boolean => useConnection(({ online }) => online);
-export const useSyncing = (): boolean => useConnection(({ activity }) => activity !== null);

@@ -24,6 +24,7 @@ export async function applyPull(
 
   const { hasAmounts } = await readCurrencyTies(tx.db);
   let ordersArrived = false;
+  let anyAside = setAsideCount > 0;
 
   async function profileWinsIn(rows: readonly PulledRow[]): Promise<boolean> {
     const { name, currency } = rows.find(({ type }) => type === 'profile')?.data ?? {};
@@ -41,7 +42,8 @@ export async function applyPull(
     const { taken, unreadable } = await mergeRows(tx, rows, { source: 'server', profileWins });
     if (unreadable.some(({ reason }) => reason === 'newerFormat'))
       throw new Refusal('updateToSync');
-    await clearAside(tx, rows);
+    if (anyAside) await clearAside(tx, rows);
+    anyAside ||= unreadable.length > 0;
     await putAside(
       tx,
       'unreadable',

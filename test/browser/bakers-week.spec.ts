@@ -11,10 +11,22 @@ const bytesSharedBy = async (owner, button) =>
 
 // Worked out on paper. #3 is cancelled, so the orders are worth 2,700.75 + 2,172 + 900.25.
 const ORDERS = [
-  { Customer: 'Nimal', Item: 'Butter cake', Quantity: '1.5', 'Unit price': '1800.50', Advance: '1000' },
+  {
+    Customer: 'Nimal',
+    Item: 'Butter cake',
+    Quantity: '1.5',
+    'Unit price': '1800.50',
+    Advance: '1000',
+  },
   { Customer: 'Nimal', Item: 'Cupcake', Quantity: '48', 'Unit price': '45.25' },
   { Customer: 'Nimal', Item: 'Love cake', Quantity: '1', 'Unit price': '3800', Advance: '1500' },
-  { Customer: 'Kavitha', Item: 'Butter cake', Quantity: '0.5', 'Unit price': '1800.50', Advance: '200' },
+  {
+    Customer: 'Kavitha',
+    Item: 'Butter cake',
+    Quantity: '0.5',
+    'Unit price': '1800.50',
+    Advance: '200',
+  },
 ];
 const ORDER_VALUE = 'Rs 5,773';
 // 2,700 in advances, less a refund of 1,100.40, and a lump sum of 2,500.

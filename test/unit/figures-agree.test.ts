@@ -35,7 +35,10 @@ test.each(['Asia/Colombo', 'America/Los_Angeles'])(
 
       const outstanding = sum(orders, 'balance');
       const needy = orders.filter(
-        (order) => /New|Processing/.test(order.status) || order.balance > 0 || (order.cancelled && order.paid > order.kept),
+        (order) =>
+          /New|Processing/.test(order.status) ||
+          order.balance > 0 ||
+          (order.cancelled && order.paid > order.kept),
       );
       expect(await shop.read(readStanding)).toMatchObject({
         outstanding,

@@ -1,4 +1,3 @@
-import { setSyncState } from '@/db/repos/sync-state';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
@@ -8,6 +7,7 @@ import { readCustomer, removeCustomer } from '@/db/repos/customers';
 import { ordersPage } from '@/db/repos/order-lists';
 import { moveOrder, removeOrder } from '@/db/repos/orders';
 import { readProfile, saveProfile } from '@/db/repos/profile';
+import { setSyncState } from '@/db/repos/sync-state';
 import { readLocalState } from '@/db/transaction';
 import { batchesOf } from '@/lib/batches';
 import { fromRow, toRow } from '@/lib/envelope';

@@ -37,6 +37,7 @@ export function PagedList<T extends { id: string }>({
   const together = (row: T, other?: T): boolean => !!other && groups?.of(row) === groups?.of(other);
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  if (!rows && !lead) return <PlaceholderRows />;
 
   return (
     <FlashList

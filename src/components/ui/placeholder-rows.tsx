@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,10 +9,19 @@ import { Card } from './card';
 import { layout } from './layout';
 
 const BAR_WIDTHS = ['60%', '45%', '70%', '50%'] as const;
+// Most answers come sooner, and drawing this first would only flash and hold them up.
+const SHOWN_AFTER_MS = 120;
 
 export function PlaceholderRows(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [isLate, setLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLate(true), SHOWN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isLate) return null;
+
   return (
     <Card role="progressbar" aria-label={t('common.loading')} style={styles.card}>
       {BAR_WIDTHS.map((width) => (

@@ -2,15 +2,15 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { PulledRow, PullPage } from '@/contract/api';
 
-import { stagedPages } from '../schema';
+import { stagedPages, syncState } from '../schema';
 import { sumOf, type Db } from '../sql';
 import type { Tx } from '../transaction';
-import { setSyncState } from './sync-state';
 
 /** The page and the cursor are stored together, so an interrupted pull goes on from here. */
 export async function stagePage(tx: Tx, { rows, lastPulledAt }: PullPage): Promise<void> {
   await tx.db.insert(stagedPages).values({ rowCount: rows.length, rows });
-  await setSyncState(tx, { lastPulledAt });
+  // Unannounced, because no screen shows it.
+  await tx.db.update(syncState).set({ lastPulledAt });
 }
 
 export async function stagedRowCount(db: Db): Promise<number> {
