@@ -105,6 +105,7 @@ function inventOrder(setting: Setting, number: number) {
     deliveryFee: dice.pick([0, 0, 250, 300, 450]) * CENTS,
     dueDate: dice.chance(0.85) ? dayOf(dueAt) : null,
     notes: dice.chance(0.2) ? dice.pick(ORDER_NOTES) : null,
+    deliverTo: null,
     ...UNDELETED,
     ...UNCANCELLED,
   };

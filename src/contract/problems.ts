@@ -34,6 +34,7 @@ export const PROBLEM_CODES = [
   'tooManyPayments',
   'refundExceedsPaid',
   'refundNotDue',
+  'refundTooEarly',
   'orderCancelled',
   'statusStep',
   'customerHasOrders',

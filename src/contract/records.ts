@@ -73,6 +73,8 @@ export const RECORD_SHAPES = {
     discount: amount,
     deliveryFee: amount,
     dueDate: day.nullable(),
+    /** Where this order goes, if not to the customer's own address. */
+    deliverTo: contact.address,
     notes: note,
     createdAt: instant,
     cancelledAt: instant.nullable(),

@@ -68,6 +68,7 @@ export const orders = sqliteTable('orders', {
   discount: integer('discount').notNull(),
   deliveryFee: integer('delivery_fee').notNull(),
   notes: text('notes'),
+  deliverTo: text('deliver_to'),
   cancelledAt: integer('cancelled_at'),
   keptOnCancelling: integer('kept_on_cancelling').notNull(),
   knownEdits: text('known_edits', { mode: 'json' }).$type<Stamp['seen']>().notNull(),

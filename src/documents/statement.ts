@@ -19,10 +19,11 @@ const STATEMENT_CSS = `
   .entries .amount { min-width: 18% }
   .entries .received { color: ${SCHEMES.light.ink.green} }`;
 
-function describe(movement: Movement, { t }: Wording): string {
+function describe(movement: Movement, { t, format }: Wording): string {
   const number = orderLabel(movement);
-  return movement.kind === 'order'
-    ? t(movement.cancelled ? 'statements.cancelled' : 'orders.title', { number })
+  if (movement.kind === 'order') return t('orders.title', { number });
+  return movement.kind === 'cancellation'
+    ? t('statements.cancelled', { number, kept: format.money(movement.kept) })
     : t(`statements.${movement.kind}`, { number, method: t(`payments.${movement.method}`) });
 }
 
@@ -60,7 +61,7 @@ function sums(ledger: Ledger, { t, format }: Wording): Content {
   const outcome = t(ledger.closing < 0 ? 'statements.credit' : 'statements.closing');
   return [
     sumLine(t('statements.opening'), format.money(ledger.opening)),
-    sumLine(t('shell.orders'), format.money(totalOf('order'))),
+    sumLine(t('shell.orders'), format.money(totalOf('order') + totalOf('cancellation'))),
     sumLine(t('payments.title'), format.money(totalOf('payment'))),
     refunded > 0 && sumLine(t('statements.refunds'), format.money(refunded)),
     balanceLine(outcome, ledger.closing, format),

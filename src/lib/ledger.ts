@@ -10,7 +10,11 @@ export type Movement = OrderNumber & {
   createdAt: number;
   /** What it adds to the balance, so a payment's is negative. */
   change: number;
-} & ({ kind: 'order'; cancelled: boolean } | { kind: 'payment' | 'refund'; method: PaymentMethod });
+} & (
+    | { kind: 'order' }
+    | { kind: 'cancellation'; kept: number }
+    | { kind: 'payment' | 'refund'; method: PaymentMethod }
+  );
 
 export interface Ledger {
   range: DayRange;

@@ -275,6 +275,7 @@ export async function playOnPaperToo(shop, actions) {
       total: totalOf(order),
       paid: paidOn(order),
       balance: balanceOf(order),
+      quoted: totalOf(order),
       charged: totalOf(order),
       ...(order.cancelled && { status: 'Cancelled', total: 0, balance: 0, charged: paidOn(order) }),
     })),

@@ -89,3 +89,10 @@ test('a refund recorded on two phones needs attention until one is deleted', asy
   await shop.write(removePayment, (await shop.order(id)).payments.at(-1).id);
   expect(await shop.read(attentionPage, EVERYTHING)).toEqual([]);
 });
+
+test('a refund cannot be dated before the money came in', async () => {
+  await cancel(0);
+  await expect(shop.pay(id, -100, { paidAt: '2027-01-06' })).rejects.toThrow('refundTooEarly');
+  await shop.pay(id, -100, { paidAt: '2027-01-07' });
+  expect(await revenueOn('2027-01-07')).toBe(900_00);
+});

@@ -14,8 +14,9 @@ const asLines = (entries) =>
   entries.map(({ day, number, change }) => `${day} #${number} ${change}`).sort();
 
 function expectStatement(statement, orders, { from, to }) {
-  const onPaper = orders.flatMap(({ day, number, charged, payments }) => [
-    { day, number, change: charged },
+  const onPaper = orders.flatMap(({ day, number, quoted, charged, cancelled, payments }) => [
+    { day, number, change: quoted },
+    ...(cancelled ? [{ day: cancelled, number, change: charged - quoted }] : []),
     ...payments.map(({ paidAt, amount }) => ({ day: paidAt, number, change: -amount })),
   ]);
   const netWhere = (test) =>

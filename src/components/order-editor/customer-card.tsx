@@ -46,9 +46,8 @@ export function CustomerCard(): ReactNode {
   }
 
   const known = picked ?? recognised;
-  const edited =
-    picked &&
-    (name !== picked.name || phone !== (picked.phone ?? '') || address !== (picked.address ?? ''));
+  const edited = picked && (name !== picked.name || phone !== (picked.phone ?? ''));
+  const goesElsewhere = !!known?.address && address.trim() !== '' && address !== known.address;
   const phoneOffers = known ? [] : (samePhone ?? []);
   return (
     <Card>
@@ -71,7 +70,7 @@ export function CustomerCard(): ReactNode {
       )}
       <PhoneField hint={phoneOffers.length ? t('editor.knownPhone') : undefined} />
       <Offers customers={phoneOffers} onPick={pick} />
-      <AddressField />
+      <AddressField hint={goesElsewhere ? t('editor.thisOrderOnly') : undefined} />
       {known ? (
         <Banner
           tone={edited ? 'amber' : 'green'}

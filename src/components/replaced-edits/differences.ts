@@ -44,6 +44,7 @@ const FIELD_WORDING: Record<Field, Wording> & Record<string, Wording> = {
   currency: ['profile.currency', text],
   customerId: ['editor.customer', customer],
   defaultPrice: ['items.price', money],
+  deliverTo: ['common.address', text],
   deliveryFee: ['money.deliveryFee', money],
   discount: ['money.discount', money],
   dueDate: ['editor.dueDate', day],

@@ -18,7 +18,7 @@ export const records: string[] = [
 
   `create table orders (${synced}, number integer not null, customer_id text not null,
     due_date text, created_at integer not null, discount integer not null,
-    delivery_fee integer not null, notes text, cancelled_at integer,
+    delivery_fee integer not null, notes text, deliver_to text, cancelled_at integer,
     kept_on_cancelling integer not null, known_payments text not null,
     known_edits text not null) strict`,
   'create index orders_by_number on orders (number)',

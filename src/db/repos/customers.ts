@@ -32,6 +32,11 @@ export const contactColumns = {
   address: customers.address,
 };
 
+/** For a query that has the order too. */
+export const deliveryAddress = sql<
+  string | null
+>`coalesce(orders.deliver_to, ${customers.address})`;
+
 /** By name, or by phone when the search is at least `minDigits` digits and nothing else. */
 export function customerMatches(search: string, minDigits = 3): SQL | undefined {
   const fragments = looksLikePhone(search, minDigits) ? phoneFragments(search) : [];

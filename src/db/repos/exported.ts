@@ -17,7 +17,12 @@ import {
 import { selectInBatches, type Selection } from '../selection';
 import type { Db } from '../sql';
 import { orderSubtotal } from '../summaries';
-import { accountColumns, isListedCustomer, type CustomerAccount } from './customers';
+import {
+  accountColumns,
+  deliveryAddress,
+  isListedCustomer,
+  type CustomerAccount,
+} from './customers';
 import { BY_DATE, ordersWhere } from './order-lists';
 import { revenueWhere } from './payments';
 
@@ -42,7 +47,7 @@ export function exportedOrders(db: Db, range: DayRange) {
       ...getTableColumns(summaries),
       customerName: ofOrder.customerName,
       phone: ofCustomer(customers.phone),
-      address: ofCustomer(customers.address),
+      address: deliveryAddress,
       subtotal: orderSubtotal,
       discount,
       deliveryFee,

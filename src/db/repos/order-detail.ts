@@ -5,16 +5,17 @@ import type { Contact, RepeatableOrder } from '@/lib/order-draft';
 import { searchKey } from '@/lib/search-key';
 import { subtotalOf, type Adjustments } from '@/lib/totals';
 
-import { recordsById } from '../record-tables';
+import { recordById, recordsById } from '../record-tables';
 import { customers, orderLines, orders, orderStatuses, orderSummaries, payments } from '../schema';
 import type { Db } from '../sql';
-import { contactColumns } from './customers';
+import { contactColumns, deliveryAddress } from './customers';
 import { itemsNamed } from './items';
 import { selectSummaries, type OrderSummary } from './order-lists';
 
 export type ShownLine = OrderLine & { amount: number };
 
 export interface Order extends OrderSummary, Adjustments {
+  /** With the address that this order goes to. */
   customer: Contact | null;
   lines: ShownLine[];
   payments: Payment[];
@@ -50,7 +51,7 @@ export async function readOrder(db: Db, id: string): Promise<Order | null> {
   const [row] = await db
     .select({
       summary: orderSummaries,
-      customer: contactColumns,
+      customer: { ...contactColumns, address: deliveryAddress },
       discount: orders.discount,
       deliveryFee: orders.deliveryFee,
       notes: orders.notes,
@@ -102,5 +103,7 @@ export async function readToRepeat(db: Db, id: string): Promise<RepeatableOrder 
       lastPrice: unitPrice,
     };
   });
-  return { customer: order.customer, deliveryFee: order.deliveryFee, lines };
+  // With their own address, wherever the old order went.
+  const customer = (await recordById(db, 'customer', order.customerId)) ?? null;
+  return { customer, deliveryFee: order.deliveryFee, lines };
 }

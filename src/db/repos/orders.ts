@@ -1,5 +1,5 @@
 import { Refusal } from '@/contract/problems';
-import type { OrderLine, Stage, Status, Unstamped } from '@/contract/records';
+import type { OrderLine, RecordData, Stage, Status, Unstamped } from '@/contract/records';
 import { dayOf } from '@/lib/days';
 import type { Buyer, LineEntry, OrderEntry } from '@/lib/order-entry';
 import { orderProblem } from '@/lib/order-rules';
@@ -21,17 +21,27 @@ function enforceRules(figures: Parameters<typeof orderProblem>[0]): void {
   if (problem) throw new Refusal(problem.code, problem.field);
 }
 
-async function customerIdFor(tx: Tx, buyer: Buyer): Promise<string> {
+type Recipient = Pick<RecordData<'order'>, 'customerId' | 'deliverTo'>;
+
+/** An address other than the saved one is for this order alone, so no other parcel changes course. */
+async function recipientFor(tx: Tx, buyer: Buyer, before?: Recipient): Promise<Recipient> {
   if ('id' in buyer) {
-    await amend(tx, 'customer', buyer.id, { ...buyer, deleted: false });
-    return buyer.id;
+    const { id: customerId, address: typed } = buyer;
+    const saved = stillThere(await recordById(tx.db, 'customer', customerId));
+    const address = saved.address ?? typed ?? null;
+    await amend(tx, 'customer', customerId, { ...buyer, address, deleted: false });
+    if (typed === undefined && before?.customerId === customerId) {
+      return { customerId, deliverTo: before.deliverTo };
+    }
+    const differs = typed && searchKey(typed) !== searchKey(address ?? '');
+    return { customerId, deliverTo: differs ? typed : null };
   }
   const known = await recogniseCustomer(tx.db, buyer);
-  if (known) return customerIdFor(tx, { id: known.id, address: buyer.address ?? known.address });
+  if (known) return recipientFor(tx, { id: known.id, address: buyer.address });
 
   const id = tx.newId();
   await tx.save('customer', [{ ...buyer, id, notes: null, language: null, createdAt: tx.now }]);
-  return id;
+  return { customerId: id, deliverTo: null };
 }
 
 /** Points each typed name at the item that has it, and makes the items that were asked for. */
@@ -90,10 +100,10 @@ export async function placeOrder(
   const number = await takeOrderNumber(tx, proUnlocked);
   enforceRules(entry);
 
-  const customerId = await customerIdFor(tx, entry.buyer);
+  const recipient = await recipientFor(tx, entry.buyer);
   const createdAt = tx.now;
   await tx.save('order', [
-    { ...entry, id, number, customerId, createdAt, ...UNDELETED, ...UNCANCELLED },
+    { ...entry, ...recipient, id, number, createdAt, ...UNDELETED, ...UNCANCELLED },
   ]);
   await tx.save('orderStatus', [{ id, status: 'New', statusChangedAt: createdAt }]);
   await saveLines(tx, id, entry.lines, []);
@@ -108,9 +118,16 @@ export async function reviseOrder(tx: Tx, id: string, entry: OrderEntry): Promis
   const { paid } = stillThere(await readSummary(tx.db, id));
   enforceRules({ lines, discount, deliveryFee, paid });
 
-  const customerId = await customerIdFor(tx, entry.buyer);
+  const recipient = await recipientFor(tx, entry.buyer, await recordById(tx.db, 'order', id));
   // Editing an order that a payment brought back is the owner's word that it stays.
-  await amend(tx, 'order', id, { customerId, discount, deliveryFee, dueDate, notes, ...UNDELETED });
+  await amend(tx, 'order', id, {
+    ...recipient,
+    discount,
+    deliveryFee,
+    dueDate,
+    notes,
+    ...UNDELETED,
+  });
   await saveLines(tx, id, lines, await linesOf(tx.db, id));
 }
 

@@ -4,9 +4,9 @@ import type { Day, Profile } from '@/contract/records';
 import type { Contact } from '@/lib/order-draft';
 import type { OrderNumber } from '@/lib/order-number';
 
-import { customers, orderSummaries as summaries } from '../schema';
+import { customers, orders, orderSummaries as summaries } from '../schema';
 import type { Db } from '../sql';
-import { contactColumns } from './customers';
+import { contactColumns, deliveryAddress } from './customers';
 import { dueWithin } from './due';
 import { BY_DATE, ordersWhere } from './order-lists';
 import { readProfile } from './profile';
@@ -29,8 +29,9 @@ export type ParcelChoice = { orderId: string } | { day: Day };
 export async function readDispatch(db: Db, choice: ParcelChoice): Promise<Dispatch | null> {
   const { number, twin, balance } = summaries;
   const parcels = await db
-    .select({ number, twin, balance, recipient: contactColumns })
+    .select({ number, twin, balance, recipient: { ...contactColumns, address: deliveryAddress } })
     .from(summaries)
+    .innerJoin(orders, eq(orders.id, summaries.id))
     .leftJoin(customers, eq(customers.id, summaries.customerId))
     .where(
       'day' in choice

@@ -3,6 +3,7 @@ import { and, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { LIMITS } from '@/contract/limits';
 import { Refusal } from '@/contract/problems';
 import type { Payment } from '@/contract/records';
+import { dayOf } from '@/lib/days';
 import type { PaymentEntry } from '@/lib/forms';
 import type { OrderNumber } from '@/lib/order-number';
 import { paymentProblem } from '@/lib/payment-rules';
@@ -27,7 +28,18 @@ export async function savePayment(
 
   const problem = paymentProblem(order, before, { ...payment, deleted: false });
   if (problem) throw new Refusal(problem, 'amount');
-  if (isNew && (await paymentsOf(tx.db, order.id)).length >= LIMITS.paymentsPerOrder) {
+  const recorded = await paymentsOf(tx.db, order.id);
+  const firstPaidAt = recorded.find(({ amount }) => amount > 0)?.paidAt ?? '';
+  // Today always passes, since another phone's clock can date a payment ahead.
+  if (
+    payment.amount < 0 &&
+    payment.paidAt !== before?.paidAt &&
+    payment.paidAt < firstPaidAt &&
+    payment.paidAt < dayOf(tx.now)
+  ) {
+    throw new Refusal('refundTooEarly');
+  }
+  if (isNew && recorded.length >= LIMITS.paymentsPerOrder) {
     throw new Refusal('tooManyPayments');
   }
   await tx.save('payment', [

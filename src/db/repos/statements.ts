@@ -5,7 +5,8 @@ import { dayOf, startOfDay } from '@/lib/days';
 import { ledgerOver, type Ledger, type Movement } from '@/lib/ledger';
 import type { DayRange } from '@/lib/periods';
 
-import { orderSummaries as summaries, payments } from '../schema';
+import { ordersWhere } from './order-lists';
+import { orders, orderSummaries as summaries, payments } from '../schema';
 import { selectMany } from '../selection';
 import { sumOf, type Db } from '../sql';
 import { readCustomer, type CustomerAccount } from './customers';
@@ -17,17 +18,31 @@ export interface StatementRecords extends Ledger {
 }
 
 async function ordersFrom(db: Db, customerId: string, from: Day): Promise<Movement[]> {
-  const { number, twin, createdAt, status, paid, total } = summaries;
+  const { number, twin, createdAt, quoted } = summaries;
   const rows = await selectMany(db, {
-    columns: { number, twin, createdAt, status, paid, total },
+    columns: { number, twin, createdAt, change: quoted },
     from: summaries,
     where: and(eq(summaries.customerId, customerId), gte(createdAt, startOfDay(from))),
   });
-  return rows.map((order) => {
-    const cancelled = order.status === 'Cancelled';
-    const change = cancelled ? order.paid : order.total;
-    return { ...order, kind: 'order', day: dayOf(order.createdAt), cancelled, change };
+  return rows.map((order) => ({ ...order, kind: 'order', day: dayOf(order.createdAt) }));
+}
+
+/** Each takes off all but what was kept, on its own day, so earlier periods read as they were. */
+async function cancellationsFrom(db: Db, customerId: string, from: Day): Promise<Movement[]> {
+  const { number, twin, quoted, paid } = summaries;
+  const createdAt = sql<number>`max(${orders.cancelledAt}, ${orders.createdAt})`;
+  const rows = await selectMany(db, {
+    columns: { number, twin, createdAt, quoted, kept: paid },
+    from: summaries,
+    joins: sql`cross join ${orders} on ${orders.id} = ${summaries.id}`,
+    where: and(ordersWhere({ customerId, status: 'Cancelled' }), gte(createdAt, startOfDay(from))),
   });
+  return rows.map((row) => ({
+    ...row,
+    kind: 'cancellation',
+    day: dayOf(row.createdAt),
+    change: row.kept - row.quoted,
+  }));
 }
 
 async function paymentsFrom(db: Db, customerId: string, from: Day): Promise<Movement[]> {
@@ -74,6 +89,7 @@ export async function readStatement(
     .where(eq(summaries.customerId, customerId));
   const recent = [
     ...(await ordersFrom(db, customerId, range.from)),
+    ...(await cancellationsFrom(db, customerId, range.from)),
     ...(await paymentsFrom(db, customerId, range.from)),
   ];
   return { customer, business, ...ledgerOver(range, present?.balance ?? 0, recent) };

@@ -91,4 +91,5 @@ export const editor = {
     ta: 'இது {{name}} இன் திருத்திய பெயரா?',
   },
   correctName: { en: 'Correct the name', si: 'නම නිවැරදි කරන්න', ta: 'பெயரைத் திருத்து' },
+  thisOrderOnly: { en: 'For this order only', si: 'මෙම ඇණවුමට පමණි', ta: 'இந்த ஆர்டருக்கு மட்டும்' },
 };

@@ -16,9 +16,9 @@ export const statements = {
     ta: '#{{number}} மீளளிப்பு · {{method}}',
   },
   cancelled: {
-    en: 'Order #{{number}}, cancelled: amount kept',
-    si: 'ඇණවුම #{{number}}, අවලංගුයි: තබා ගත් මුදල',
-    ta: 'ஆர்டர் #{{number}}, இரத்தானது: வைத்துக்கொண்டது',
+    en: '#{{number}} cancelled, {{kept}} kept',
+    si: '#{{number}} අවලංගුයි; {{kept}} තබා ගත්තා',
+    ta: '#{{number}} இரத்தானது; வைத்துக்கொண்டது {{kept}}',
   },
   shortened: {
     en: 'That period is too long for one statement, so this one starts on {{day}}.',

@@ -58,6 +58,7 @@ async function saveOrders(
       dueDate,
       notes,
       createdAt,
+      deliverTo: null,
       ...UNDELETED,
       ...(cancelledOn
         ? { cancelledAt: instantOf(cancelledOn), keptOnCancelling: Math.max(0, paid) }
