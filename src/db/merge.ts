@@ -87,7 +87,7 @@ async function mergeByStamp<T extends RecordType>(
     if (held && !supersedes(record, held)) continue;
     winners.push(record);
     const ours = held && (held.queued || held.deviceId === tx.deviceId);
-    const unseen = ours && !hasSeen(record, held);
+    const unseen = ours && !hasSeen(record, held, tx.deviceId);
     if (unseen || (held && (await hidesUnseenWork(tx, record)))) overUnseenEdits.push(record);
   }
 
@@ -107,7 +107,7 @@ async function profileWasInUse({ db, deviceId }: Tx): Promise<boolean> {
 async function adoptProfile(tx: Tx, incoming: Stored<'profile'>, source: Source): Promise<number> {
   const held = await recordById(tx.db, 'profile', PROFILE_ID);
   const heldIsLater = held !== undefined && supersedes(held, incoming);
-  if (!held || (!heldIsLater && hasSeen(incoming, held))) {
+  if (!held || (!heldIsLater && hasSeen(incoming, held, tx.deviceId))) {
     return mergeByStamp(tx, 'profile', [incoming], source);
   }
   if (await profileWasInUse(tx)) await keepReplaced(tx, 'profile', [incoming]);

@@ -21,8 +21,11 @@ export type OwnersField<T extends RecordType> = Exclude<
 >;
 
 /** Whether `later` was made by someone who had `earlier` in front of them. */
-export function hasSeen(later: Stamp, earlier: RowVersion): boolean {
-  return (later.seen[earlier.deviceId] ?? -1) >= earlier.updatedAt;
+export function hasSeen(later: Stamp, earlier: RowVersion, thisPhone: string): boolean {
+  const seenUpTo = later.seen[earlier.deviceId] ?? -1;
+  // A stamp of ours beyond our own last edit is from a version that this phone has since given up.
+  if (earlier.deviceId === thisPhone) return seenUpTo === earlier.updatedAt;
+  return seenUpTo >= earlier.updatedAt;
 }
 
 export function differingFields<T extends RecordType>(

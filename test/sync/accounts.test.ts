@@ -4,6 +4,7 @@ import { replacedEditCount } from '@/db/repos/replaced-edits';
 import { readLocalState } from '@/db/transaction';
 
 import { createMemoryBackend } from '../support/backend/memory-backend';
+import { backupOf, restoreOn } from '../support/files';
 import { PROFILE } from '../support/shop';
 import { NEIGHBOUR, OWNER, signedInShop, subscribe, syncInTurn } from '../support/synced-shop';
 
@@ -127,4 +128,14 @@ test("a shop with its own name and orders joins an account's shop only on the ow
   await other.cloud.copyRecordsIn();
   await syncInTurn(other);
   expect(await ordersIn(OWNER)).toBe(3);
+});
+
+test('a profile that was given up, and returns from a backup, buries no later edit', async () => {
+  const ahead = await signedInShop(backend, { time: Date.now() + 86_400_000 });
+  const oldBackup = await backupOf(ahead);
+  await syncInTurn(ahead);
+  await ahead.write(saveProfile, { ...PROFILE, bankDetails: 'Sample Bank' });
+  await restoreOn(phone, oldBackup);
+  await syncInTurn(ahead, phone, ahead);
+  expect(await ahead.read(replacedEditCount)).toBe(1);
 });
