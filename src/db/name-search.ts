@@ -9,11 +9,22 @@ interface Named {
   soundKey: SQLWrapper;
 }
 
+const keyOf = (search: string): string =>
+  searchKey(search.slice(0, LIMITS.nameLength)).slice(0, LIMITS.nameLength);
+
+/** The dot after an initial parts words too. */
 const wordsOf = (search: string): string[] =>
-  searchKey(search.slice(0, LIMITS.nameLength))
-    .slice(0, LIMITS.nameLength)
-    .split(' ')
+  keyOf(search)
+    .split(/ |(?<=[a-z\u0b80-\u0dff])\./)
     .filter(Boolean);
+
+/** "wa" for W.A.Kumari or W A Kumari. */
+function hasInitials({ nameKey }: Named, word: string): SQL | undefined {
+  if (!/^[a-z]{2,5}$/.test(word)) return undefined;
+  const spaced = sql`' ' || replace(replace(${nameKey}, '. ', ' '), '.', ' ') || ' '`;
+  // The cheap test first spares most rows the rewriting.
+  return sql`(${nameKey} glob ${`*${word[0]}[. ]*`} and instr(${spaced}, ${` ${[...word].join(' ')} `}))`;
+}
 
 function soundsLike({ soundKey }: Named, word: string, extent: 'whole' | 'start'): SQL {
   const patterns = soundPatterns(word, extent);
@@ -27,7 +38,11 @@ function soundsLike({ soundKey }: Named, word: string, extent: 'whole' | 'start'
 export function nameMatches(table: Named, search: string): SQL | undefined {
   const words = wordsOf(search);
   const has = (word: string): SQL | undefined =>
-    or(sql`instr(${table.nameKey}, ${word})`, soundsLike(table, word, 'start'));
+    or(
+      sql`instr(${table.nameKey}, ${word})`,
+      soundsLike(table, word, 'start'),
+      hasInitials(table, word),
+    );
   // "Siva Kumar" is also written as one word.
   const asOne = words.length === 2 ? soundsLike(table, words.join(''), 'whole') : undefined;
   return or(and(...words.map(has)), asOne);
@@ -41,7 +56,7 @@ export function closestFirst(table: Named, search: string): SQL[] {
   const words = wordsOf(search);
   if (words.length === 0) return [];
   const { nameKey } = table;
-  const key = words.join(' ');
+  const key = keyOf(search);
   const allSound = (extent: 'whole' | 'start'): SQL | undefined =>
     and(...words.map((word) => soundsLike(table, word, extent)));
   return [

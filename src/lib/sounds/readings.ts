@@ -68,6 +68,14 @@ export function readingsOf(word: string): string[] {
   return [...new Set([plain, clipped])].filter(Boolean);
 }
 
+/** Ayesha is also Aisha. Only a search tries the other, so stored keys need no second reading. */
+export const withOtherGlide = (reading: string): string[] => [
+  ...new Set([
+    reading,
+    reading.replace(/^(aye|ai)(?=[^aeiou])/, (glide) => (glide === 'ai' ? 'aye' : 'ai')),
+  ]),
+];
+
 /** How a word is said if it is English, where that differs from how it is spelled. */
 export function englishReadingOf(word: string): string | null {
   if (scriptOf(word) !== 'latin') return null;

@@ -1,5 +1,5 @@
 import { scriptOf } from '../scripts';
-import { englishReadingOf, OPEN_SOUNDS, readingsOf } from './readings';
+import { englishReadingOf, OPEN_SOUNDS, readingsOf, withOtherGlide } from './readings';
 
 // Different names can sound alike, so these only find. They never say that two records are one.
 
@@ -8,6 +8,8 @@ const WORDS = /[a-z\u0b80-\u0bff\u0d80-\u0dff]+/g;
 const [PLAIN, ENGLISH, JOINED] = ['=', '~', '+'];
 // Shorter than this, "Kamali" would find "Kamal Indika".
 const SHORTEST_COMPOUND = 7;
+/** The "de" of de Silva, which is ද in Sinhala and டி in Tamil. */
+const PARTICLE = { spelled: /^(?:de|ද|டி|த)$/, said: ['dA', 'di'] };
 
 /** Every reading of every word in a search key, as in ` =kiri =bat +kiribat `. */
 export function soundKey(nameKey: string): string {
@@ -41,14 +43,21 @@ export function soundPatterns(word: string, extent: 'whole' | 'start'): string[]
   const marks = scriptOf(word) === 'latin' ? PLAIN : PLAIN + ENGLISH;
   const english = englishReadingOf(word);
   return [
-    ...readingsOf(word).map((reading) =>
-      pattern(
-        reading.length < SHORTEST_COMPOUND ? marks : marks + JOINED,
-        reading,
-        extent === 'whole',
+    ...readingsOf(word)
+      .flatMap(withOtherGlide)
+      .map((reading) =>
+        pattern(
+          reading.length < SHORTEST_COMPOUND ? marks : marks + JOINED,
+          reading,
+          extent === 'whole',
+        ),
       ),
-    ),
+    ...(PARTICLE.spelled.test(word) ? PARTICLE.said.map((said) => pattern(PLAIN, said, true)) : []),
     // Only whole, or "sum" on the way to "Sumudu" would find Saman.
     ...(english ? [pattern(PLAIN + JOINED, english, true)] : []),
   ];
 }
+
+/** Between its stars, each GLOB pattern is also a regular expression. */
+export const soundAlike = (a: string, b: string): boolean =>
+  soundPatterns(a, 'whole').some((glob) => new RegExp(glob.slice(1, -1)).test(soundKey(b)));
