@@ -86,6 +86,13 @@ test('a later message adds a line to a stored order', async ({ owner }) => {
   await expect(balanceCard(owner)).toContainText('Rs 2,000');
 });
 
+test('a weight of an item without a unit says what would cure it', async ({ owner }) => {
+  await sellOnce(owner);
+  await owner.tap('New order');
+  await paste(owner, 'Butter cake 1.5kg');
+  await expect(owner.the('region', 'Filled in')).toContainText('Give it a unit such as kg');
+});
+
 test('an empty clipboard and an overlong message are each explained', async ({ owner }) => {
   await owner.tap('New order');
   await paste(owner, ' ');

@@ -53,7 +53,12 @@ test.each([
   ['Name: Nimal Perera\n0799999999', undefined],
   ['Name: Ruwan\n0771234567', undefined],
   ['Name: Ruwan Perera\n0771234567', undefined],
-  ['[07/01, 09:14] Kamala: send it to 0771234567', undefined],
+  ['[07/01, 09:14] Kamala: send it to 0771234567', 'Kamala'],
+  ['[05/01, 09:14] Kamala: 2 cupcakes. Deliver to my sister 0719998887', 'Kamala'],
+  ['[05/01, 09:14] Nimal Perera: Ruwan\n9, Hill Street\n0719998887', 'Nimal Perera'],
+  ['[05/01, 09:14] Office aiya: this is Nimal, 0771234567', 'Nimal Perera'],
+  ['Name: නිමල්\n0771234567', 'Nimal Perera'],
+  ['Name: රුවන්\n0771234567', undefined],
 ])('the saved customer behind %j is %s', async (message, name) => {
   expect((await paste(message)).draft.picked?.name).toBe(name);
 });
@@ -72,9 +77,47 @@ test('lines take the saved price, inactive items are left out, and nothing is st
   expect(await shop.dump()).toEqual(stored);
 });
 
-test("a saved customer's address is not replaced", async () => {
-  const { draft, cautions } = await paste('0771234567\nAddress: 9, Hill Street');
-  expect([draft.address, cautions]).toEqual(['5, Temple Road', ['otherAddress']]);
+test.each([
+  '2 cupcakes, please deliver to Nimal 0771234567',
+  'give it to nimal 0771234567',
+  'Name: Nimal Perera\nTel: 0771234567',
+  'නිමල්ට දෙන්න 0771234567',
+  'நிமலுக்கு அனுப்புங்கள் 0771234567',
+])('the one who sent %j owes for it, and not the one who receives it', async (text) => {
+  const { draft } = await paste(`[05/01, 09:14] Sanduni: ${text}`);
+  expect(draft).toMatchObject({ picked: null, name: 'Sanduni', phone: '' });
+});
+
+test.each([
+  ['Sanduni', 'Sanduni Perera'],
+  ['Sanduni akka', 'Sanduni Perera'],
+  ['Sanduni', 'සඳුනි පෙරේරා'],
+])('an order from %s takes the details that follow from %s', async (sender, name) => {
+  const first = await paste(`[05/01, 09:14] ${sender}: 2 cupcakes`);
+  const { draft } = await paste(`${name}\n12, Lake Road, Kandy\n0712223334`, first.draft);
+  expect(draft).toMatchObject({ name, address: '12, Lake Road, Kandy', phone: '0712223334' });
+});
+
+test('a short name that was typed does not rename the saved customer', async () => {
+  const { draft } = await paste('0771234567', { name: 'Nimal' });
+  expect([draft.picked.name, draft.name]).toEqual(['Nimal Perera', 'Nimal Perera']);
+});
+
+test("a message's address goes over the saved one, but not over one that was typed", async () => {
+  const picked = (await paste('0771234567')).draft;
+  for (const [before, address, cautions] of [
+    [{}, '9, Hill Street', []],
+    [picked, '9, Hill Street', []],
+    [{ ...picked, address: '1, Sea Road' }, '1, Sea Road', ['otherAddress']],
+  ]) {
+    const filled = await paste('0771234567\nAddress: 9, Hill Street', before);
+    expect(filled).toMatchObject({ draft: { address }, cautions });
+  }
+});
+
+test('a weight of an item that has no unit says so', async () => {
+  const { draft, cautions } = await paste('Cupcake 1.5kg');
+  expect([draft.lines[0].qty, cautions]).toEqual(['', ['unitMissing']]);
 });
 
 test("what was typed stays, and does not gain another person's details", async () => {

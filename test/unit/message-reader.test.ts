@@ -77,6 +77,28 @@ test.each([
   ['~6 cupcakes~ 4 fish buns', '4 Fish bun'],
   ['The butter cake was lovely! 6 cupcakes please', '6 Cupcake'],
   ['[07/01, 09:14] Amal: 6 cupcakes\n[07/01, 09:15] Test Bakes: 2 fish buns too?', '6 Cupcake'],
+  ['2 boxes of 6 cupcakes', '12 Cupcake'],
+  ['2 boxes of 6 brownies', '? Brownies'],
+  ['6 cupcakes in each, 2 boxes', '? Cupcake'],
+  ['12 cupcakes, sorry make it 24', '? Cupcake'],
+  ['12 cupcakes\nactually 24', '? Cupcake'],
+  ['කිරිබත් 3ක්, නෑ 5ක් දෙන්න', '? කිරිබත්'],
+  ['10 உளுந்து வடை, இல்லை 20 வேண்டும்', '? உளுந்து வடை'],
+  ['12 cupcakes and 10 donuts, she is 5', '12 Cupcake'],
+  ['Last time I ordered 12 cupcakes. This time 1 chocolate cake please', '1 Chocolate cake'],
+  ['I bought 12 cupcakes, 2 fish buns and a butter cake but need 6 cupcakes', '6 Cupcake'],
+  ['ගිය පාර cupcake 12ක් ගත්තා මේ පාර කිරිබත් 2ක්', '2 කිරිබත්'],
+  ['போன முறை 12 cupcake வாங்கினேன். இந்த முறை 5 உளுந்து வடை', '5 உளுந்து வடை'],
+  ['I was hoping for 12 cupcakes like I ordered last time', '12 Cupcake'],
+  ['ගිය පාර වගේ කිරිබත් 2ක්', '2 කිරිබත්'],
+  ['2 peanut butter cakes', ''],
+  ['Peanut butter cake x2', ''],
+  ['2 white chocolate cakes', ''],
+  ['Cupcake 12\nDelivery 350\nTotal 2510', '12 Cupcake'],
+  ['2 large butter cakes', '2 Butter cake'],
+  ['6 cupcake toppers', ''],
+  ['a cupcake stand', ''],
+  ['කිරිබත් අච්චු 2ක්', ''],
 ])('%j asks for %j', (message, basket) => {
   expect(basketOf(read(message))).toBe(basket);
 });
@@ -90,6 +112,23 @@ test('a size is no quantity, and two items of one spelling are neither', () => {
   expect(basketOf(read('t shirt L 2, frock size 12 x3, 4 hairbands', clothes))).toBe(
     '2 T-shirt, 3 Frock',
   );
+});
+
+test.each([
+  ['Frock 12 size', '? Frock'],
+  ['Frock 12 සයිස්', '? Frock'],
+  ['Frock 32', '? Frock'],
+  ['ගවුම 32', '? ගවුම'],
+  ['2 white linen shirts', '2 Linen shirt'],
+  ['Frock 2', '2 Frock'],
+  ['Frock x12', '12 Frock'],
+  ['Frock 2 size 12', '2 Frock'],
+  ['*Item* - Frock\n*Size* - 12\n*Qty* - 2', '2 Frock'],
+  ['Frock, size 12, colour red, qty 2', '2 Frock'],
+  ['ගවුම\nපාට: රතු\nප්‍රමාණය: 2', '2 ගවුම'],
+])('of a clothes shop, %j asks for %j', (message, basket) => {
+  const clothes = ['Frock', 'ගවුම', 'Linen shirt'].map((name) => onSale(name));
+  expect(basketOf(read(message, clothes))).toBe(basket);
 });
 
 test.each([
@@ -132,6 +171,23 @@ test.each([
   ['her 5th birthday', null],
   ['12/3, Lake Road, Kandy', null],
   ['we are near 12/3 Lake Road', null],
+  ['12 cupcakes. I will pay tomorrow', null],
+  ['12 cupcakes for Saturday and I will pay tomorrow', '2027-01-09'],
+  ['සල්ලි හෙට දාන්නම්', null],
+  ['நாளை பணம் தருகிறேன்', null],
+  ['Are you open today? Need 12 cupcakes', null],
+  ['The cake on Sunday was lovely! Need 12 cupcakes', null],
+  ['I am not home on Monday. 12 cupcakes', null],
+  ['සඳුදා මම ගෙදර නෑ', null],
+  ['12 cupcakes Saturday after next', null],
+  ['සෙනසුරාදාට පස්සේ', null],
+  ['சனிக்கிழமைக்கு பிறகு', null],
+  ['Frock x1 deliver to 14/2 Pamunuwa Maharagama', null],
+  ['14/2 පමුණුව මහරගම', null],
+  ['Saw your post today', null],
+  ['The party is on Sunday but I need it the day before', null],
+  ['14/2 please', '2027-02-14'],
+  ['change the delivery to 14 Feb', '2027-02-14'],
 ])('%j is due %s', (message, day) => {
   expect(read(message).dueDate).toBe(day);
 });
@@ -173,6 +229,22 @@ test.each([
   ['Name on cake: Amma', {}],
   ['Good Morning\n0771234567', { phone: '0771234567' }],
   ['Carrot Cake\n0771234567', { phone: '0771234567' }],
+  ['Frock x1 deliver to 14/2 Pamunuwa Maharagama', { address: '14/2 Pamunuwa Maharagama' }],
+  [
+    'K.A.D. Nimal Perera\n"Sisira"\nWalgama\nMatara\n0771234567',
+    { name: 'K.A.D. Nimal Perera', address: '"Sisira", Walgama, Matara', phone: '0771234567' },
+  ],
+  ['Frock x1\nBlack\n0771234567', { phone: '0771234567' }],
+  ['Frock x1\nNavy Blue\n0771234567', { phone: '0771234567' }],
+  ['Frock x1\nකළු පාට\n0771234567', { phone: '0771234567' }],
+  ['Cupcake x6\nVanilla\n0771234567', { phone: '0771234567' }],
+  ['Cupcake x6\nNimal 0771234567', { name: 'Nimal', phone: '0771234567' }],
+  ['Deliver to my sister 0719998887', {}],
+  ['නංගිට දෙන්න 0719998887', {}],
+  ['தங்கைக்கு அனுப்புங்கள் 0719998887', {}],
+  ["For my sister's birthday. 0771234567", { phone: '0771234567' }],
+  ['[07/01, 09:14] +94 71 222 3334: deliver to Nimal 0771234567', { phone: '+94 71 222 3334' }],
+  ['[07/01, 09:14] Amal: හෙට දෙන්න 0771234567', { sender: 'Amal', phone: '0771234567' }],
 ])('%j is from %j', (message, details) => {
   const nobody = { name: null, sender: null, phone: null, address: null };
   expect(read(message)).toMatchObject({ ...nobody, ...details });

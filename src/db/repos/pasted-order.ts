@@ -2,9 +2,8 @@ import { and, eq, not } from 'drizzle-orm';
 
 import type { PastedOrder } from '@/lib/message/fill-draft';
 import { readMessage, type MessageReading, type MessageSetting } from '@/lib/message/read-message';
+import { mayBeOnePerson } from '@/lib/message/same-person';
 import type { Contact } from '@/lib/order-draft';
-import { scriptOf } from '@/lib/scripts';
-import { searchKey } from '@/lib/search-key';
 
 import { items } from '../schema';
 import { selectMany } from '../selection';
@@ -12,17 +11,11 @@ import type { Db } from '../sql';
 import { customersWithPhone, recogniseCustomer } from './customers';
 import { readProfile } from './profile';
 
-/** Names in one script, of which neither is short for the other. */
-function areOtherNames(a: string, b: string): boolean {
-  const wordsOf = (name: string): string[] => searchKey(name).match(/[^ .]{2,}/g) ?? [];
-  const isWithin = (short: string, long: string): boolean =>
-    wordsOf(short).every((word) => wordsOf(long).includes(word));
-  return scriptOf(a) === scriptOf(b) && !isWithin(a, b) && !isWithin(b, a);
-}
-
 /** By the whole phone number or the exact name. In doubt, the editor offers those who might fit. */
 async function savedWriter(db: Db, reading: MessageReading): Promise<Contact | null> {
-  const { phone, address } = reading;
+  const { phone } = reading;
+  // The chat's name is the owner's own for that person, wherever this order goes.
+  const address = reading.name ? reading.address : null;
   const name = reading.name ?? reading.sender;
   const named = name && (await recogniseCustomer(db, { name, phone, address }));
   if (named) return named;
@@ -30,7 +23,7 @@ async function savedWriter(db: Db, reading: MessageReading): Promise<Contact | n
   const [holder, rival] = await customersWithPhone(db, phone ?? '');
   if (!holder || rival) return null;
   // A gift's order gives the number of whoever receives it, and families share a phone.
-  if (reading.name && areOtherNames(reading.name, holder.name)) return null;
+  if (reading.name && !mayBeOnePerson(reading.name, holder.name)) return null;
   const namesake = name && (await recogniseCustomer(db, { name, phone: null, address: null }));
   return namesake ? null : holder;
 }

@@ -22,10 +22,15 @@ export const paste = {
     si: 'ප්‍රමාණයක් පැහැදිලි නැත. එය පහතින් ලියන්න.',
     ta: 'ஓர் அளவு தெளிவாக இல்லை. அதைக் கீழே எழுதுங்கள்.',
   },
+  unitMissing: {
+    en: 'An item has no unit, so type its quantity below. Give it a unit such as kg in Items, and it will be filled in next time.',
+    si: 'අයිතමයකට ඒකකයක් නැති නිසා එහි ප්‍රමාණය පහතින් ලියන්න. අයිතම තුළ එයට kg වැනි ඒකකයක් දුන් විට ඊළඟ වතාවේ එය පිරවේ.',
+    ta: 'ஒரு பொருளுக்கு அலகு இல்லாததால் அதன் அளவைக் கீழே எழுதுங்கள். பொருட்கள் பகுதியில் அதற்கு kg போன்ற அலகைக் கொடுத்தால் அடுத்த முறை நிரப்பப்படும்.',
+  },
   otherAddress: {
-    en: "The message gives another address. The customer's was kept.",
-    si: 'පණිවිඩයේ වෙනත් ලිපිනයක් ඇත. ගනුදෙනුකරුගේ ලිපිනය වෙනස් කළේ නැත.',
-    ta: 'செய்தியில் வேறு முகவரி உள்ளது. வாடிக்கையாளரின் முகவரி மாற்றப்படவில்லை.',
+    en: 'The message gives another address. The one already here was kept.',
+    si: 'පණිවිඩයේ වෙනත් ලිපිනයක් ඇත. මෙහි තිබූ ලිපිනය වෙනස් කළේ නැත.',
+    ta: 'செய்தியில் வேறு முகவரி உள்ளது. இங்கு இருந்த முகவரி மாற்றப்படவில்லை.',
   },
   keptTyped: {
     en: 'The message differs from what was already here. That was kept.',

@@ -1,6 +1,6 @@
 import { readQuantity } from '../typed-number';
-import { MEASURES, ONE, type Measure } from './measures';
-import { isNumeral, wordSet, wordTable } from './vocabulary';
+import { MEASURES, ONE, PIECE, type Measure } from './measures';
+import { isNumeral, SIZE_WORDS, SIZES, wordSet, wordTable } from './vocabulary';
 
 /** How much of something, as a message says it: `2 x`, `1.5kg`, `කිලෝ දෙකක්`. */
 export interface Amount {
@@ -44,8 +44,8 @@ const TIMES = wordSet('x qty quantity ප්‍රමාණය அளவு');
 const COUNTING_ENDINGS = wordSet('ක් ක යි කුයි කුත් k ak i yi');
 /** Before or after a number, these make it a price, a time, a size or an age. */
 const OTHER_NUMBER_BEFORE = wordSet(`rs lkr රු රුපියල් ரூ @ at by before after size age no colombo
-  සයිස් උදේ හවස காலை மாலை`);
-const OTHER_NUMBER_AFTER = wordSet(`/= /- % " rs lkr rupees ரூபா ரூபாய் am pm oclock ට ta மணி
+  සයිස් சைஸ் උදේ හවස காலை மாலை`);
+export const OTHER_NUMBER_AFTER = wordSet(`/= /- % " rs lkr rupees ரூபா ரூபாய் am pm oclock ට ta மணி
   மணிக்கு inch inches cm tier tiers layer layers people persons pax guests kids year years yrs
   days hours st nd rd th දෙනෙකුට பேருக்கு`);
 const FRACTION = /^([1-3])[/⁄]([24])$/;
@@ -77,13 +77,28 @@ export function bothAmounts(a: Amount, b: Amount): Amount {
   return { value, measure, itemIs: count.itemIs, start: a.start, end: b.end };
 }
 
+const CONTAINERS = ['box', 'tray', 'pack', 'set', 'bag'];
+
+/** "2 boxes of 6" are twelve. */
+export function amountOfAmounts(outer: Amount, inner: Amount): Amount {
+  if (!CONTAINERS.includes(outer.measure?.kind ?? '')) return bothAmounts(outer, inner);
+  const value = outer.value && inner.value && (outer.value * inner.value) / ONE;
+  return { value, measure: inner.measure ?? PIECE, start: outer.start, end: inner.end };
+}
+
 /** The amount that starts at a token, if one does. */
 export function amountAt(tokens: readonly string[], start: number): Amount | null {
   let end = start;
   const take = (words: { has(word: string): boolean }): string | undefined =>
     words.has(tokens[end] ?? '') ? tokens[end++] : undefined;
+  // "12 size" is one, but "2 size 12" and "2 size M" are not.
+  const isSize = (at: number): boolean =>
+    SIZE_WORDS.has(tokens[at + 1] ?? '') &&
+    !SIZES.has(tokens[at + 2] ?? '') &&
+    (!isNumeral(tokens[at + 2]) || Number(tokens[at + 2]) < Number(tokens[at]));
   const isQuantity = (at: number): boolean =>
     isNumber(tokens[at]) &&
+    !isSize(at) &&
     !(isNumeral(tokens[at]) && OTHER_NUMBER_BEFORE.has(tokens[at - 1] ?? '')) &&
     !OTHER_NUMBER_AFTER.has(tokens[at + 1] ?? '') &&
     // After a number, "one" is Sinhala's ඕනේ: wanted.

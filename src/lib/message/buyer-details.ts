@@ -1,10 +1,21 @@
 import { searchKey } from '../search-key';
 import type { Catalogue } from './catalogue';
 import { phrasesOf, type Phrase } from './phrases';
-import { isEveryday, isNumeral, STREETS, tokensOf } from './vocabulary';
+import {
+  COLOURS,
+  isEveryday,
+  isNumeral,
+  MONTH_NUMBERS,
+  SIZES,
+  STREETS,
+  tokensOf,
+} from './vocabulary';
 
 export interface BuyerDetails {
+  /** The name that stands with the address or phone number. */
   name: string | null;
+  /** What the writer says that they are called. */
+  introduced: string | null;
   address: string | null;
   phones: string[];
   /** Each line without those, so that a house number is no quantity and no date. */
@@ -18,6 +29,7 @@ const PROPER_NAME = /^[a-z\u00c0-\u024f\u0b80-\u0bff\u0d80-\u0dff\u200c-\u200d.'
 const POSTAL_NUMBER = /[ -]\d{1,5}\.?$/;
 const INTRODUCTION =
   /(?:\b(?:[Mm]y name is|[Tt]his is|I am|I['’]m)((?: [A-Z][A-Za-z]{0,30}(?![\w'’])){1,4})|(?:මගේ නම|(?:என்|எனது) பெயர்)((?: [^ .]{2,30}){1,2})\.?$)/;
+const LEADS_TO_PLACE = /(?:\bto|\baddress(?: is| eka)?|ලිපිනය|முகவரி)$/i;
 const LONGEST_ADDRESS = 6;
 
 const wordsOf = (text: string): string[] =>
@@ -33,9 +45,20 @@ const tidy = (text: string): string =>
 /** Whether some words are about nothing that the shop sells, and are not small talk. */
 type IsProper = (text: string) => boolean;
 
+function mayBeName(text: string, isProper: IsProper): boolean {
+  const words = wordsOf(text);
+  const describesGoods = [COLOURS, SIZES].some((kind) => kind.has(words.at(-1) ?? ''));
+  return PROPER_NAME.test(text) && words.length <= 5 && !describesGoods && isProper(text);
+}
+
+const isCapitalised = (text: string): boolean => !/(^| )(?!de )[a-z]/.test(text);
+/** Initials count as a part. */
+const isFullName = (text: string): boolean => /[^ .][ .]+[^ .]/.test(text) && isCapitalised(text);
+
 function addressIn(phrases: Phrase[], isProper: IsProper): Phrase[] {
   const isTown = (text: string): boolean =>
-    PROPER_NAME.test(text.replace(POSTAL_NUMBER, '')) && wordsOf(text).length <= 3;
+    PROPER_NAME.test(text.replace(POSTAL_NUMBER, '').replace(/["“”]/g, '')) &&
+    wordsOf(text).length <= 3;
   const isPlace = (text: string): boolean => isProper(text.replace(HOUSE_FIRST, ''));
 
   function continues(last: Phrase, next: Phrase, afterName: boolean): boolean {
@@ -66,12 +89,39 @@ function addressIn(phrases: Phrase[], isProper: IsProper): Phrase[] {
       const block = blockAt(index);
       return block.length > 2 || block.some((phrase) => isStreet(phrase.text));
     }
-    return isStreet(text) && isPlace(text) && (HOUSE_FIRST.test(text) || blockAt(index).length > 1);
+    if (isStreet(text))
+      return isPlace(text) && (HOUSE_FIRST.test(text) || blockAt(index).length > 1);
+    const announced = LEADS_TO_PLACE.test(phrases[index - 1]?.text ?? '') && HOUSE_FIRST.test(text);
+    const isTime = (word: string): boolean => MONTH_NUMBERS.has(word) || word === 'pm';
+    return (
+      announced &&
+      isTown(text.replace(HOUSE_FIRST, '')) &&
+      isPlace(text) &&
+      !wordsOf(text).some(isTime)
+    );
+  }
+
+  /** A village address has no number or street: it is the places between a name and a phone. */
+  function villageAddress(): Phrase[] {
+    const end = Math.max(
+      0,
+      phrases.findIndex(({ isPhone }) => isPhone),
+    );
+    const above = phrases.slice(Math.max(0, end - LONGEST_ADDRESS), end);
+    const name = above.findIndex(
+      ({ text }, index) =>
+        isFullName(text) &&
+        mayBeName(text, isProper) &&
+        above
+          .slice(index + 1)
+          .every((next) => !next.label && isTown(next.text) && isPlace(next.text)),
+    );
+    return name >= 0 && above.length - name > 2 ? above.slice(name + 1) : [];
   }
 
   const labelled = phrases.findIndex(({ label, isPhone }) => label === 'address' && !isPhone);
   const start = labelled < 0 ? phrases.findIndex(startsAddress) : labelled;
-  return start < 0 ? [] : blockAt(start);
+  return start < 0 ? villageAddress() : blockAt(start);
 }
 
 /** Without a label, a name is known only by standing just before an address or a phone number. */
@@ -86,8 +136,12 @@ function nameIn(phrases: Phrase[], address: Phrase[], isProper: IsProper): Phras
     const words = wordsOf(name);
     // One word under an address is as likely its district.
     if (phrases[index - 1] === address.at(-1) && index > 0 && words.length < 2) return false;
-    const convincing = address.length > 0 || !/(^| )(?!de )[a-z]/.test(name);
-    return convincing && PROPER_NAME.test(name) && words.length <= 5 && isProper(name);
+    if (!mayBeName(name, isProper)) return false;
+    if (address.length > 0 || isFullName(name)) return true;
+    // One word may be a town or a flavour, unless it opens the message or the phone's own line.
+    const last = phrases[index - 1];
+    const opensLine = last && last.line < phrase.line && phrase.line === next.line;
+    return isCapitalised(name) && (!last || (!!opensLine && !mayBeName(last.text, isProper)));
   });
 }
 
@@ -111,7 +165,8 @@ export function buyerDetails(lines: readonly string[], catalogue: Catalogue): Bu
     if (!taken) rest[phrase.line]?.push(phrase.runsOn ? phrase.text : `, ${phrase.text}`);
   }
   return {
-    name: (named ? tidy(named.text) : introduced) || null,
+    name: (named && tidy(named.text)) || null,
+    introduced: introduced ?? null,
     address: address.map(({ text }) => tidy(text)).join(', ') || null,
     phones: phrases.filter(({ isPhone }) => isPhone).map(({ text }) => text),
     rest: rest.map((texts) => texts.join(' ').replace(/^, /, '')),

@@ -4,7 +4,15 @@ import type { Day } from '@/contract/records';
 
 import { addDays, dayOf } from '../days';
 import { MEASURES } from './measures';
-import { DAYS_AHEAD, LETTERS, MONTH_NUMBERS, STREETS, WEEKDAYS, wordSet } from './vocabulary';
+import {
+  anyOf,
+  DAYS_AHEAD,
+  EVERYDAY,
+  LETTERS,
+  MONTH_NUMBERS,
+  STREETS,
+  WEEKDAYS,
+} from './vocabulary';
 
 /** One thing that a message says about when. `day` is null if it could mean several days. */
 export interface DayHint {
@@ -41,8 +49,6 @@ function comingWeekday(from: Day, weekday: number, saysNext: boolean): DayHint {
   return { weekday, day: sure ? addDays(from, ahead) : null };
 }
 
-const anyOf = (words: string | Set<string> | Map<string, unknown>): string =>
-  [...(typeof words === 'string' ? wordSet(words) : words.keys())].join('|');
 const END = `(?![${LETTERS}\\d])`;
 /** Whole words, perhaps with the ending that means "for" or "by". */
 const phrase = (source: string): RegExp =>
@@ -56,6 +62,10 @@ const NEXT = anyOf('next ලබන ඊළඟ labana அடுத்த adutha');
 const WEEK = anyOf('week month සතියේ මාසේ මාසයේ sathiye வாரம் மாதம்');
 const MEASURE = `(?:${anyOf(MEASURES)})${END}`;
 const STREET = `(?! to | at )(?: [${LETTERS}]+){1,3} (?:${anyOf(STREETS)})${END}`;
+const PLACE = ` (?!${MEASURE}|(?:${anyOf(EVERYDAY)}|${anyOf('ට ta වෙනිදා වෙනිදාට දිනට க்கு அன்று திகதி')})${END})[${LETTERS}]`;
+const NO_FRACTION = '(?!(?:1/2|[13]/4)(?!\\d))';
+const DAY_NAME = `(?:${anyOf(DAYS_AHEAD)}|${anyOf(WEEKDAYS)})`;
+const NOT_THEN = anyOf('week පස්සේ පසු passe නෙවෙයි නෙමෙයි பிறகு பின் அடுத்த');
 
 type Reader = (parts: (string | undefined)[], from: Day) => DayHint | null;
 const monthOf = (name = ''): number => MONTH_NUMBERS.get(name) ?? 0;
@@ -68,7 +78,14 @@ const WAYS_TO_SAY: [RegExp, Reader][] = [
     phrase(`day after (?:${anyOf(DAYS_AHEAD)})|நாளை ?(?:மறுநாள்|மறுதினம்)`),
     (_, from) => ({ day: addDays(from, 2) }),
   ],
-  [phrase(`(?:not|after) (?:for |on )?(?:${anyOf(DAYS_AHEAD)}|${anyOf(WEEKDAYS)})`), unsure],
+  [phrase(`(?:not|after) (?:for |on )?${DAY_NAME}`), unsure],
+  [
+    phrase(`after next|day before|week after|following ${DAY_NAME}|weeks? from ${DAY_NAME}`),
+    unsure,
+  ],
+  [phrase(`${DAY_NAME}(?:ට|க்கு|க்குப்)? (?:${NOT_THEN})`), unsure],
+  // Before a place, "14/2" is a house.
+  [phrase(`(?<!(?:on|by|for|date|due):? )${NO_FRACTION}\\d\\d?/\\d\\d?(?=${PLACE})`), () => null],
   [
     phrase('(\\d{4})[/.-](\\d\\d?)[/.-](\\d\\d?)'),
     ([year, month, date], from) => comingDate(from, Number(date), Number(month), year),
@@ -80,7 +97,7 @@ const WAYS_TO_SAY: [RegExp, Reader][] = [
   [
     // A half or a quarter is a date only after a word that says so.
     phrase(
-      `(?:(?<=(?:on|by|date|due):? )|(?!(?:1/2|[13]/4)(?!\\d)))(?<!(?:size|no)\\.? )(\\d\\d?)/(\\d\\d?)(?!/| ?${MEASURE}|${STREET})`,
+      `(?:(?<=(?:on|by|date|due):? )|${NO_FRACTION})(?<!(?:size|no)\\.? )(\\d\\d?)/(\\d\\d?)(?!/| ?${MEASURE}|${STREET})`,
     ),
     ([date, month], from) => comingDate(from, Number(date), Number(month)),
   ],

@@ -13,6 +13,7 @@ import { sharePhone } from '../phone';
 import { searchKey } from '../search-key';
 import { amountText, quantityText, readQuantity } from '../typed-number';
 import type { MessageReading } from './read-message';
+import { mayBeOnePerson } from './same-person';
 import { tokensOf } from './vocabulary';
 import type { WantedItem } from './wanted-items';
 
@@ -20,7 +21,7 @@ import type { WantedItem } from './wanted-items';
 export type PastedOrder = MessageReading & { message: string; customer: Contact | null };
 
 export type PasteCaution =
-  'quantityMissing' | 'otherAddress' | 'keptTyped' | 'tooMany' | 'shortened';
+  'quantityMissing' | 'unitMissing' | 'otherAddress' | 'keptTyped' | 'tooMany' | 'shortened';
 
 export interface Filling {
   /** Only the fields that the message changes. */
@@ -41,12 +42,12 @@ function customerChanges(draft: OrderDraft, pasted: PastedOrder): Partial<OrderD
   const found = {
     name: customer?.name ?? pasted.name ?? pasted.sender,
     phone: customer?.phone ?? pasted.phone,
-    // The message's address may be for this delivery only, so it never replaces a saved one.
     address: customer?.address ?? pasted.address,
   };
   const otherPhone = draft.phone.trim() && found.phone && !sharePhone(draft.phone, found.phone);
   const otherCustomer = draft.picked && customer && draft.picked.id !== customer.id;
-  if (otherPhone || otherCustomer || differ(draft.name, found.name)) return null;
+  const otherName = draft.name.trim() && found.name && !mayBeOnePerson(draft.name, found.name);
+  if (otherPhone || otherCustomer || otherName) return null;
 
   const changes: Partial<OrderDraft> = {};
   if (customer && !draft.picked) changes.picked = customerPart(customer).picked;
@@ -54,6 +55,15 @@ function customerChanges(draft: OrderDraft, pasted: PastedOrder): Partial<OrderD
     const value = found[field];
     if (value && !draft[field].trim()) changes[field] = value;
   }
+  // A short name that was left over a picked customer's would rename them.
+  const isFuller = customer || (found.name ?? '').length > draft.name.length;
+  if (!draft.picked && found.name && isFuller) changes.name = found.name;
+
+  // Over the saved address, the message's is for this order only.
+  const saved = (draft.picked ?? customer)?.address;
+  const showsSaved = (changes.address ?? draft.address) === saved;
+  if (pasted.address && showsSaved && differ(saved, pasted.address))
+    changes.address = pasted.address;
   return changes;
 }
 
@@ -78,7 +88,7 @@ function notesWith(notes: string, message: string): { text: string; shortened: b
   return { text: start ? `${kept}${start}…` : notes, shortened: true };
 }
 
-/** Fills what is empty and adds lines. Nothing that is already in the editor is replaced. */
+/** Fills what is empty and adds lines. Of what was typed, only a short name is ever changed. */
 export function fillDraft(draft: OrderDraft, pasted: PastedOrder, currency: Currency): Filling {
   const customer = customerChanges(draft, pasted);
   const changes = { ...customer };
@@ -99,7 +109,8 @@ export function fillDraft(draft: OrderDraft, pasted: PastedOrder, currency: Curr
   if (notes.text !== draft.notes) changes.notes = notes.text;
 
   const applies: [PasteCaution, boolean][] = [
-    ['quantityMissing', added.some(({ qty }) => qty === null)],
+    ['quantityMissing', added.some(({ qty, lacksUnit }) => qty === null && !lacksUnit)],
+    ['unitMissing', added.some(({ lacksUnit }) => lacksUnit)],
     ['otherAddress', !!customer && differ(changes.address ?? draft.address, pasted.address)],
     ['keptTyped', !customer || otherQuantity || differ(draft.dueDate, pasted.dueDate)],
     ['tooMany', added.length < fresh.length],

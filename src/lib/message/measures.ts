@@ -14,7 +14,7 @@ export interface Measure {
 export const ONE = 1000;
 
 const measure = (kind: string, size = 1): Measure => ({ kind, size });
-const PIECE = measure('count');
+export const PIECE = measure('count');
 
 export const MEASURES = wordTable([
   ['g gm gms gram grams ග්‍රෑම් கிராம்', measure('weight')],

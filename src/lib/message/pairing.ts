@@ -1,6 +1,6 @@
-import { amountAt, bothAmounts, type Amount } from './amounts';
+import { amountAt, amountOfAmounts, bothAmounts, type Amount } from './amounts';
 import type { Mention } from './catalogue';
-import { isEveryday, isNumeral, wordSet } from './vocabulary';
+import { isEveryday, isNumeral, SIZES, wordSet } from './vocabulary';
 
 /** A mention, with every amount that may be its own. */
 export type Pairing = Mention & { amounts: Amount[] };
@@ -8,7 +8,10 @@ export type Pairing = Mention & { amounts: Amount[] };
 /** Stands for each token of an item's name, so that the "1kg" in a name is no amount. */
 const NAME = '#';
 const LINKS = wordSet('of the your more each තව');
-const SIZES = wordSet('size සයිස් xs s m l xl xxl small medium large');
+/** After these, a number on its own is an age, a day or a sum of money. */
+const NO_COUNT_AFTER =
+  wordSet(`is for on in from the birthday number total delivery advance pay paid
+  price cash cod transfer මිල விலை`);
 const MOST_ADJECTIVES = 2;
 
 function amountsIn(tokens: readonly string[]): Amount[] {
@@ -19,6 +22,8 @@ function amountsIn(tokens: readonly string[]): Amount[] {
     if (!amount) continue;
     const last = amounts.at(-1);
     if (last?.end === amount.start) amounts.splice(-1, 1, bothAmounts(last, amount));
+    else if (last?.end === amount.start - 1 && tokens[last.end] === 'of')
+      amounts.splice(-1, 1, amountOfAmounts(last, amount));
     else amounts.push(amount);
   }
   return amounts;
@@ -28,8 +33,14 @@ function amountsIn(tokens: readonly string[]): Amount[] {
 export const isUnknown = (token: string | undefined): boolean =>
   token !== undefined && token !== NAME && !/^(rs|lkr|@)$/.test(token) && !isEveryday(token);
 
+export interface PairedLine {
+  pairings: Pairing[];
+  /** Where the last amount that counts nothing stands, as in "sorry, make it 24". */
+  strayAt: number | null;
+}
+
 /** Gives each amount in a line to the item that it stands beside. */
-export function pairAmounts(tokens: readonly string[], mentions: readonly Mention[]): Pairing[] {
+export function pairAmounts(tokens: readonly string[], mentions: readonly Mention[]): PairedLine {
   const pairings = mentions.map((mention): Pairing => ({ ...mention, amounts: [] }));
   const masked = [...tokens];
   for (const { start, end } of mentions) masked.fill(NAME, start, end);
@@ -56,6 +67,13 @@ export function pairAmounts(tokens: readonly string[], mentions: readonly Mentio
     return describable && adjectives && between.length <= MOST_ADJECTIVES;
   }
 
+  function isStray({ value, start, end, itemIs }: Amount): boolean {
+    const [before, after] = [masked[start - 1], masked[end]];
+    const countsAnother = isUnknown(before) || isUnknown(after);
+    return !!value && itemIs !== 'after' && !countsAnother && !NO_COUNT_AFTER.has(before ?? '');
+  }
+
+  let strayAt: number | null = null;
   const disputed: { amount: Amount; left: Pairing; right: Pairing }[] = [];
   let next = 0;
   for (const amount of amountsIn(masked)) {
@@ -63,6 +81,7 @@ export function pairAmounts(tokens: readonly string[], mentions: readonly Mentio
     const [before, after] = [pairings[next - 1], pairings[next]];
     const left = before && follows(amount, before) ? before : undefined;
     const right = after && leads(amount, after) ? after : undefined;
+    if (!left && !right && isStray(amount)) strayAt = amount.start;
     // In "a cake for Sunday, about 2kg", the "a" is not a kilo.
     const [article] = before?.amounts ?? [];
     if (!left && !right && amount.measure && article && !isNumeral(masked[article.start])) {
@@ -80,5 +99,5 @@ export function pairAmounts(tokens: readonly string[], mentions: readonly Mentio
     for (const { amounts } of lacking ? [lacking] : [left, right]) amounts.push(amount);
     settled.add(amount);
   }
-  return pairings;
+  return { pairings, strayAt };
 }

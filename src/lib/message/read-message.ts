@@ -4,10 +4,12 @@ import type { Day, Profile } from '@/contract/records';
 import type { Currency } from '../currency';
 import { looksLikePhone, phoneDigits, phoneKeys, sharePhone } from '../phone';
 import { searchKey } from '../search-key';
+import { withoutOtherBusiness, withoutThePast } from './asides';
 import { buyerDetails } from './buyer-details';
 import { catalogueOf, type ItemOnSale } from './catalogue';
 import { chatLines } from './chat';
 import { agreedDay, takeDayHints } from './due-day';
+import { givesRecipient } from './recipient';
 import { wantedItems, type WantedItem } from './wanted-items';
 
 export interface MessageSetting {
@@ -53,21 +55,30 @@ export function readMessage(message: string, setting: MessageSetting): MessageRe
   const sendingPhone = sender && looksLikePhone(sender, 9) ? sender : null;
 
   const catalogue = catalogueOf(items);
-  const { name, address, phones, rest } = buyerDetails(
+  const { name, introduced, address, phones, rest } = buyerDetails(
     lines.map(({ text }) => text),
     catalogue,
   );
-  const numbers = new Map(
-    [...(sendingPhone ? [sendingPhone] : []), ...phones].map((text) => [phoneDigits(text), text]),
-  );
+  const senderName = sendingPhone ? null : sender;
+  const isRecipient = givesRecipient(lines.map(({ text }) => searchKey(text)).join('\n'), {
+    named: name,
+    writer: introduced ?? senderName,
+    hasOwnNumber: !!sendingPhone && !phones.some((phone) => sharePhone(phone, sendingPhone)),
+  });
+  const ownPhones = [...(sendingPhone ? [sendingPhone] : []), ...(isRecipient ? [] : phones)];
+  const numbers = new Map(ownPhones.map((text) => [phoneDigits(text), text]));
   for (const own of phoneKeys(shop?.phone ?? null)) numbers.delete(own);
 
-  const dated = rest.flatMap((text, index) =>
-    text ? takeDayHints(searchKey(text), lines[index]?.sentOn ?? null) : [],
-  );
+  const dated = rest.flatMap((text, index) => {
+    if (!text) return [];
+    const [key, sentOn] = [withoutThePast(searchKey(text)), lines[index]?.sentOn ?? null];
+    const line = takeDayHints(key, sentOn);
+    const ofOrder = withoutOtherBusiness(key);
+    return ofOrder === key ? line : { ...line, hints: takeDayHints(ofOrder, sentOn).hints };
+  });
   return {
-    name,
-    sender: sendingPhone ? null : sender,
+    name: (isRecipient ? null : name) ?? introduced,
+    sender: senderName,
     phone: (numbers.size <= MOST_PHONES && [...numbers.values()].join(' / ')) || null,
     address,
     wanted: wantedItems(

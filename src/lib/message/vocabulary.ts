@@ -13,6 +13,12 @@ export function wordTable<T>(groups: [words: string, meaning: T][]): Map<string,
   );
 }
 
+/** The words as alternatives in a pattern. */
+export const anyOf = (words: string | Set<string> | Map<string, unknown>): string =>
+  [...(typeof words === 'string' ? wordSet(words) : words.keys())]
+    .join('|')
+    .replace(/[.?+]/g, '\\$&');
+
 /** For use inside a character class. */
 export const LETTERS = 'a-z\\u0b80-\\u0bff\\u0d80-\\u0dff';
 
@@ -51,6 +57,20 @@ export const STREETS =
   wordSet(`road rd street lane mawatha mw avenue ave gardens terrace crescent place
   junction para watta veethi පාර මාවත පටුමග වීදිය හන්දිය වත්ත வீதி தெரு ஒழுங்கை சாலை ரோட்`);
 
+export const SIZE_WORDS = wordSet('size සයිස් சைஸ்');
+export const SIZES = new Set([...SIZE_WORDS, ...wordSet('xs s m l xl xxl small medium large')]);
+export const COLOURS = wordSet(`black white red blue green yellow pink purple orange brown grey gray
+  maroon navy gold silver beige kalu sudu rathu කළු සුදු රතු නිල් කොළ කහ රෝස දම් පාට
+  கருப்பு கறுப்பு வெள்ளை சிவப்பு நீலம் நீல பச்சை மஞ்சள் நிறம்`);
+const CLOTHES = wordSet(`frock dress gown shirt tshirt blouse top skirt trouser pant jean
+  denim short legging jacket saree sarong kurta kurti abaya uniform bra shoe slipper sandal
+  ගවුම ගවුම් කමිසය කමිස ෂර්ට් කලිසම කලිසම් සාය සාරිය හැට්ටය සපත්තු සෙරෙප්පු
+  சட்டை கவுன் பாவாடை காற்சட்டை சுடிதார் சேலை செருப்பு`);
+
+/** Goods that come in colours, numbered sizes and numbered designs. */
+export const isClothing = (nameKey: string): boolean =>
+  tokensOf(nameKey).some((word) => CLOTHES.has(word) || CLOTHES.has(word.replace(/s$/, '')));
+
 export const CLAUSE_ENDS = wordSet(', ; . ! ? + and but also plus සහ හා saha மற்றும்');
 export const ALTERNATIVES = wordSet('or හෝ නැත්නම් அல்லது');
 export const REFUSALS_BEFORE = wordSet('no not dont without instead except cancel remove');
@@ -67,17 +87,31 @@ const CHAT = wordSet(`hi hii hello hey dear good morning afternoon evening night
   take add buy deliver delivery delivered pick pickup collect call contact number phone tel whatsapp
   to for from on at by in of with before after next only too as if some more each total cash cod
   bank transfer pay paid payment advance happy birthday write less extra size colour color details
+  item items product just another about then those these any both same new fresh how what
+  there has does time now so actually mean meant rather wait change thawa
   akka akke aiya ayya nangi malli miss madam sir anna mata oni ona one ewanna danna denna puluwanda
   enakku venum vendum
+  නෑ නැහැ සොරි තව දැන් මේ இந்த முறை இல்லை இல்ல மன்னிக்கவும் இன்னும்
   ආයුබෝවන් හායි හලෝ හරි අක්කා අක්කේ අයියා අයියේ නංගි මට අපිට මගේ මම ඕනේ ඕන ඕනි ඕනෙ ඕනෑ අවශ්‍යයි
   එවන්න දෙන්න දාන්න ගන්න හදන්න හදලා කරන්න පුළුවන්ද කරුණාකර උදේ හවස සුබ අංකය නම්බර් ඇණවුම
   வணக்கம் ஹாய் சரி அக்கா அண்ணா எனக்கு எங்களுக்கு எனது என் நான் வேண்டும் வேணும் தேவை அனுப்புங்கள்
   அனுப்பவும் அனுப்புங்க தாருங்கள் தாங்க முடியுமா தயவுசெய்து காலை மாலை இலக்கம் ஆர்டர்`);
 
-const EVERYDAY = [CHAT, TALK, CLAUSE_ENDS, REFUSALS_BEFORE, REFUSALS_AFTER, DAYS_AHEAD, WEEKDAYS];
+/** Words that name no person, place or goods. */
+export const EVERYDAY = new Set(
+  [
+    CHAT,
+    TALK,
+    CLAUSE_ENDS,
+    ALTERNATIVES,
+    REFUSALS_BEFORE,
+    REFUSALS_AFTER,
+    DAYS_AHEAD,
+    WEEKDAYS,
+  ].flatMap((words) => [...words.keys()]),
+);
 
-/** A word that names no person, place or goods. */
-export const isEveryday = (word: string): boolean => EVERYDAY.some((words) => words.has(word));
+export const isEveryday = (word: string): boolean => EVERYDAY.has(word);
 
 const TOKEN = new RegExp(
   `(?:\\d+|(?<!\\S)\\.\\d+)(?:[.,:/⁄]\\d+)*|[${LETTERS}]+|/[=-]|[,;.!?+@%"]`,

@@ -2,10 +2,13 @@ import type { Currency } from '../currency';
 import { bothAmounts } from './amounts';
 import type { Catalogue, ItemOnSale } from './catalogue';
 import { inUnitsOf, ONE } from './measures';
+import { withoutOtherGoods } from './other-goods';
 import { isUnknown, pairAmounts, type Pairing } from './pairing';
 import {
   ALTERNATIVES,
+  anyOf,
   CLAUSE_ENDS,
+  isClothing,
   REFUSALS_AFTER,
   REFUSALS_BEFORE,
   TALK,
@@ -16,10 +19,18 @@ export interface WantedItem {
   item: ItemOnSale;
   /** Thousandths. Null when the message does not say, or could mean more than one. */
   qty: number | null;
+  /** It was asked for by a measure such as kg, and is saved without a unit. */
+  lacksUnit: boolean;
 }
 
 const NEARBY_WORDS = 4;
-const QUANTITY_LINE = /\n(?=(?:qty|quantity|ප්රමාණය|அளவு)[ :=-])/g;
+/** What parts an item from its quantity in a filled-in form. */
+const FORM_GAP = new RegExp(
+  `(?:[\\n,] ?(?:${anyOf('size colour color flavour flavor design code සයිස් පාට சைஸ் நிறம்')})[^\\n,]{0,40}){0,4}` +
+    `[\\n,] ?(?=(?:${anyOf('qty quantity ප්‍රමාණය அளவு')})[ :=-])`,
+  'g',
+);
+const SMALLEST_SIZE = 4 * ONE;
 const LARGEST_BARE_COUNT = 200;
 const SMALLEST_BARE_PRICE = 30;
 
@@ -30,11 +41,16 @@ function mayBePrice(value: number, item: ItemOnSale, currency: Currency): boolea
   return nearPrice || number > LARGEST_BARE_COUNT;
 }
 
+/** "Frock 32" may be giving the size. */
+const mayBeSize = (value: number, item: ItemOnSale): boolean =>
+  value >= SMALLEST_SIZE && isClothing(item.nameKey);
+
 function quantityOf({ item, amounts, end }: Pairing, currency: Currency): number | null {
   const amount = amounts.reduce(bothAmounts);
   if (!amount.value) return null;
   const trailsBare = amount.start >= end && !amount.measure && !amount.itemIs;
   if (trailsBare && mayBePrice(amount.value, item, currency)) return null;
+  if (trailsBare && amount.start === end && mayBeSize(amount.value, item)) return null;
   return inUnitsOf(item.unit, amount.value, amount.measure);
 }
 
@@ -71,11 +87,18 @@ export function wantedItems(
   currency: Currency,
 ): WantedItem[] {
   const asked = new Map<ItemOnSale, (number | null)[]>();
-  const refused = new Set<ItemOnSale>();
-  for (const key of keys.join('\n').replace(QUANTITY_LINE, ' ').split('\n')) {
+  const doubted = new Set<ItemOnSale>();
+  const measured = new Set<ItemOnSale>();
+  for (const key of keys.join('\n').replace(FORM_GAP, ' ').split('\n')) {
     const tokens = tokensOf(key.replace(/(\brs|රු|ரூ)\./g, '$1 '));
-    for (const pairing of pairAmounts(tokens, catalogue.mentionsIn(tokens))) {
+    const mentions = withoutOtherGoods(tokens, catalogue.mentionsIn(tokens));
+    const { pairings, strayAt } = pairAmounts(tokens, mentions);
+    // A stray amount may correct any quantity before it.
+    if (strayAt !== null) for (const item of asked.keys()) doubted.add(item);
+    for (const pairing of pairings) {
       const { item, amounts, partial } = pairing;
+      if (pairing.start < (strayAt ?? 0)) doubted.add(item);
+      if (amounts.some(({ measure }) => measure && measure.kind !== 'count')) measured.add(item);
       const [before, after] = wordsAround(tokens, pairing);
       const near = (words: Set<string>): boolean =>
         [...before, ...after].some((word) => words.has(word));
@@ -83,7 +106,7 @@ export function wantedItems(
       if (partial && (!amounts.length || isUnknown(before[0]) || isUnknown(after[0]))) continue;
 
       if (isRefused(before, after)) {
-        refused.add(item);
+        doubted.add(item);
       } else if (amounts.length || !near(TALK)) {
         const quantities = asked.get(item) ?? [];
         if (amounts.length) {
@@ -96,6 +119,7 @@ export function wantedItems(
   // A second quantity may add to the first, repeat it or correct it.
   return [...asked].map(([item, [qty = null, ...more]]) => ({
     item,
-    qty: more.length || refused.has(item) ? null : qty,
+    qty: more.length || doubted.has(item) ? null : qty,
+    lacksUnit: !item.unit && measured.has(item),
   }));
 }
