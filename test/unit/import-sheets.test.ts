@@ -58,7 +58,7 @@ test.each(
       '2700',
       'රු.2700/-',
     ),
-    'units and dashes': OWN_SHEET.replace('1.5,', '1.5 kg,').replace('12,150,', 'x12,150,-'),
+    'units and dashes': OWN_SHEET.replace('1.5,', '1.5 pcs,').replace('12,150,', 'x12,150,-'),
     'day-first dates': OWN_SHEET.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1'),
     'month-first dates': OWN_SHEET.replace(/20(\d\d)-(\d\d)-0?(\d+)/g, '$2/$3/$1'),
     'repeated headings': OWN_SHEET.replace(

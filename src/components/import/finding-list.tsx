@@ -36,6 +36,7 @@ function FindingRow({ finding, list, preview }: Props & { finding: Finding }): R
   const replace = {
     theirs: format.money(theirs),
     ours: format.money(ours),
+    day: finding.day && format.day(finding.day),
     currency: format.currency.code,
   };
   return (

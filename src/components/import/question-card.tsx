@@ -11,7 +11,19 @@ import { useShop } from '@/hooks/use-shop';
 import type { ImportPreview } from '@/transfer/import/preview';
 import type { Answers, ImportQuestion } from '@/transfer/import/reading/context';
 
-type WordedOption = 'once' | 'each' | 'Delivered' | 'New' | 'paid' | 'owed';
+type WordedOption =
+  | 'once'
+  | 'each'
+  | 'Delivered'
+  | 'New'
+  | 'paid'
+  | 'owed'
+  | 'perUnit'
+  | 'perLine'
+  | 'byLines'
+  | 'byFile'
+  | 'skipThem'
+  | 'addThem';
 
 interface Props {
   preview: ImportPreview;

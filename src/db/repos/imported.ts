@@ -1,9 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { between, eq, sql } from 'drizzle-orm';
 
 import type { Item } from '@/contract/records';
 import type { Contact } from '@/lib/order-draft';
 
-import { customers, items, orders, orderSummaries } from '../schema';
+import { customers, items, orderLines, orders, orderSummaries } from '../schema';
 import { isOneOf, type Db } from '../sql';
 import { contactColumns, isListedCustomer } from './customers';
 
@@ -26,9 +26,16 @@ export function heldItems(db: Db): Promise<HeldItem[]> {
 export function heldOrders(
   db: Db,
   ids: readonly string[],
-): Promise<{ id: string; quoted: number | null; paid: number | null }[]> {
+): Promise<
+  { id: string; quoted: number | null; paid: number | null; cancelledAt: number | null }[]
+> {
   return db
-    .select({ id: orders.id, quoted: orderSummaries.quoted, paid: orderSummaries.paid })
+    .select({
+      id: orders.id,
+      quoted: orderSummaries.quoted,
+      paid: orderSummaries.paid,
+      cancelledAt: orders.cancelledAt,
+    })
     .from(orders)
     .leftJoin(orderSummaries, eq(orderSummaries.id, orders.id))
     .where(isOneOf(orders.id, ids));
@@ -44,4 +51,27 @@ export function ordersNumbered(
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(isOneOf(number, numbers));
+}
+
+export interface OrderOutline {
+  id: string;
+  createdAt: number;
+  quoted: number;
+  notes: string | null;
+  name: string;
+  firstItem: string | null;
+}
+
+/** Without the deleted ones, which have no total to compare. */
+export function ordersBetween(db: Db, from: number, to: number): Promise<OrderOutline[]> {
+  const { id, createdAt, quoted } = orderSummaries;
+  const firstItem = sql<string | null>`(select ${orderLines.name} from ${orderLines}
+    where ${orderLines.orderId} = ${id} and not ${orderLines.deleted}
+    order by ${orderLines.position} limit 1)`;
+  return db
+    .select({ id, createdAt, quoted, notes: orders.notes, name: customers.name, firstItem })
+    .from(orderSummaries)
+    .innerJoin(orders, eq(orders.id, id))
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(between(createdAt, from, to));
 }

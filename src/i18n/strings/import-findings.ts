@@ -56,6 +56,21 @@ export const importFindings = {
     si: 'කොටසක් ගෙවා ඇතත් කීයදැයි ගොනුවේ නැත.',
     ta: 'பகுதியளவு செலுத்தப்பட்டது, ஆனால் தொகை கோப்பில் இல்லை.',
   },
+  rowsDisagree: {
+    en: 'Another line of this order says otherwise. Make them agree, or number them apart.',
+    si: 'මෙම ඇණවුමේ වෙනත් පේළියක ඇත්තේ වෙනස් දෙයකි. ඒවා ගළපන්න, නැතහොත් වෙනම අංක දෙන්න.',
+    ta: 'இதே ஆர்டரின் இன்னொரு வரி வேறாகச் சொல்கிறது. ஒரே மாதிரி ஆக்குங்கள் அல்லது தனி இலக்கம் கொடுங்கள்.',
+  },
+  lostLetters: {
+    en: 'Its letters were lost in saving. Save the original as Excel (.xlsx) or CSV UTF-8.',
+    si: 'සුරැකීමේදී අකුරු නැති වී ඇත. මුල් ගොනුව Excel (.xlsx) හෝ CSV UTF-8 ලෙස සුරකින්න.',
+    ta: 'சேமிக்கும்போது எழுத்துகள் இழக்கப்பட்டன. மூலக் கோப்பை Excel (.xlsx) அல்லது CSV UTF-8 ஆகச் சேமியுங்கள்.',
+  },
+  secondItem: {
+    en: 'It has more than one item. Give each item a line of its own.',
+    si: 'මෙහි අයිතම එකකට වඩා ඇත. එක් එක් අයිතමයට වෙනම පේළියක් දෙන්න.',
+    ta: 'இதில் ஒன்றுக்கு மேற்பட்ட பொருட்கள் உள்ளன. ஒவ்வொன்றையும் தனி வரியில் எழுதுங்கள்.',
+  },
   totalRow: {
     en: 'Taken as a total, so it is not imported.',
     si: 'එකතුවක් ලෙස සැලකූ නිසා ආයාත නොකෙරේ.',
@@ -85,6 +100,41 @@ export const importFindings = {
     en: 'This order is already here with {{ours}} paid. The file says {{theirs}}, so add the rest on the order.',
     si: 'මෙම ඇණවුම දැනටමත් {{ours}} ගෙවූ ලෙස ඇත. ගොනුවේ {{theirs}} නිසා ඉතිරිය ඇණවුමට එක් කරන්න.',
     ta: 'இந்த ஆர்டர் ஏற்கனவே {{ours}} செலுத்தியதாக உள்ளது. கோப்பில் {{theirs}}; மீதியை ஆர்டரில் சேருங்கள்.',
+  },
+  cancelledSinceImport: {
+    en: 'The file says this order is cancelled, but here it stands. Cancel it on the order.',
+    si: 'ගොනුවේ මෙම ඇණවුම අවලංගු වුවත් මෙහි එසේ නැත. ඇණවුම විවෘත කර අවලංගු කරන්න.',
+    ta: 'கோப்பில் இந்த ஆர்டர் ரத்து, ஆனால் இங்கு இல்லை. ஆர்டரைத் திறந்து ரத்துச் செய்யுங்கள்.',
+  },
+  sameNumber: {
+    en: 'An order of this number and day is already here, and stays as it is.',
+    si: 'මෙම අංකය සහ දිනය ඇති ඇණවුමක් දැනටමත් ඇති අතර එය වෙනස් නොවේ.',
+    ta: 'இதே இலக்கமும் திகதியும் உள்ள ஆர்டர் ஏற்கனவே உள்ளது; அது மாறாது.',
+  },
+  lookalike: {
+    en: 'An order much like this is already here for the same day.',
+    si: 'එම දිනයටම මෙයට සමාන ඇණවුමක් දැනටමත් ඇත.',
+    ta: 'அதே திகதியில் இதைப் போன்ற ஆர்டர் ஏற்கனவே உள்ளது.',
+  },
+  similarCustomer: {
+    en: 'A saved customer has this name or number, and this adds another. If they are one person, give both the same name and number first.',
+    si: 'මෙම නම හෝ අංකය ඇති ගනුදෙනුකරුවෙක් සිටින අතර තවත් අයෙක් එක් වේ. එකම අය නම් පළමුව නම සහ අංකය සමාන කරන්න.',
+    ta: 'இதே பெயர் அல்லது இலக்கத்தில் வாடிக்கையாளர் உள்ளார்; இன்னொருவர் சேர்க்கப்படுவார். ஒருவரே எனில் முதலில் பெயரையும் இலக்கத்தையும் ஒன்றாக்குங்கள்.',
+  },
+  priceOfLine: {
+    en: "The order's own figures show that this is the whole line's price.",
+    si: 'ඇණවුමේ ගණන් අනුව මෙය මුළු පේළියේම මිලයි.',
+    ta: 'ஆர்டரின் தொகைகளின்படி இது முழு வரியின் விலை.',
+  },
+  totalKept: {
+    en: 'The prices come to {{ours}}. A discount or delivery fee makes it {{theirs}}.',
+    si: 'මිල ගණන්වල එකතුව {{ours}}කි. වට්ටමකින් හෝ බෙදාහැරීමේ ගාස්තුවකින් එය {{theirs}} කෙරේ.',
+    ta: 'விலைகளின் கூட்டு {{ours}}. தள்ளுபடி அல்லது விநியோகக் கட்டணத்தால் {{theirs}} ஆக்கப்படும்.',
+  },
+  yearAssumed: {
+    en: 'It has no year, so it is taken as {{day}}.',
+    si: 'වර්ෂයක් නැති නිසා {{day}} ලෙස ගැනේ.',
+    ta: 'ஆண்டு இல்லாததால் {{day}} என எடுக்கப்படும்.',
   },
   priceKept: {
     en: 'Your price of {{ours}} stays. The file says {{theirs}}.',

@@ -5,7 +5,13 @@ import { addUp } from './collections';
 import type { TableKind } from './headings';
 import { matchContents } from './matching/matches';
 import { readContents, type FileContents } from './reading/contents';
-import type { Answers, Finding, ImportQuestion, ImportSetting } from './reading/context';
+import {
+  PROGRESS_TOPICS,
+  type Answers,
+  type Finding,
+  type ImportQuestion,
+  type ImportSetting,
+} from './reading/context';
 import { paidOn } from './reading/orders';
 import type { Table } from './table';
 
@@ -45,7 +51,7 @@ export async function previewImport(
     setting,
     stageOf(onProgress, 0, READING_SHARE),
   );
-  const { orders, items, customers } = await matchContents(
+  const { orders, items, customers, customerRemarks } = await matchContents(
     db,
     contents,
     stageOf(onProgress, READING_SHARE, 1),
@@ -66,7 +72,7 @@ export async function previewImport(
   // Whether an order was delivered or paid matters only if it is new.
   const questions = [...log.questions.values()].flatMap((question) => {
     const { topic } = question;
-    if (topic !== 'delivered' && topic !== 'settled') return question;
+    if (!PROGRESS_TOPICS.some((known) => known === topic)) return question;
     const orderCount = orders.added.filter(({ unsaid }) => unsaid[topic]).length;
     return orderCount ? { ...question, orderCount } : [];
   });
@@ -93,7 +99,7 @@ export async function previewImport(
       owed: addUp(standing.map((order) => Math.max(0, order.quoted - paidOn(order)))),
     },
     faults: sorted(log.faults),
-    remarks: sorted(log.remarks, orders.remarks, items.remarks),
+    remarks: sorted(log.remarks, orders.remarks, items.remarks, customerRemarks),
   };
 }
 

@@ -21,6 +21,8 @@ export interface Table extends Sheet {
 }
 
 const PAYMENTS_NAME = /payment|ගෙවීම්|கொடுப்பனவு/i;
+const SPENDING_NAME = /expens|expenditure|spending|purchases|supplier|\bcost(s|ing)?\b|වියදම|செலவ/i;
+const SALES_NAME = /order|sale|ඇණවුම|ஆர்டர்/i;
 export const PRICING: readonly Field[] = ['price', 'amount', 'subtotal', 'total'];
 
 export const filledCount = ({ cells }: SheetRow): number => cells.filter(Boolean).length;
@@ -39,10 +41,15 @@ function likelyKind(name: string, headings: readonly string[]): TableKind | null
   const has = (...fields: Field[]): boolean => fields.some((field) => asOrders.includes(field));
   const itemColumn = mappingFor('items', headings).indexOf('item');
 
+  const isCalled = (words: RegExp): boolean => words.test(name) && !SALES_NAME.test(name);
+
+  if (isCalled(SPENDING_NAME)) return null;
   if (has('number') && has('amount') && !has('item', 'total')) {
     const hasIds = mappingFor('payments', headings).includes('paymentId');
     if (hasIds || PAYMENTS_NAME.test(name)) return 'payments';
   }
+  // Read as sales, payments would count their orders' money twice.
+  if (isCalled(PAYMENTS_NAME)) return null;
   // "Name, Description, Price" is a price list, and "Name, Item, Price" is not.
   if (has('customer') && has('item') && asOrders[itemColumn] !== 'customer') return 'orders';
   // Dated amounts with nobody's name may be expenses, so they wait for the owner's word.

@@ -3,7 +3,7 @@ import type { Contact } from '@/lib/order-draft';
 import { phoneKeys } from '@/lib/phone';
 import { searchKey } from '@/lib/search-key';
 
-import { distinct, remembering } from '../collections';
+import { distinct, fileUnder, remembering } from '../collections';
 import { importedId } from '../ids';
 import type { FileCustomer } from '../reading/customers';
 
@@ -69,4 +69,18 @@ export class CustomerMatcher {
     if (this.heldIds.has(id)) this.matched.add(id);
     return id;
   }
+}
+
+/** Tells a new customer who may be a saved one: by number, or by name where one of them has none. */
+export function resemblanceTest(
+  held: readonly HeldCustomer[],
+): (customer: FileCustomer) => boolean {
+  const saved = held.filter(({ listed }) => listed);
+  const numbers = new Set(saved.flatMap(({ phone }) => phoneKeys(phone)));
+  const byName = new Map<string, HeldCustomer[]>();
+  saved.forEach((customer) => fileUnder(byName, searchKey(customer.name), customer));
+  return ({ name, phone }) =>
+    saved.length > 0 &&
+    (phoneKeys(phone).some((number) => numbers.has(number)) ||
+      (byName.get(searchKey(name)) ?? []).some((namesake) => !phone || !namesake.phone));
 }

@@ -5,9 +5,10 @@ import { dayOf } from '@/lib/days';
 import { searchedNumber } from '@/lib/order-number';
 import { searchKey } from '@/lib/search-key';
 
+import { findNearOrders } from './near-orders';
 import { distinct, fileUnder, remembering } from '../collections';
 import { lookalikeId } from '../ids';
-import type { Finding } from '../reading/context';
+import type { Finding, ReadingLog } from '../reading/context';
 import type { FileOrder } from '../reading/orders';
 
 export interface OrderMatches {
@@ -59,7 +60,19 @@ function withOwnIds(lookalikes: readonly FileOrder[], held: HeldTotals): readonl
   return lookalikes.map((order, at) => ({ ...order, id: exact[at] ?? free.pop() ?? order.id }));
 }
 
-export async function matchOrders(db: Db, orders: readonly FileOrder[]): Promise<OrderMatches> {
+const addsDoubtful = (log: ReadingLog, orderCount: number): boolean =>
+  log.ask({
+    id: 'lookalikes',
+    topic: 'lookalikes',
+    options: ['skipThem', 'addThem'],
+    orderCount,
+  }) === 'addThem';
+
+export async function matchOrders(
+  db: Db,
+  orders: readonly FileOrder[],
+  log: ReadingLog,
+): Promise<OrderMatches> {
   const groups = new Map<string, FileOrder[]>();
   orders.forEach((order) => fileUnder(groups, order.id, order));
   const lookalikes = [...groups.values()];
@@ -70,22 +83,31 @@ export async function matchOrders(db: Db, orders: readonly FileOrder[]): Promise
     .concat(orders.map(ownIdOf).filter(Boolean));
   const found = await inBatches(ids, (batch) => heldOrders(db, batch));
   const held: HeldTotals = new Map(found.map(({ id, quoted }) => [id, quoted]));
-  const heldPaid = new Map(found.map(({ id, paid }) => [id, paid]));
+  const placed = lookalikes.flatMap((group) => withOwnIds(group, held));
+  const heldIdOf = (order: FileOrder): string => (held.has(order.id) ? order.id : ownIdOf(order));
+  const fresh = placed.filter((order) => !held.has(heldIdOf(order)));
+  const { corrected, doubtful } = await findNearOrders(db, fresh, held.keys());
+  const renamed = await inBatches([...corrected.values()], (batch) => heldOrders(db, batch));
+  const byId = new Map(found.concat(renamed).map((order) => [order.id, order]));
 
   const added: FileOrder[] = [];
   const remarks: Finding[] = [];
-  for (const order of lookalikes.flatMap((group) => withOwnIds(group, held))) {
-    const { sheet, line, quoted: theirs } = order;
-    const id = held.has(order.id) ? order.id : ownIdOf(order);
-    const ours = held.get(id);
-    if (ours === undefined) added.push(order);
-    else if (ours !== null && ours !== theirs) {
-      remarks.push({ sheet, line, cause: 'changedSinceImport', theirs, ours });
+  for (const order of placed) {
+    const remark = (cause: Finding['cause'], amounts?: Pick<Finding, 'theirs' | 'ours'>): void =>
+      void remarks.push({ sheet: order.sheet, line: order.line, cause, ...amounts });
+    if (corrected.has(order)) remark('sameNumber');
+    if (doubtful.has(order)) remark('lookalike');
+
+    const ours = byId.get(corrected.get(order) ?? heldIdOf(order));
+    if (!ours && (!doubtful.has(order) || addsDoubtful(log, doubtful.size))) added.push(order);
+    if (!ours || ours.quoted === null || ours.paid === null) continue;
+    if (ours.quoted !== order.quoted) {
+      remark('changedSinceImport', { theirs: order.quoted, ours: ours.quoted });
     }
-    const paid = heldPaid.get(id) ?? Infinity;
-    if (order.statedPaid > paid) {
-      remarks.push({ sheet, line, cause: 'paidSinceImport', theirs: order.statedPaid, ours: paid });
+    if (order.statedPaid > ours.paid) {
+      remark('paidSinceImport', { theirs: order.statedPaid, ours: ours.paid });
     }
+    if (order.cancelledOn && ours.cancelledAt === null) remark('cancelledSinceImport');
   }
   added.sort((a, b) => (a.day === b.day ? a.line - b.line : a.day < b.day ? -1 : 1));
   return { added, remarks };

@@ -3,7 +3,15 @@ import { searchKey } from '@/lib/search-key';
 import { readAmount, readQuantity, type Reading } from '@/lib/typed-number';
 
 import type { ImportSetting, ReadingLog } from './context';
-import { dayReadings, possibleOrders, type DayOrder, type DayReadings } from './dates';
+import {
+  dayReadings,
+  isAmbiguous,
+  lacksYear,
+  possibleOrders,
+  swappedDayReader,
+  type DayOrder,
+  type DayReadings,
+} from './dates';
 import { textCell } from '../../csv';
 import { distinct, fileUnder, remembering } from '../collections';
 import { partRank, wordKey, type Field } from '../headings';
@@ -19,7 +27,14 @@ export interface Columns extends ImportSetting {
   /** Those under a heading such as "Price (USD)" in a shop that counts in rupees. */
   inOtherCurrency: ReadonlySet<Field | null>;
   dayOrders: readonly DayOrder[];
+  /** The first date whose day and month could be either. */
+  openDate: string | undefined;
   hasDecimalCommas: boolean;
+  /** Those that say yes and no with 1 and 0. */
+  ticked: ReadonlySet<Field>;
+  /** Columns that are not read, under the item's heading again: "Item", "Item 2". */
+  furtherItems: readonly number[];
+  lacksYear(text: string): boolean;
   days(text: string): DayReadings;
   amount(text: string): Reading;
   quantity(text: string): Reading;
@@ -28,6 +43,7 @@ export interface Columns extends ImportSetting {
 }
 
 const DATE_FIELDS: readonly Field[] = ['date', 'dueDate', 'paidOn', 'cancelledOn'];
+const TICKED_FIELDS: readonly Field[] = ['paid', 'paymentStatus', 'status'];
 
 /** Without the apostrophe that an export adds to keep text from being run as a formula. */
 export function unguarded(cell = ''): string {
@@ -52,7 +68,15 @@ export function columnsOf(
   const numbers = textsUnder([...PRICING, 'quantity']);
   const anyEndsIn = (decimals: RegExp): boolean => numbers.some((text) => decimals.test(text));
 
-  const days = remembering(dayReadings);
+  const dates = textsUnder(DATE_FIELDS);
+  const asWritten = remembering((text) => dayReadings(text, setting.today));
+  const days = remembering((!table.separated && swappedDayReader(dates, asWritten)) || asWritten);
+  const isTicked = (field: Field): boolean => {
+    const figures = textsUnder([field]).filter((text) => /\d/.test(text));
+    return figures.includes('1') && figures.every((text) => text === '1' || text === '0');
+  };
+  const stems = table.headings.map((heading) => wordKey(heading).replace(/\d+$/, ''));
+  const itemStem = stems[table.mapping.indexOf('item')];
   const namesOtherCurrency = (heading = ''): boolean =>
     ISO_CURRENCIES.some(
       ({ code }) => code !== setting.currency.code && heading.includes(`(${code})`),
@@ -67,7 +91,14 @@ export function columnsOf(
     inOtherCurrency: new Set(
       table.mapping.filter((_, at) => namesOtherCurrency(table.headings[at])),
     ),
-    dayOrders: possibleOrders(textsUnder(DATE_FIELDS).map(days)),
+    dayOrders: possibleOrders(dates.map(days)),
+    openDate: dates.find((text) => isAmbiguous(days(text))),
+    // An export that has ids gives amounts, however small.
+    ticked: new Set(of.has('orderId') ? [] : TICKED_FIELDS.filter(isTicked)),
+    furtherItems: stems.flatMap((stem, at) =>
+      stem && stem === itemStem && !table.mapping[at] ? at : [],
+    ),
+    lacksYear: remembering(lacksYear),
     hasDecimalCommas: anyEndsIn(/\d,\d\d?$/) && !anyEndsIn(/\d\.\d\d?$/),
     days,
     amount: remembering((text) => readAmount(text, setting.currency)),

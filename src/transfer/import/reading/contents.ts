@@ -1,9 +1,10 @@
 import { stageOf, type OnProgress } from '@/lib/progress';
 
 import { columnsOf, type Columns } from './columns';
-import { ReadingLog, type Answers, type ImportSetting } from './context';
+import { ReadingLog, type Answers, type ImportSetting, type Place } from './context';
 import { readCustomerRow, type FileCustomer } from './customers';
 import { readItemRows, type FileItem } from './items';
+import { priceClueOf, type PriceClue } from './order-clues';
 import { OrderGatherer, type OrderRows } from './order-rows';
 import { readOrderRows, type FileOrder } from './orders';
 import type { TableRow } from './row';
@@ -16,7 +17,7 @@ import { missingField, type Table } from '../table';
 
 /** What the tables hold, before it is held against the book. */
 export interface FileContents {
-  customers: FileCustomer[];
+  customers: (FileCustomer & Place)[];
   /** By their names' search keys. */
   items: Map<string, FileItem>;
   orders: FileOrder[];
@@ -48,19 +49,34 @@ export async function readContents(
 
   await readItemRows(rowsOf('items'), contents.items);
   await visitPaced(rowsOf('customers'), (row) =>
-    log.attempt([row], () => contents.customers.push(readCustomerRow(row))),
+    log.attempt([row], () =>
+      contents.customers.push({ ...readCustomerRow(row), sheet: row.sheet, line: row.line }),
+    ),
   );
 
-  const gatherer = new OrderGatherer();
+  const gatherer = new OrderGatherer(new Set(sifted.flatMap(({ afterTotals }) => afterTotals)));
   const gathering = stageOf(onProgress, SIFTING_SHARE, GATHERING_SHARE);
   await visitPaced(rowsOf('orders'), (row) => gatherer.addOrderRow(row), gathering);
   await visitPaced(rowsOf('payments'), (row) => gatherer.addPaymentRow(row));
+
+  const clues = new Map<OrderRows, PriceClue>();
+  const withLinePrices = new Set<Columns>();
+  await visitPaced(gatherer.orders, (group) => {
+    const clue = priceClueOf(group.rows);
+    clues.set(group, clue);
+    if (clue === 'line') withLinePrices.add(group.head.columns);
+  });
+  // One order that shows Price to be the line's puts its sheet's other prices in doubt.
+  const clueOf = (group: OrderRows): PriceClue => {
+    const clue = clues.get(group) ?? 'unsaid';
+    return clue === 'unsaid' && withLinePrices.has(group.head.columns) ? 'doubtful' : clue;
+  };
 
   const placed = new Map<Columns, PlacedOrder[]>();
   const firstSeenIn = new Map<string, Columns>();
   const readOrder = (group: OrderRows): void =>
     log.attempt([...group.rows, ...group.paymentRows], () => {
-      const order = readOrderRows(group);
+      const order = readOrderRows(group, clueOf(group));
       // A workbook may keep a copy of a tab, or each month beside the whole year.
       const likeness = `${order.id} ${order.quoted}`;
       const { head } = group;

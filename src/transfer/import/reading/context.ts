@@ -15,7 +15,10 @@ export type FaultCode =
   | 'repeated'
   | 'twoPrices'
   | 'paidTooMuch'
-  | 'partUnknown';
+  | 'partUnknown'
+  | 'rowsDisagree'
+  | 'lostLetters'
+  | 'secondItem';
 
 /** What the owner should know about a row that is not at fault. */
 export type RemarkCode =
@@ -25,6 +28,13 @@ export type RemarkCode =
   | 'paymentsDiffer'
   | 'changedSinceImport'
   | 'paidSinceImport'
+  | 'cancelledSinceImport'
+  | 'sameNumber'
+  | 'lookalike'
+  | 'similarCustomer'
+  | 'priceOfLine'
+  | 'totalKept'
+  | 'yearAssumed'
   | 'priceKept'
   | 'dateFromAbove'
   | 'undated'
@@ -48,9 +58,21 @@ export interface Finding extends Place {
   /** The file's amount, and Kadebook's. */
   theirs?: number;
   ours?: number;
+  /** The day that the cell was taken for. */
+  day?: Day;
 }
 
-export type QuestionTopic = 'dayOrder' | 'comma' | 'repeats' | 'delivered' | 'settled';
+/** Orders that may still be open are asked about apart from old history. */
+export const PROGRESS_TOPICS = ['delivered', 'settled', 'openDelivered', 'openSettled'] as const;
+
+export type QuestionTopic =
+  | (typeof PROGRESS_TOPICS)[number]
+  | 'dayOrder'
+  | 'comma'
+  | 'repeats'
+  | 'priceBasis'
+  | 'whichTotal'
+  | 'lookalikes';
 
 /** Something that the file leaves open. One answer holds for every row that raises it. */
 export interface ImportQuestion<Option extends string = string> {
@@ -64,7 +86,7 @@ export interface ImportQuestion<Option extends string = string> {
     text: string;
     readings?: Partial<Record<Option, string>>;
   };
-  /** For a question about delivery or payment, how many new orders it decides. */
+  /** For a question about whole orders, how many it decides. */
   orderCount?: number;
 }
 

@@ -22,6 +22,8 @@ const LONGEST_DATE = 60;
 const IN_UTC = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d)[\d:.]* ?(z|utc|\+00:?00)$/;
 const TIME =
   /(t|\b)\d{1,2}:\d\d(:\d\d([.,]\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|gmt)?([+-]\d\d:?(\d\d)?)?/;
+const HOUR = /\b\d{1,2}(\.\d\d)? ?[ap]\.?m\b\.?/;
+const STORED = /^(\d{4})-(\d\d)-(\d\d)$/;
 const FILLERS = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(of|at)\b/g;
 
 function dayFrom(year = '', month = '', date = ''): Day | undefined {
@@ -47,14 +49,30 @@ function partsOf(text: string): string[] {
   if (/^\d{5}([.,]\d+)?$/.test(text)) return dayOfSerial(parseInt(text, 10))?.split('-') ?? [];
   const spaced = text
     .replace(TIME, ' ')
+    .replace(HOUR, ' ')
     .replace(FILLERS, ' ')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
   return spaced.match(/\d+|[a-z\u0b80-\u0dff]+/g) ?? [];
 }
 
-export function dayReadings(text: string): DayReadings {
-  const parts = text.length > LONGEST_DATE ? [] : partsOf(searchKey(text));
+const datePartsOf = (text: string): string[] =>
+  text.length > LONGEST_DATE ? [] : partsOf(searchKey(text));
+
+export const lacksYear = (text: string): boolean => datePartsOf(text).length === 2;
+
+/** A date with no year is the last such day up to `latest`. */
+export function dayReadings(text: string, latest: Day): DayReadings {
+  const parts = datePartsOf(text);
+  if (parts.length !== 2) return readingsOf(parts);
+  const year = Number(latest.slice(0, 4));
+  const years = [year, year - 1].map((tried) => readingsOf([...parts, String(tried)]));
+  const last = (order: DayOrder): Day | undefined =>
+    years.map((readings) => readings[order]).find((day) => day && day <= latest);
+  return { dayFirst: last('dayFirst'), monthFirst: last('monthFirst') };
+}
+
+function readingsOf(parts: readonly string[]): DayReadings {
   if (parts.length !== 3) return {};
 
   const word = parts.find((part) => /\D/.test(part));
@@ -72,6 +90,41 @@ export function dayReadings(text: string): DayReadings {
   };
 }
 
+export const isAmbiguous = ({ dayFirst, monthFirst }: DayReadings): boolean =>
+  Boolean(dayFirst && monthFirst && dayFirst !== monthFirst);
+
+const isOneSided = ({ dayFirst, monthFirst }: DayReadings): boolean => !dayFirst !== !monthFirst;
+
+/**
+ * A spreadsheet set to another country swaps the dates that it can, and leaves 13/11 as text. If
+ * these dates look so, gives a reader that offers both days for a stored one.
+ */
+export function swappedDayReader(
+  texts: readonly string[],
+  read: (text: string) => DayReadings,
+): ((text: string) => DayReadings) | undefined {
+  const unswapped = (text: string): DayReadings => read(text.replace(STORED, '$2/$3/$1'));
+  const looksSwapped =
+    texts.some((text) => isOneSided(read(text))) &&
+    texts.some((text) => STORED.test(text)) &&
+    !texts.some((text) => STORED.test(text) && isOneSided(unswapped(text)));
+  if (!looksSwapped) return undefined;
+  return (text) => {
+    const readings = unswapped(text);
+    return isOneSided(readings) ? certain(readings.dayFirst ?? readings.monthFirst) : readings;
+  };
+}
+
+/** Whether the few dates that say month first may be slips: the rest lie closer day first. */
+function maySlip(dates: readonly DayReadings[]): boolean {
+  const open = dates.filter(isAmbiguous);
+  const span = (order: DayOrder): number => {
+    const days = open.map((date) => date[order]).sort();
+    return Date.parse(days.at(-1) ?? '') - Date.parse(days[0] ?? '');
+  };
+  return dates.filter(isOneSided).length <= open.length && span('dayFirst') <= span('monthFirst');
+}
+
 /** The orders that a sheet's dates leave possible: one 25/3 settles every 4/3 beside it. */
 export function possibleOrders(dates: readonly DayReadings[]): DayOrder[] {
   const readable = dates.filter((date) => date.dayFirst ?? date.monthFirst ?? date.yearFirst);
@@ -82,5 +135,6 @@ export function possibleOrders(dates: readonly DayReadings[]): DayOrder[] {
   const likely: DayOrder[] =
     yearCount('yearFirst') < yearCount('dayFirst') ? [...usual, 'yearFirst'] : usual;
   const fitting = likely.filter((order) => readable.every((date) => date[order]));
-  return fitting.length ? fitting : usual;
+  const isDoubtful = fitting.join() === 'monthFirst' && maySlip(readable);
+  return fitting.length && !isDoubtful ? fitting : usual;
 }

@@ -10,8 +10,22 @@ export type FileItem = RecordData<'item'> & Place;
 const SHAPE = RECORD_SHAPES.item.shape;
 // What Shopify and Square call the only variant of a plain product.
 const ONLY_VARIANT = /^(default title|regular)?$/i;
+const KILOS = /kgs?\b|කිලෝ|கிலோ/i;
+
+export function unitOf(row: TableRow): string | null {
+  if (!row.says('unit')) {
+    const { heading, text } = row.cell('quantity');
+    return KILOS.test(/[a-z]/i.test(text) ? text : heading) ? 'kg' : null;
+  }
+  // Loyverse says only whether it is sold by weight.
+  const byWeight = row.meaning('unit', FLAG_WORDS);
+  if (byWeight) return byWeight === 'yes' ? 'kg' : null;
+  return row.checked('unit', SHAPE.unit);
+}
 
 export function itemNameOf(row: TableRow, product: string = row.text('item')): string {
+  if (row.columns.furtherItems.some((at) => /[^-–—]/.test(row.cells[at] ?? '')))
+    row.fail('secondItem');
   const variant = row.text('variant');
   const isPlain = !product || !row.says('variant') || ONLY_VARIANT.test(variant);
   return row.checked('item', SHAPE.name, isPlain ? product : `${product} - ${variant}`);
@@ -33,7 +47,7 @@ export function readItemRows(
     row.columns.log.attempt([row], () => {
       const name = itemNameOf(row, sameProduct && !isNameless ? named?.text('item') : '');
       const defaultPrice = row.amount('price') ?? row.fail('blank', 'price');
-      const unit = row.checked('unit', SHAPE.unit);
+      const unit = unitOf(row);
       // Shopify says it once, for all of a product's variants.
       const offered = (row.says('active') ? row : named)?.meaning('active', FLAG_WORDS);
       const active = offered !== 'no' && row.meaning('archived', FLAG_WORDS) !== 'yes';

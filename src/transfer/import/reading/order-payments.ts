@@ -3,9 +3,9 @@ import { RECORD_SHAPES, type Day, type PaymentMethod } from '@/contract/records'
 import type { PaymentEntry } from '@/lib/forms';
 
 import type { Pricing } from './order-pricing';
-import { rowSaying, type OrderRows } from './order-rows';
+import { agreedOn, rowSaying, type OrderRows } from './order-rows';
 import type { TableRow } from './row';
-import { METHOD_WORDS, SETTLEMENT_WORDS, STAGE_WORDS } from './words';
+import { FLAG_WORDS, METHOD_WORDS, SETTLEMENT_WORDS, STAGE_WORDS, UNPAID_WORDS } from './words';
 import { addUp } from '../collections';
 
 type Settlement = ReturnType<typeof SETTLEMENT_WORDS.get>;
@@ -15,32 +15,50 @@ interface Circumstances {
   cancelled: boolean;
   settlement: Settlement;
   refunded: number;
+  /** The question to ask if the file does not say. */
+  topic: 'settled' | 'openSettled';
 }
 
 /** Under Payment, owners write whether it was paid, or how, or how much. */
 const amountUnderPayment = (row: TableRow): number | undefined =>
-  row.columns.amount(row.text('paymentStatus')).value;
+  row.columns.ticked.has('paymentStatus')
+    ? undefined
+    : row.columns.amount(row.text('paymentStatus')).value;
+
+/** Under Paid, "Cash" says that it was, but "COD" only how it will be. */
+function settlementUnderPaid(row: TableRow): Settlement {
+  const namesMethod = row.meaning('paid', METHOD_WORDS) && !row.meaning('paid', UNPAID_WORDS);
+  return namesMethod ? 'paid' : row.meaning('paid', SETTLEMENT_WORDS);
+}
+
+/** "Full" or "Paid" in place of an amount. Under Advance, "Paid" and "Yes" mean the advance alone. */
+const saysAllPaid = (row: TableRow, field: 'advance' | 'balance'): boolean =>
+  row.meaning(field, SETTLEMENT_WORDS) === 'paid' &&
+  (field === 'advance' ? /full/i.test(row.text(field)) : !row.meaning(field, FLAG_WORDS));
 
 /** What the order's rows say in words about its payment. */
 export function readSettlement(order: OrderRows): Settlement {
   const own = rowSaying(order, 'paymentStatus');
   const said =
-    own?.meaning('paymentStatus', SETTLEMENT_WORDS) ??
-    rowSaying(order, 'paid')?.meaning('paid', SETTLEMENT_WORDS);
+    agreedOn(order, 'paymentStatus', (row) => row.meaning('paymentStatus', SETTLEMENT_WORDS)) ??
+    agreedOn(order, 'paid', settlementUnderPaid);
   if (said) return said;
   if (own && amountUnderPayment(own) === undefined && !own.meaning('paymentStatus', METHOD_WORDS)) {
     own.remark('unknownWord', 'paymentStatus');
   }
 
   // Under Status, "Paid" is about money, but "Done" and "Pending" are about the work.
-  const status = rowSaying(order, 'status');
-  const meant = status?.meaning('status', SETTLEMENT_WORDS);
-  return meant === 'refunded' || !status?.meaning('status', STAGE_WORDS) ? meant : undefined;
+  return agreedOn(order, 'status', (row) => {
+    const meant = row.meaning('status', SETTLEMENT_WORDS);
+    return meant === 'refunded' || !row.meaning('status', STAGE_WORDS) ? meant : undefined;
+  });
 }
 
 // Spreadsheets and notebooks both write a settled balance as a dash.
 const balanceOn = (row: TableRow): number | undefined =>
-  row.signedAmount('balance') ?? (/^([-–—]|nil)$/i.test(row.text('balance')) ? 0 : undefined);
+  /^([-–—]|nil)$/i.test(row.text('balance')) || saysAllPaid(row, 'balance')
+    ? 0
+    : row.signedAmount('balance');
 
 const methodOf = (row: TableRow | undefined): PaymentMethod =>
   row?.meaning('method', METHOD_WORDS) ?? 'other';
@@ -57,22 +75,27 @@ const readPaymentRow = (row: TableRow, orderDay: Day): PaymentEntry => ({
 export function readPayments(
   order: OrderRows,
   { total, figure }: Pricing,
-  { day, cancelled, settlement, refunded }: Circumstances,
+  { day, cancelled, settlement, refunded, topic }: Circumstances,
 ): { payments: PaymentEntry[]; asked: boolean } {
   let asked = false;
   const { head } = order;
   const { log, today } = head.columns;
-  const advance = figure('advance') ?? 0;
+  const advance = order.rows.some((row) => saysAllPaid(row, 'advance'))
+    ? total
+    : (figure('advance') ?? 0);
   const paid =
     figure('paid', (row) =>
-      row.meaning('paid', SETTLEMENT_WORDS) ? undefined : row.signedAmount('paid'),
+      (row.meaning('paid', SETTLEMENT_WORDS) ?? row.meaning('paid', METHOD_WORDS))
+        ? undefined
+        : row.signedAmount('paid'),
     ) ?? figure('paymentStatus', amountUnderPayment);
   const balance = cancelled ? undefined : figure('balance', balanceOn);
   const paidRow = rowSaying(order, 'paid') ?? head;
 
-  const paidAt = rowSaying(order, 'paidOn')?.day('paidOn') ?? (day < today ? day : today);
+  const paidAt = rowSaying(order, 'paidOn')?.day('paidOn', day) ?? (day < today ? day : today);
   const method =
     rowSaying(order, 'paymentStatus')?.meaning('paymentStatus', METHOD_WORDS) ??
+    paidRow.meaning('paid', METHOD_WORDS) ??
     methodOf(rowSaying(order, 'method'));
   const paymentOf = (amount: number): PaymentEntry[] =>
     amount ? [{ amount, method, paidAt, note: null }] : [];
@@ -99,8 +122,9 @@ export function readPayments(
     if (settlement === 'partial') return advance || head.fail('partUnknown');
     if (refunded) return total;
     if (advance >= total) return advance;
+    if (rowSaying(order, 'status')?.meaning('status', UNPAID_WORDS) === 'awaited') return advance;
     asked = true;
-    const answer = log.ask({ id: 'settled', topic: 'settled', options: ['paid', 'owed'] });
+    const answer = log.ask({ id: topic, topic, options: ['paid', 'owed'] });
     return answer === 'paid' ? total : advance;
   }
 

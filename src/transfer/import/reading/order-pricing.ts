@@ -10,7 +10,8 @@ import {
 } from '@/lib/totals';
 import { quantityText, readPercent } from '@/lib/typed-number';
 
-import { itemNameOf } from './items';
+import { itemNameOf, unitOf } from './items';
+import { ONE, type PriceClue } from './order-clues';
 import type { OrderRows } from './order-rows';
 import type { TableRow } from './row';
 import { addUp } from '../collections';
@@ -36,8 +37,6 @@ export interface Pricing extends Adjustments {
   figure: Figure;
 }
 
-const ONE = 1000;
-
 const isRepeated = (values: readonly unknown[]): boolean =>
   values.length > 1 && values.every((value) => value && value === values[0]);
 
@@ -58,14 +57,41 @@ function goodsAmount(row: TableRow): number | undefined {
   return goods < 0 ? row.fail({ rule: 'negative' }, 'total') : goods;
 }
 
-function readLine(row: TableRow, totalIsShared: () => boolean): FileLine {
+function pricesWholeLines({ head, lineRows }: OrderRows, clue: PriceClue): boolean {
+  if (clue !== 'line' && clue !== 'doubtful') return false;
+  const row = lineRows.find((any) => any.quantityIfAny() !== ONE) ?? head;
+  if (clue === 'line') {
+    row.remark('priceOfLine', 'price');
+    return true;
+  }
+  const answer = row.columns.log.ask({
+    id: `priceBasis ${row.columns.id}`,
+    topic: 'priceBasis',
+    options: ['perUnit', 'perLine'],
+    example: row.cell('price'),
+  });
+  return answer === 'perLine';
+}
+
+function takesFileTotal({ head, rows }: OrderRows, field: Field): boolean {
+  const row = rows.find((any) => any.says(field)) ?? head;
+  const answer = row.columns.log.ask({
+    id: `whichTotal ${row.columns.id}`,
+    topic: 'whichTotal',
+    options: ['byLines', 'byFile'],
+    example: row.cell(field),
+  });
+  return answer === 'byFile';
+}
+
+function readLine(row: TableRow, isLinePrice: boolean, totalIsShared: () => boolean): FileLine {
   const isNamed = row.hasColumn('item');
   const name = isNamed ? itemNameOf(row) : row.columns.wording.wholeOrder;
-  const unit = row.says('unit') ? row.checked('unit', RECORD_SHAPES.item.shape.unit) : null;
+  const unit = unitOf(row);
   const item = isNamed ? { key: row.columns.nameKey(name), unit } : undefined;
   const [stated, unitPrice, amount] = [row.quantity(), row.amount('price'), row.amount('amount')];
 
-  if (unitPrice !== undefined) {
+  if (unitPrice !== undefined && !isLinePrice) {
     const isSingle = (): boolean =>
       !row.hasColumn('quantity') || (amount ?? goodsAmount(row)) === unitPrice;
     const qty = stated ?? (isSingle() ? ONE : row.fail('blank', 'quantity'));
@@ -75,6 +101,7 @@ function readLine(row: TableRow, totalIsShared: () => boolean): FileLine {
   }
 
   const whole =
+    unitPrice ??
     amount ??
     (totalIsShared() ? undefined : goodsAmount(row)) ??
     row.fail('blank', priceField(row));
@@ -100,7 +127,14 @@ function discountOn(row: TableRow, goods: number): number {
   return problem ? row.fail({ rule: problem }, 'discount') : percentOf(goods, value);
 }
 
-export function readPricing(order: OrderRows): Pricing {
+/** Whether a row's total is its own line's, after its own discount. */
+function totalsItself(row: TableRow, goods: number): boolean {
+  const net = goods - discountOn(row, goods);
+  const charges = (row.amount('deliveryFee') ?? 0) + (row.amount('tax') ?? 0);
+  return row.amount('total') === net || row.amount('total') === net + charges;
+}
+
+export function readPricing(order: OrderRows, clue: PriceClue): Pricing {
   const { head, rows } = order;
   const statedBy = (read: (row: TableRow) => number | undefined): number[] =>
     rows.map(read).filter((value) => value !== undefined);
@@ -111,17 +145,29 @@ export function readPricing(order: OrderRows): Pricing {
   const totalIsShared = (): boolean =>
     (shared ??=
       isRepeated(lineRows.map(goodsAmount)) && countsOnce(head, priceField(head) ?? 'total'));
-  const lines = lineRows.map((row) => readLine(row, totalIsShared));
+  const isLinePrice = pricesWholeLines(order, clue);
+  const lines = lineRows.map((row) => readLine(row, isLinePrice, totalIsShared));
   const amounts = lines.map(lineAmount);
   const subtotal = subtotalOf(lines);
 
+  const hasLineTotals =
+    totals.length > 1 && lineRows.every((row, index) => totalsItself(row, amounts[index] ?? 0));
   // Some exports repeat the whole order's amounts on each of its rows. The total gives them away.
   const repeatsAll =
-    isRepeated(totals) && shared !== false && amounts.some((amount) => amount !== totals[0]);
+    isRepeated(totals) &&
+    !hasLineTotals &&
+    shared !== false &&
+    amounts.some((amount) => amount !== totals[0]);
   const figure: Figure = (field, read = (row) => row.amount(field)) => {
     const row = rows.find((any) => any.text(field));
     const values = row ? statedBy(read) : [];
     if (!row || values.length < 2) return values[0];
+    if (
+      hasLineTotals &&
+      (field === 'discount' || values.every((value, at) => value === totals[at]))
+    ) {
+      return addUp(values);
+    }
     return isRepeated(values) && (repeatsAll || countsOnce(row, field)) ? values[0] : addUp(values);
   };
 
@@ -140,5 +186,18 @@ export function readPricing(order: OrderRows): Pricing {
     lines.push({ name: head.columns.wording.tax, qty: ONE, unitPrice: tax });
     total = totalOf(subtotal + tax, { discount, deliveryFee });
   }
-  return { lines, discount, deliveryFee, total, statedTotal, figure };
+  const pricing = { lines, discount, deliveryFee, total, statedTotal, figure };
+  const statedGoods = addUp(lineRows.map((row, at) => row.amount('amount') ?? amounts[at] ?? 0));
+  const theirs = statedTotal ?? total + statedGoods - subtotal;
+  const field = statedTotal === undefined ? 'amount' : 'total';
+  // Exports give a cancelled order a total of nothing.
+  if (theirs === total || theirs <= 0 || !takesFileTotal(order, field)) return pricing;
+
+  head.remark('totalKept', undefined, { theirs, ours: total });
+  return {
+    ...pricing,
+    discount: discount + Math.max(0, total - theirs),
+    deliveryFee: deliveryFee + Math.max(0, theirs - total),
+    total: theirs,
+  };
 }

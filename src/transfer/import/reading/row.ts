@@ -2,11 +2,13 @@ import type * as z from 'zod';
 
 import { asProblemCode } from '@/contract/problems';
 import type { Day } from '@/contract/records';
+import { addDays } from '@/lib/days';
 import type { Reading } from '@/lib/typed-number';
 
 import { unguarded, type Columns } from './columns';
 import { RowFault, type Finding, type Place, type RemarkCode } from './context';
-import type { Vocabulary } from './words';
+import { dayReadings } from './dates';
+import { ZERO_WORDS, type Vocabulary } from './words';
 import { distinct } from '../collections';
 import { JOINERS, type Field } from '../headings';
 
@@ -15,6 +17,21 @@ const NEGATIVE = /^\((.*)\)$|^([^\d/]{0,8})[-−–](.{1,60})$/;
 const LONE_DOT = /^(\D*\d{1,3})\.(\d{3}\D*)$/;
 // Not grams: 500 g at a price for the kilo is not 500 of them.
 const COUNTING_WORDS = /^[x×] ?| ?(x|×|kgs?|pcs?|nos?|pieces?|ක්)\.?$/i;
+// What Excel's plain CSV leaves of a Sinhala or Tamil word.
+const LOST_LETTERS = /(^|[\s.])\?{2,}/;
+const NAME_FIELDS: readonly Field[] = ['customer', 'item'];
+const FRACTION = /^(?:(\d+) )?([13])[/⁄]([248])$/;
+const MAY_BE_WAIVED: readonly Field[] = ['deliveryFee', 'discount', 'tax', 'advance', 'refunded'];
+// Leaves a month for a date that was written a little before its order's.
+const MOST_DAYS_AFTER_ORDER = 334;
+
+/** "1 1/2" and "1½" as "1.5". */
+function withoutFraction(text: string): string {
+  const spelledOut = text.replace(/ ?[¼½¾]/, (sign) => ` ${sign.trim().normalize('NFKD')}`).trim();
+  const [, whole = 0, over, under] = FRACTION.exec(spelledOut) ?? [];
+  const part = Number(over) / Number(under);
+  return part < 1 ? String(Number(whole) + part) : text;
+}
 
 /** One row, read by field. What cannot be read throws a `RowFault`; what is blank is undefined. */
 export class TableRow implements Place {
@@ -75,13 +92,16 @@ export class TableRow implements Place {
 
   /** The text, as the record that will hold it accepts it. */
   checked<T>(field: Field, schema: z.ZodType<T>, text: string = this.text(field)): T {
+    if (NAME_FIELDS.includes(field) && LOST_LETTERS.test(text)) this.fail('lostLetters', field);
     const { data, error } = schema.safeParse(text);
     if (!error) return data;
     return this.fail(text ? { rule: asProblemCode(error.issues[0]?.message) } : 'blank', field);
   }
 
   meaning<Meaning>(field: Field, words: Vocabulary<Meaning>): Meaning | undefined {
-    return words.get(this.columns.wordKey(this.text(field)));
+    const key = this.columns.wordKey(this.text(field));
+    const isTick = this.columns.ticked.has(field) && (key === '1' || key === '0');
+    return words.get(isTick ? String(key === '1') : key);
   }
 
   private number(field: Field, typed: string, read: (text: string) => Reading): number {
@@ -105,6 +125,7 @@ export class TableRow implements Place {
   /** A minus or brackets make it negative. */
   signedAmount(field: Field): number | undefined {
     if (!this.says(field)) return undefined;
+    if (MAY_BE_WAIVED.includes(field) && this.meaning(field, ZERO_WORDS)) return 0;
     const { amount, inOtherCurrency } = this.columns;
     if (inOtherCurrency.has(field)) this.fail('otherCurrency', field);
     // The shop's currency goes by whichever names may stand before an amount.
@@ -121,25 +142,49 @@ export class TableRow implements Place {
     return amount && amount < 0 ? this.fail({ rule: 'negative' }, field) : amount;
   }
 
-  quantity(): number | undefined {
-    if (!this.says('quantity')) return undefined;
-    const text = this.text('quantity').replace(COUNTING_WORDS, '');
-    return this.number('quantity', text, this.columns.quantity);
+  /** For weighing up a row before it is read: it neither throws nor asks. */
+  amountIfAny(field: Field): number | undefined {
+    const text = this.columns.ticked.has(field) ? '' : this.text(field);
+    return text ? this.columns.amount(text.replace(NEGATIVE, '$1$2$3')).value : undefined;
   }
 
-  /** Undefined also for what is no date. */
-  dayIfAny(field: Field): Day | undefined {
-    const { id, days, dayOrders, log } = this.columns;
-    const readings = days(this.text(field));
-    const options = dayOrders.filter((order) => readings[order]);
-    const [day, ...others] = options.map((order) => readings[order]);
-    if (others.every((other) => other === day)) return day;
-    const example = { ...this.cell(field), readings };
+  private get count(): string {
+    return withoutFraction(this.text('quantity').replace(COUNTING_WORDS, ''));
+  }
+
+  quantityIfAny(): number | undefined {
+    return this.columns.quantity(this.count).value;
+  }
+
+  quantity(): number | undefined {
+    if (!this.says('quantity')) return undefined;
+    return this.number('quantity', this.count, this.columns.quantity);
+  }
+
+  /** Undefined also for what is no date. One with no year is at most `latest`, or today. */
+  dayIfAny(field: Field, latest?: Day): Day | undefined {
+    const { id, days, dayOrders, openDate, log } = this.columns;
+    const own = this.text(field);
+    const readings = latest ? dayReadings(own, latest) : days(own);
+    const possible = dayOrders.flatMap((order) => readings[order] ?? []);
+    const [day] = possible;
+    // A date that can be read only one way must still agree with the answer for the rest.
+    const sample = possible.length < dayOrders.length ? openDate : undefined;
+    const text = possible.some((other) => other !== day) ? own : sample;
+    if (!day || !text) return day;
+
+    const example = { ...this.cell(field), text, readings: text === own ? readings : days(text) };
+    const options = dayOrders.filter((order) => example.readings[order]);
     return readings[log.ask({ id: `dayOrder ${id}`, topic: 'dayOrder', options, example })];
   }
 
-  day(field: Field): Day | undefined {
+  /** With no year, it is the last such day up to today, or up to `reach` days after `from`. */
+  day(field: Field, from?: Day, reach: number = MOST_DAYS_AFTER_ORDER): Day | undefined {
     if (!this.says(field)) return undefined;
-    return this.dayIfAny(field) ?? this.fail('badDate', field);
+    const isYearless = this.columns.lacksYear(this.text(field));
+    const latest = isYearless && from ? addDays(from, reach) : undefined;
+    const day = this.dayIfAny(field, latest) ?? this.fail('badDate', field);
+    if (isYearless) this.columns.log.remarks.push({ ...this.finding('yearAssumed', field), day });
+    return day;
   }
 }
