@@ -66,6 +66,11 @@ test("a row that shows Price to be the line's is read so, and puts the other row
   expect(rupees(await answered(longer, 'priceBasis', 'perUnit'))).toEqual([8000, 550]);
 });
 
+test('a total under Price puts the prices in doubt', async () => {
+  const sheet = 'Date,Name,Item,Qty,Price / 25/12/2026,Nimal,Cupcake,12,1800 / Total,,,,1800';
+  expect(rupees(await answered(sheet, 'priceBasis', 'perLine'))).toEqual([1800, 0]);
+});
+
 test('the answer for old history does not close what may still be open', async () => {
   const preview = await read(
     'Date,Name,Item,Price,Advance,Due date,Status / 20/12/2026,Ann,Cake,3000,,24/12/2026, / ' +

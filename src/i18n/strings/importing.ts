@@ -116,12 +116,12 @@ export const importing = {
     ta: '{{orders}}: பணம் கிடைத்துவிட்டதா?',
   },
   openDelivered: {
-    en: '{{orders}} that may still be open, such as any due from today: already delivered?',
+    en: '{{orders}} still open, or due today or later: already delivered?',
     si: 'අද හෝ ඉදිරියට නියමිත, නැතහොත් තවම අවසන් නොවූ {{orders}}: භාර දී තිබේද?',
     ta: 'இன்றோ பின்னரோ உரிய, அல்லது இன்னும் முடியாத {{orders}}: வழங்கிவிட்டீர்களா?',
   },
   openSettled: {
-    en: '{{orders}} that may still be open, such as any due from today: already paid for?',
+    en: '{{orders}} still open, or due today or later: already paid for?',
     si: 'අද හෝ ඉදිරියට නියමිත, නැතහොත් තවම අවසන් නොවූ {{orders}}: මුදල් ලැබී තිබේද?',
     ta: 'இன்றோ பின்னரோ உரிய, அல்லது இன்னும் முடியாத {{orders}}: பணம் கிடைத்துவிட்டதா?',
   },

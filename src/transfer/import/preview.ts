@@ -39,6 +39,10 @@ const READING_SHARE = 0.8;
 const aboutMoneyFirst = (a: Finding, b: Finding): number =>
   Number(a.theirs === undefined) - Number(b.theirs === undefined);
 
+/** What the cells mean comes first, since those answers can change the orders. */
+const rankOf = ({ topic }: ImportQuestion): number =>
+  PROGRESS_TOPICS.findIndex((known) => known === topic);
+
 export async function previewImport(
   db: Db,
   { tables, answers }: ImportChoices,
@@ -72,7 +76,7 @@ export async function previewImport(
   // Whether an order was delivered or paid matters only if it is new.
   const questions = [...log.questions.values()].flatMap((question) => {
     const { topic } = question;
-    if (!PROGRESS_TOPICS.some((known) => known === topic)) return question;
+    if (rankOf(question) < 0) return question;
     const orderCount = orders.added.filter(({ unsaid }) => unsaid[topic]).length;
     return orderCount ? { ...question, orderCount } : [];
   });
@@ -81,7 +85,7 @@ export async function previewImport(
     tables,
     answers,
     contents,
-    questions,
+    questions: questions.sort((a, b) => rankOf(a) - rankOf(b)),
     added: {
       orders: orders.added.length,
       customers: customers.added.size,

@@ -12,6 +12,7 @@ import {
   type DayOrder,
   type DayReadings,
 } from './dates';
+import { bareCount, NEGATIVE } from './numbers';
 import { textCell } from '../../csv';
 import { distinct, fileUnder, remembering } from '../collections';
 import { partRank, wordKey, type Field } from '../headings';
@@ -37,6 +38,9 @@ export interface Columns extends ImportSetting {
   lacksYear(text: string): boolean;
   days(text: string): DayReadings;
   amount(text: string): Reading;
+  /** An amount without its sign, if the text is one. */
+  size(text: string): number | undefined;
+  count(text: string): string;
   quantity(text: string): Reading;
   nameKey(text: string): string;
   wordKey(text: string): string;
@@ -68,6 +72,7 @@ export function columnsOf(
   const numbers = textsUnder([...PRICING, 'quantity']);
   const anyEndsIn = (decimals: RegExp): boolean => numbers.some((text) => decimals.test(text));
 
+  const amount = remembering((text) => readAmount(text, setting.currency));
   const dates = textsUnder(DATE_FIELDS);
   const asWritten = remembering((text) => dayReadings(text, setting.today));
   const days = remembering((!table.separated && swappedDayReader(dates, asWritten)) || asWritten);
@@ -101,7 +106,9 @@ export function columnsOf(
     lacksYear: remembering(lacksYear),
     hasDecimalCommas: anyEndsIn(/\d,\d\d?$/) && !anyEndsIn(/\d\.\d\d?$/),
     days,
-    amount: remembering((text) => readAmount(text, setting.currency)),
+    amount,
+    size: remembering((text) => amount(text.replace(NEGATIVE, '$1$2$3')).value),
+    count: remembering(bareCount),
     quantity: remembering(readQuantity),
     nameKey: remembering(searchKey),
     wordKey: remembering(wordKey),

@@ -9,7 +9,7 @@ import { OrderGatherer, type OrderRows } from './order-rows';
 import { readOrderRows, type FileOrder } from './orders';
 import type { TableRow } from './row';
 import { siftRows, type SiftedRows } from './sift';
-import { checkTotalRows, type PlacedOrder } from './total-rows';
+import { checkTotalRows, sumsPrices, type PlacedOrder } from './total-rows';
 import { fileUnder } from '../collections';
 import type { TableKind } from '../headings';
 import { visitPaced } from '../pace';
@@ -60,7 +60,7 @@ export async function readContents(
   await visitPaced(rowsOf('payments'), (row) => gatherer.addPaymentRow(row));
 
   const clues = new Map<OrderRows, PriceClue>();
-  const withLinePrices = new Set<Columns>();
+  const withLinePrices = new Set(sifted.filter(sumsPrices).map(({ columns }) => columns));
   await visitPaced(gatherer.orders, (group) => {
     const clue = priceClueOf(group.rows);
     clues.set(group, clue);

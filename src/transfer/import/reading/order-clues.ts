@@ -15,10 +15,10 @@ function goodsOn(row: TableRow): number {
   return lineAmount({ qty: row.quantityIfAny() ?? ONE, unitPrice });
 }
 
-const figureOn = (rows: readonly TableRow[], field: Field): number =>
-  rows.some((row) => row.text(field))
-    ? addUp(distinct(rows.map((row) => row.amountIfAny(field) ?? 0)))
-    : 0;
+function figureOn(rows: readonly TableRow[], field: Field): number {
+  if (rows.length === 1) return rows[0]?.amountIfAny(field) ?? 0;
+  return addUp(distinct(rows.map((row) => row.amountIfAny(field) ?? 0)));
+}
 
 const receivedOn = (rows: readonly TableRow[]): number =>
   Math.max(figureOn(rows, 'advance'), figureOn(rows, 'paid'));

@@ -8,30 +8,19 @@ import type { Reading } from '@/lib/typed-number';
 import { unguarded, type Columns } from './columns';
 import { RowFault, type Finding, type Place, type RemarkCode } from './context';
 import { dayReadings } from './dates';
+import { NEGATIVE } from './numbers';
 import { ZERO_WORDS, type Vocabulary } from './words';
 import { distinct } from '../collections';
 import { JOINERS, type Field } from '../headings';
 
 const NOTHING = /^([-–—]*|n\/?a|nil|none|null)$/i;
-const NEGATIVE = /^\((.*)\)$|^([^\d/]{0,8})[-−–](.{1,60})$/;
 const LONE_DOT = /^(\D*\d{1,3})\.(\d{3}\D*)$/;
-// Not grams: 500 g at a price for the kilo is not 500 of them.
-const COUNTING_WORDS = /^[x×] ?| ?(x|×|kgs?|pcs?|nos?|pieces?|ක්)\.?$/i;
 // What Excel's plain CSV leaves of a Sinhala or Tamil word.
 const LOST_LETTERS = /(^|[\s.])\?{2,}/;
 const NAME_FIELDS: readonly Field[] = ['customer', 'item'];
-const FRACTION = /^(?:(\d+) )?([13])[/⁄]([248])$/;
 const MAY_BE_WAIVED: readonly Field[] = ['deliveryFee', 'discount', 'tax', 'advance', 'refunded'];
 // Leaves a month for a date that was written a little before its order's.
 const MOST_DAYS_AFTER_ORDER = 334;
-
-/** "1 1/2" and "1½" as "1.5". */
-function withoutFraction(text: string): string {
-  const spelledOut = text.replace(/ ?[¼½¾]/, (sign) => ` ${sign.trim().normalize('NFKD')}`).trim();
-  const [, whole = 0, over, under] = FRACTION.exec(spelledOut) ?? [];
-  const part = Number(over) / Number(under);
-  return part < 1 ? String(Number(whole) + part) : text;
-}
 
 /** One row, read by field. What cannot be read throws a `RowFault`; what is blank is undefined. */
 export class TableRow implements Place {
@@ -144,12 +133,12 @@ export class TableRow implements Place {
 
   /** For weighing up a row before it is read: it neither throws nor asks. */
   amountIfAny(field: Field): number | undefined {
-    const text = this.columns.ticked.has(field) ? '' : this.text(field);
-    return text ? this.columns.amount(text.replace(NEGATIVE, '$1$2$3')).value : undefined;
+    const text = this.text(field);
+    return text && !this.columns.ticked.has(field) ? this.columns.size(text) : undefined;
   }
 
   private get count(): string {
-    return withoutFraction(this.text('quantity').replace(COUNTING_WORDS, ''));
+    return this.columns.count(this.text('quantity'));
   }
 
   quantityIfAny(): number | undefined {

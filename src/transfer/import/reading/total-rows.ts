@@ -2,6 +2,8 @@ import { subtotalOf } from '@/lib/totals';
 
 import type { FileOrder } from './orders';
 import type { TableRow } from './row';
+import type { SiftedRows } from './sift';
+import { addUp } from '../collections';
 import type { Field } from '../headings';
 import { PRICING } from '../table';
 
@@ -48,4 +50,14 @@ export function checkTotalRows(
     if (agrees) row.remark('totalRow');
     else row.remark('totalDiffers', field, { theirs, ours: section.value || all.value });
   }
+}
+
+/** Adding up the Price column alone hints that it holds what the lines come to. */
+export function sumsPrices({ rows, totalRows }: SiftedRows): boolean {
+  const sums = totalRows.map((row) =>
+    row.says('amount') || row.says('total') ? undefined : row.amountIfAny('price'),
+  );
+  return (
+    sums.some(Boolean) && sums.includes(addUp(rows.map((row) => row.amountIfAny('price') ?? 0)))
+  );
 }
