@@ -5,7 +5,13 @@ import { addUp } from './collections';
 import type { TableKind } from './headings';
 import { matchContents } from './matching/matches';
 import { readContents, type FileContents } from './reading/contents';
-import type { Answers, Finding, ImportQuestion, ImportSetting } from './reading/context';
+import {
+  PROGRESS_TOPICS,
+  type Answers,
+  type Finding,
+  type ImportQuestion,
+  type ImportSetting,
+} from './reading/context';
 import { paidOn } from './reading/orders';
 import type { Table } from './table';
 
@@ -33,6 +39,10 @@ const READING_SHARE = 0.8;
 const aboutMoneyFirst = (a: Finding, b: Finding): number =>
   Number(a.theirs === undefined) - Number(b.theirs === undefined);
 
+/** What the cells mean comes first, since those answers can change the orders. */
+const rankOf = ({ topic }: ImportQuestion): number =>
+  PROGRESS_TOPICS.findIndex((known) => known === topic);
+
 export async function previewImport(
   db: Db,
   { tables, answers }: ImportChoices,
@@ -45,7 +55,7 @@ export async function previewImport(
     setting,
     stageOf(onProgress, 0, READING_SHARE),
   );
-  const { orders, items, customers } = await matchContents(
+  const { orders, items, customers, customerRemarks } = await matchContents(
     db,
     contents,
     stageOf(onProgress, READING_SHARE, 1),
@@ -66,7 +76,7 @@ export async function previewImport(
   // Whether an order was delivered or paid matters only if it is new.
   const questions = [...log.questions.values()].flatMap((question) => {
     const { topic } = question;
-    if (topic !== 'delivered' && topic !== 'settled') return question;
+    if (rankOf(question) < 0) return question;
     const orderCount = orders.added.filter(({ unsaid }) => unsaid[topic]).length;
     return orderCount ? { ...question, orderCount } : [];
   });
@@ -75,7 +85,7 @@ export async function previewImport(
     tables,
     answers,
     contents,
-    questions,
+    questions: questions.sort((a, b) => rankOf(a) - rankOf(b)),
     added: {
       orders: orders.added.length,
       customers: customers.added.size,
@@ -93,7 +103,7 @@ export async function previewImport(
       owed: addUp(standing.map((order) => Math.max(0, order.quoted - paidOn(order)))),
     },
     faults: sorted(log.faults),
-    remarks: sorted(log.remarks, orders.remarks, items.remarks),
+    remarks: sorted(log.remarks, orders.remarks, items.remarks, customerRemarks),
   };
 }
 
