@@ -9,6 +9,8 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios', 'web'],
   icon: '../assets/icon.png',
   android: { package: app.android?.package },
+  // Development talks plain HTTP to this machine.
+  ios: { ...app.ios, infoPlist: {} },
   web: { output: 'single', favicon: '../assets/icon.png' },
   plugins: [['expo-router', { sitemap: false }]],
   extra: { serverPort: process.env.PORT || 3000 },

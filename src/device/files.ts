@@ -6,6 +6,10 @@ import type { Files } from '@/contract/device';
 
 import { storableName } from './file-name';
 
+// A phone can keep one run of the app alive for weeks.
+const KEPT_FILES = 10;
+
+const recent: Directory[] = [];
 let outbox: Directory | undefined;
 let openSheet: Promise<void> | undefined;
 
@@ -16,10 +20,17 @@ function emptiedOutbox(): Directory {
   return folder;
 }
 
+function folderForNextFile(): Directory {
+  outbox ??= emptiedOutbox();
+  const folder = new Directory(outbox, randomUUID());
+  recent.unshift(folder);
+  for (const old of recent.splice(KEPT_FILES)) if (old.exists) old.delete();
+  return folder;
+}
+
 export const phoneFiles: Files = {
   create(name, mimeType) {
-    outbox ??= emptiedOutbox();
-    const file = new File(outbox, randomUUID(), storableName(name));
+    const file = new File(folderForNextFile(), storableName(name));
     file.create({ intermediates: true });
     return {
       append: (bytes) => file.write(bytes, { append: true }),

@@ -27,6 +27,12 @@ test("the last run's files are removed, and this run's stay, even under one name
   expect([await first.file.text(), await second.file.text()]).toEqual(['one', 'two']);
 });
 
+test('however long the app runs, only the last ten files are kept', async () => {
+  const files = [];
+  while (files.length < 12) files.push((await shared('a.pdf')).file);
+  expect(files.map(({ exists }) => exists)).toEqual([false, false, ...Array(10).fill(true)]);
+});
+
 test("the pieces arrive in order, in the cache, which Android's file provider may serve", async () => {
   const { file, options } = await shared('Receipt 1.pdf', ['කේක් ', '', 'கேக்']);
   expect(await file.text()).toBe('කේක් கேக்');

@@ -32,8 +32,11 @@ async function tap(name, role = 'button') {
 }
 
 test('a picked file is read at any offset, and its copy goes when another is picked', async () => {
+  const lastRuns = new File(Paths.cache, 'DocumentPicker', 'backup.zip');
+  lastRuns.create({ intermediates: true });
   const copy = ownerWillPick('first.bin', [1, 2, 3, 4, 5]);
   const file = await phone.pickFile();
+  expect(lastRuns.exists).toBe(false);
   expect(file).toMatchObject({ name: 'first.bin', size: 5 });
   expect([...(await file.read(3, 10))]).toEqual([4, 5]);
 
