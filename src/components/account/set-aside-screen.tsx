@@ -16,12 +16,15 @@ const LONGEST_NAME = 80;
 
 export function SetAsideScreen(): ReactNode {
   const { t } = useTranslation();
+  const records = useLivePages(queries.setAside, null);
   return (
     <Screen>
       <Header title={t('sync.setAside')} />
       <PagedList
-        answer={useLivePages(queries.setAside, null)}
-        lead={<Text ink="neutral">{t('sync.setAsideBody')}</Text>}
+        answer={records}
+        lead={
+          records.data?.length ? <Text ink="neutral">{t('sync.setAsideBody')}</Text> : undefined
+        }
         renderRow={(aside) => <AsideRow {...aside} />}
         whenEmpty={
           <BlankState glyph="cloud-done" title={t('sync.upToDate')} body={t('sync.nothingAside')} />

@@ -28,23 +28,25 @@ export function StatusCounts({ range, counts }: Props): ReactNode {
       {STATUS_STEPS.map((status) => (
         <Tappable
           key={status}
-          aria-label={`${t(`status.${status}`)}: ${counts[status]}`}
+          aria-label={`${t(`status.${status}`)}: ${format.count(counts[status])}`}
           onPress={() =>
             router.navigate({ pathname: '/figures/orders', params: { ...range, status } })
           }
           style={[surface, styles.tile]}
         >
+          <Text variant="label" ink={STATUS_LOOK[status].tone}>
+            {t(`status.${status}`)}
+          </Text>
           <View style={[layout.line, layout.apart]}>
             <Text variant="headline">{format.count(counts[status])}</Text>
             <Icon glyph={STATUS_LOOK[status].glyph} ink={STATUS_LOOK[status].tone} size={18} />
           </View>
-          <Text variant="label" ink={STATUS_LOOK[status].tone}>
-            {t(`status.${status}`)}
-          </Text>
         </Tappable>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '30%', padding: SPACE.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexDirection: 'column-reverse', minWidth: '30%', padding: SPACE.md },
+});

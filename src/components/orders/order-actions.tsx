@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
 import { layout } from '@/components/ui/layout';
 import { useQuestion } from '@/components/ui/question';
+import { LinkRow } from '@/components/ui/row';
 import { goBack } from '@/components/ui/screen';
 import type { Order } from '@/db/repos/order-detail';
 import { removeOrder } from '@/db/repos/orders';
@@ -22,6 +24,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const undoable = useUndoable();
   const [cancelling, setCancelling] = useState(false);
   const number = orderLabel(order);
+  const stands = order.status !== 'Cancelled';
 
   async function remove(): Promise<void> {
     const customer = order.customerName ?? t('orders.unknownCustomer');
@@ -39,34 +42,50 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   }
 
   return (
-    <View style={layout.flow}>
-      <Button
-        label={t('orders.repeat')}
-        glyph="repeat"
-        look="tinted"
-        style={layout.grow}
-        onPress={() => router.navigate(`/orders/new?repeat=${order.id}`)}
-      />
-      {order.status !== 'Cancelled' && (
-        <Button
-          label={t('cancelling.action')}
-          glyph="close-circle-outline"
-          look="tinted"
-          tone="neutral"
-          style={layout.grow}
-          onPress={() => setCancelling(true)}
+    <>
+      <RowCard>
+        <LinkRow
+          glyph="document-text"
+          title={t('receipts.generate')}
+          onPress={() => router.navigate(`/orders/${order.id}/receipt`)}
         />
-      )}
-      <Button
-        label={t('common.delete')}
-        glyph="trash-outline"
-        look="tinted"
-        tone="red"
-        style={layout.grow}
-        onPress={remove}
-      />
-      {dialog}
-      {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
-    </View>
+        {stands && (
+          <LinkRow
+            glyph="cube"
+            tone="amber"
+            title={t('labels.one')}
+            onPress={() => router.navigate(`/orders/${order.id}/label`)}
+          />
+        )}
+        <LinkRow
+          glyph="repeat"
+          tone="violet"
+          title={t('orders.repeat')}
+          onPress={() => router.navigate(`/orders/new?repeat=${order.id}`)}
+        />
+      </RowCard>
+      <View style={layout.flow}>
+        {stands && (
+          <Button
+            label={t('cancelling.action')}
+            glyph="close-circle-outline"
+            look="plain"
+            tone="neutral"
+            style={layout.grow}
+            onPress={() => setCancelling(true)}
+          />
+        )}
+        <Button
+          label={t('common.delete')}
+          glyph="trash-outline"
+          look="plain"
+          tone="red"
+          style={layout.grow}
+          onPress={remove}
+        />
+        {dialog}
+        {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
+      </View>
+    </>
   );
 }

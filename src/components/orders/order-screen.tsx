@@ -3,10 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationRow } from '@/components/collecting/confirmation-row';
-import { LabelButton } from '@/components/labels/label-button';
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet, type PaymentTask } from '@/components/payments/payment-sheet';
-import { GenerateReceiptButton, ShareReceiptFooter } from '@/components/receipts/receipt-buttons';
+import { ShareReceiptFooter } from '@/components/receipts/share-receipt-footer';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
@@ -125,8 +124,6 @@ function OrderPage({
             </RowCard>
           </Section>
         )}
-        <GenerateReceiptButton orderId={order.id} />
-        {status !== 'Cancelled' && <LabelButton orderId={order.id} />}
         <OrderActions order={order} />
       </ScrollBody>
       <ShareReceiptFooter orderId={order.id} mainAction={balance > 0 ? addPayment : undefined} />

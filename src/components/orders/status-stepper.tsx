@@ -55,7 +55,7 @@ export function StatusStepper({ order }: { order: OrderSummary & { status: Statu
             <Text
               variant="label"
               ink={index === reached ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={1.05}
               centered
             >
               {t(`status.${status}`)}

@@ -3,6 +3,7 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandPanel } from '@/components/ui/brand-panel';
 import { RowCard } from '@/components/ui/card';
+import { layout } from '@/components/ui/layout';
 import { LinkRow } from '@/components/ui/row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -33,13 +34,18 @@ export function Welcome({ onChoose }: { onChoose(language: Language): void }): R
           {LANGUAGES.map((language) => (
             <LinkRow
               key={language}
-              aria-label={LANGUAGE_NAMES[language]}
               title={LANGUAGE_NAMES[language]}
-              caption={i18n.t('profile.tagline', { lng: language })}
               onPress={() => onChoose(language)}
             />
           ))}
         </RowCard>
+        <View style={layout.closeStack}>
+          {LANGUAGES.map((lng) => (
+            <Text key={lng} variant="caption" ink="muted" centered>
+              {i18n.t('profile.tagline', { lng })}
+            </Text>
+          ))}
+        </View>
       </ScrollBody>
     </Screen>
   );

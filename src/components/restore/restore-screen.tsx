@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { BlankState } from '@/components/ui/blank-state';
+import { Button } from '@/components/ui/button';
 import { BehindProgress } from '@/components/ui/progress-screen';
-import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { useShop } from '@/hooks/use-shop';
 import type { RestoreOutcome } from '@/transfer/restore';
 
@@ -52,17 +53,21 @@ export function RestoreScreen(): ReactNode {
             onRestore={(returning) => restore(survey, returning)}
           />
         ) : (
-          <ScrollBody>
-            <BlankState
-              glyph="archive-outline"
-              title={t('restore.invite')}
-              body={t('restore.inviteBody')}
-              action={{ label: t('restore.choose'), glyph: 'folder-open', onPress: chooseFile }}
-            />
-            {problem !== undefined && (
-              <Banner tone="red" message={`${problem} ${t('restore.nothingChanged')}`} />
-            )}
-          </ScrollBody>
+          <>
+            <ScrollBody>
+              <BlankState
+                glyph="archive-outline"
+                title={t('restore.invite')}
+                body={t('restore.inviteBody')}
+              />
+            </ScrollBody>
+            <Footer>
+              {problem !== undefined && (
+                <Banner tone="red" message={`${problem} ${t('restore.nothingChanged')}`} />
+              )}
+              <Button label={t('restore.choose')} glyph="folder-open" onPress={chooseFile} />
+            </Footer>
+          </>
         )}
       </Screen>
     </BehindProgress>

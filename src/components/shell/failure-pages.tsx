@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/components/ui/blank-state';
 import { LoadFailure } from '@/components/ui/loaded';
-import { Header, Screen } from '@/components/ui/screen';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { NewerDatabaseError } from '@/db/migrations';
 
 import { Frame } from './frame';
@@ -14,15 +14,17 @@ export function StartFailure({ error, retry }: { error: unknown; retry(): void }
   return (
     <Screen>
       <Header title="" isTab />
-      <BlankState
-        glyph="warning-outline"
-        tone="amber"
-        title={t('shell.startFailed')}
-        body={t(
-          error instanceof NewerDatabaseError ? 'shell.newerDatabase' : 'shell.startFailedBody',
-        )}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
+      <ScrollBody>
+        <BlankState
+          glyph="warning-outline"
+          tone="amber"
+          title={t('shell.startFailed')}
+          body={t(
+            error instanceof NewerDatabaseError ? 'shell.newerDatabase' : 'shell.startFailedBody',
+          )}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </ScrollBody>
     </Screen>
   );
 }
@@ -32,7 +34,9 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
     <Frame>
       <Screen>
         <Header title="" isTab />
-        <LoadFailure retry={() => void retry()} />
+        <ScrollBody>
+          <LoadFailure retry={() => void retry()} />
+        </ScrollBody>
       </Screen>
     </Frame>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from './layout';
 import { Money } from './money';
@@ -15,11 +15,15 @@ interface Props {
 export function AmountLine({ label, amount, strong, ink }: Props): ReactNode {
   const variant = strong ? 'strong' : 'body';
   return (
-    <View accessible style={[layout.line, layout.apart]}>
-      <Text variant={variant} ink={strong ? 'text' : 'neutral'}>
+    <View accessible style={styles.line}>
+      <Text variant={variant} ink={strong ? 'text' : 'neutral'} style={layout.grow}>
         {label}
       </Text>
       <Money amount={amount} variant={variant} ink={ink} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { ...layout.flow, justifyContent: 'flex-end', rowGap: 0 },
+});

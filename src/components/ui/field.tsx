@@ -1,5 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { FACES } from '@/constants/typography';
@@ -8,7 +16,7 @@ import { scriptOf } from '@/lib/scripts';
 
 import { Icon, type Glyph } from './icon';
 import { layout } from './layout';
-import { Tappable } from './tappable';
+import { shieldSpotOf } from './tap-shield';
 import { Text } from './text';
 
 interface FrameProps {
@@ -122,18 +130,24 @@ export function PickerField({
   const styles = useStyles();
   return (
     <Labelled {...frame}>
-      <Tappable
-        aria-label={frame.label}
-        accessibilityValue={{ text: value }}
-        disabled={disabled}
-        onPress={onPress}
-        style={[styles.box, !!frame.error && styles.invalid]}
-      >
-        <Text ink={isEmpty ? 'muted' : 'text'} style={styles.picked}>
+      <View style={[styles.box, !!frame.error && styles.invalid, disabled && styles.locked]}>
+        <Text ink={isEmpty || disabled ? 'muted' : 'text'} style={styles.picked}>
           {value}
         </Text>
         <Icon glyph={glyph} />
-      </Tappable>
+        {/* Over the value and not around it, because what a button holds must be in its name. */}
+        <Pressable
+          role="button"
+          aria-label={frame.label}
+          accessibilityValue={{ text: value }}
+          disabled={disabled}
+          onPress={(press) => {
+            shieldSpotOf(press);
+            onPress();
+          }}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        />
+      </View>
     </Labelled>
   );
 }
@@ -166,5 +180,7 @@ const useStyles = themed((scheme) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 76, maxHeight: 200, paddingVertical: SPACE.md, verticalAlign: 'top' },
+  locked: { backgroundColor: scheme.inset },
+  pressed: { borderRadius: CORNER.control, backgroundColor: scheme.ink.text, opacity: 0.08 },
   picked: { flex: 1, paddingVertical: SPACE.sm },
 }));

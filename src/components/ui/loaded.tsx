@@ -6,7 +6,7 @@ import type { Answer } from '@/hooks/use-live';
 
 import { BlankState } from './blank-state';
 import { PlaceholderRows } from './placeholder-rows';
-import { Header, Screen } from './screen';
+import { Header, Screen, ScrollBody } from './screen';
 
 export function LoadFailure({ retry }: { retry(): void }): ReactNode {
   const { t } = useTranslation();
@@ -26,12 +26,14 @@ export function MissingPage(): ReactNode {
   return (
     <Screen>
       <Header title="" />
-      <BlankState
-        glyph="help-circle-outline"
-        title={t('shell.missing')}
-        body={t('shell.missingBody')}
-        action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }}
-      />
+      <ScrollBody>
+        <BlankState
+          glyph="help-circle-outline"
+          title={t('shell.missing')}
+          body={t('shell.missingBody')}
+          action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }}
+        />
+      </ScrollBody>
     </Screen>
   );
 }
@@ -48,7 +50,13 @@ export function Loaded<T>({ answer: { data, failed, retry }, children }: Props<T
   return (
     <Screen>
       <Header title="" />
-      {failed ? <LoadFailure retry={retry} /> : <PlaceholderRows />}
+      {failed ? (
+        <ScrollBody>
+          <LoadFailure retry={retry} />
+        </ScrollBody>
+      ) : (
+        <PlaceholderRows />
+      )}
     </Screen>
   );
 }

@@ -22,12 +22,13 @@ function fittingFigure(text: string): TextRole {
 /** Never cut short: its neighbours give way, and a long headline figure steps down in size. */
 export function Money({ amount, variant = 'strong', ink, struck }: Props): ReactNode {
   const text = useShop().format.money(amount);
-  const isFigure = variant === 'figure';
+  const role = variant === 'figure' ? fittingFigure(text) : variant;
+  const largest = role === 'headline' ? 1.3 : 1.1;
   return (
     <Text
-      variant={isFigure ? fittingFigure(text) : variant}
+      variant={role}
       ink={struck ? 'muted' : ink}
-      maxFontSizeMultiplier={isFigure ? 1.1 : undefined}
+      maxFontSizeMultiplier={variant === 'figure' ? largest : undefined}
       style={[styles.money, struck && styles.struck]}
     >
       {text}

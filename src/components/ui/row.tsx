@@ -39,9 +39,9 @@ export function Row({
   const content = (
     <>
       {glyph && <IconTile glyph={glyph} tone={tone} />}
-      <View style={layout.fill}>
+      <View style={endGlyph ? styles.upToGlyph : layout.fill}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={onPress && 2} style={styles.title}>
+          <Text variant="strong" numberOfLines={onPress && 3} style={styles.title}>
             {title}
           </Text>
           {figure}
@@ -95,6 +95,7 @@ const useStyles = themed((scheme) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
+  upToGlyph: { flex: 1, marginEnd: -SPACE.sm },
   pressed: { backgroundColor: scheme.inset },
   line: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
@@ -38,12 +38,19 @@ export interface HeaderProps {
 export function Header({ title, subtitle, isTab, action }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLong = title.length > 22;
   return (
     <View style={[styles.header, !isTab && styles.headerWithBack]}>
       {!isTab && <SquareButton label={t('common.back')} glyph="chevron-back" onPress={goBack} />}
       <View style={layout.fill}>
         {title !== '' && (
-          <Text role="heading" variant={title.length > 22 ? 'headline' : 'title'} numberOfLines={3}>
+          <Text
+            role="heading"
+            variant={isLong ? 'headline' : 'title'}
+            // It is large already and never scrolls away. Any larger, and a Tamil word breaks in two.
+            maxFontSizeMultiplier={isLong ? 1.3 : 1.1}
+            numberOfLines={3}
+          >
             {title}
           </Text>
         )}
@@ -61,7 +68,7 @@ export function Header({ title, subtitle, isTab, action }: HeaderProps): ReactNo
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView contentContainerStyle={[layout.column, layout.stack, styles.body]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.stack, styles.body]}>
       {children}
     </ScrollView>
   );
@@ -71,8 +78,15 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
 export function Footer({ children, onLayout }: ViewProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // On a tablet its ground reaches both edges, as the tab bar's does.
+  const beside = Math.max(0, useWindowDimensions().width - SIZE.content) / 2;
+  const reach = {
+    marginHorizontal: -beside,
+    paddingHorizontal: beside + SPACE.lg,
+    paddingBottom: bottom + SPACE.md,
+  };
   return (
-    <View onLayout={onLayout} style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>
+    <View onLayout={onLayout} style={[styles.footer, reach]}>
       {children}
     </View>
   );
@@ -95,7 +109,6 @@ const useStyles = themed((scheme) => ({
   body: { paddingBottom: SPACE.huge * 2 },
   footer: {
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,
     backgroundColor: scheme.card,
     borderTopColor: scheme.border,

@@ -1,6 +1,6 @@
 export const common = {
   save: { en: 'Save', si: 'සුරකින්න', ta: 'சேமி' },
-  cancel: { en: 'Cancel', si: 'අවලංගු කරන්න', ta: 'ரத்துசெய்' },
+  cancel: { en: 'Cancel', si: 'එපා', ta: 'வேண்டாம்' },
   edit: { en: 'Edit', si: 'සංස්කරණය', ta: 'திருத்து' },
   delete: { en: 'Delete', si: 'මකන්න', ta: 'நீக்கு' },
   back: { en: 'Back', si: 'ආපසු', ta: 'பின்செல்' },

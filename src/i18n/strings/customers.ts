@@ -12,7 +12,7 @@ export const customers = {
     si: 'ගනුදෙනුකරුවන් {{count, number}}',
     ta: '{{count, number}} வாடிக்கையாளர்கள்',
   },
-  searchHint: { en: 'Name or phone', si: 'නම හෝ දුරකථන අංකය', ta: 'பெயர் அல்லது தொலைபேசி' },
+  searchHint: { en: 'Name or phone', si: 'නම හෝ අංකය', ta: 'பெயர், இலக்கம்' },
   empty: { en: 'No customers yet', si: 'තවම ගනුදෙනුකරුවන් නැත', ta: 'இன்னும் வாடிக்கையாளர்கள் இல்லை' },
   emptyBody: {
     en: 'Customers are saved here as you take their orders.',

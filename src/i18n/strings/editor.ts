@@ -10,7 +10,7 @@ export const editor = {
     ta: 'அண்மைய ஆர்டரை மீண்டும் எடு',
   },
   customer: { en: 'Customer', si: 'ගනුදෙනුකරු', ta: 'வாடிக்கையாளர்' },
-  customerHint: { en: 'Type a name', si: 'නමක් ලියන්න', ta: 'பெயரை எழுதுங்கள்' },
+  customerHint: { en: 'Type a name', si: 'නමක් ලියන්න', ta: 'பெயர்' },
   saveCustomer: {
     en: 'Save customer for next time',
     si: 'ඊළඟ වතාවට ගනුදෙනුකරු සුරකින්න',
@@ -28,7 +28,7 @@ export const editor = {
     ta: 'இந்த இலக்கம் ஏற்கெனவே உள்ளது. அவரைத் தெரிவுசெய்யத் தட்டுங்கள்:',
   },
   item: { en: 'Item', si: 'අයිතමය', ta: 'பொருள்' },
-  itemHint: { en: 'What was ordered', si: 'ඇණවුම් කළ දේ', ta: 'ஆர்டர் செய்த பொருள்' },
+  itemHint: { en: 'What was ordered', si: 'ඇණවුම් කළ දේ', ta: 'பொருளின் பெயர்' },
   quantity: { en: 'Quantity', si: 'ප්‍රමාණය', ta: 'அளவு' },
   unitPrice: { en: 'Unit price', si: 'ඒකක මිල', ta: 'அலகு விலை' },
   saveItem: {

@@ -17,7 +17,7 @@ export const orders = {
     si: 'ඇණවුම් {{count, number}}',
     ta: '{{count, number}} ஆர்டர்கள்',
   },
-  searchHint: { en: 'Order number or customer', si: 'ඇණවුම් අංකය හෝ නම', ta: 'இலக்கம் அல்லது பெயர்' },
+  searchHint: { en: 'Number or customer', si: 'අංකය හෝ නම', ta: 'இலக்கம், பெயர்' },
   noMatchBody: {
     en: 'No order fits this search and these filters.',
     si: 'මෙම සෙවීමට සහ තේරීම්වලට ගැළපෙන ඇණවුමක් නැත.',

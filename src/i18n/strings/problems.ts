@@ -141,7 +141,7 @@ export const problems = {
   customerHasOrders: {
     en: 'Customer has orders',
     si: 'ගනුදෙනුකරුට ඇණවුම් ඇත',
-    ta: 'வாடிக்கையாளருக்கு ஆர்டர்கள் உள்ளன',
+    ta: 'இவருக்கு ஆர்டர்கள் உள்ளன',
   },
   itemNameTaken: {
     en: 'You already have an item with this name',

@@ -5,7 +5,7 @@ export const sync = {
   stopped: { en: 'Syncing has stopped', si: 'සමමුහූර්තය නැවතී ඇත', ta: 'ஒத்திசைவு நின்றுவிட்டது' },
   notStarted: { en: 'Not syncing yet', si: 'තවම සමමුහූර්ත නොවේ', ta: 'இன்னும் ஒத்திசையவில்லை' },
   waiting: { en: 'Waiting to sync', si: 'සමමුහූර්ත වීමට ඇත', ta: 'ஒத்திசைவுக்குக் காத்திருக்கிறது' },
-  upToDate: { en: 'Up to date', si: 'යාවත්කාලීනයි', ta: 'எல்லாம் ஒத்திசைந்துள்ளது' },
+  upToDate: { en: 'Up to date', si: 'යාවත්කාලීනයි', ta: 'எல்லாம் ஒத்திசைந்தது' },
   lastSynced: { en: 'Last synced', si: 'අවසන් වරට', ta: 'கடைசியாக' },
   never: { en: 'Never', si: 'තවම නැත', ta: 'இதுவரை இல்லை' },
   pending: { en: 'Changes waiting', si: 'යැවීමට ඇති වෙනස්කම්', ta: 'காத்திருக்கும் மாற்றங்கள்' },
@@ -24,7 +24,7 @@ export const sync = {
   whose: {
     en: "What about this phone's records?",
     si: 'මෙම දුරකථනයේ වාර්තාවලට කුමක් කරන්නද?',
-    ta: 'இந்தத் தொலைபேசியின் பதிவுகளை என்ன செய்வது?',
+    ta: 'இங்குள்ள பதிவுகளை என்ன செய்வது?',
   },
   copy: {
     en: 'Copy them into this account',
@@ -34,7 +34,7 @@ export const sync = {
   removeHint: {
     en: "To see only this account's shop, save a backup and remove the records from this phone. To leave all as it is, sign out.",
     si: 'මෙම ගිණුමේ කඩය පමණක් බැලීමට, උපස්ථයක් සුරැක වාර්තා දුරකථනයෙන් ඉවත් කරන්න. සියල්ල මෙලෙසම තැබීමට ගිණුමෙන් ඉවත් වන්න.',
-    ta: 'இந்தக் கணக்கின் கடையை மட்டும் பார்க்க, காப்புப்பிரதி எடுத்துப் பதிவுகளைத் தொலைபேசியிலிருந்து அகற்றுங்கள். அப்படியே விட, கணக்கிலிருந்து வெளியேறுங்கள்.',
+    ta: 'இந்தக் கணக்கின் கடையை மட்டும் பார்க்க, காப்புப்பிரதி எடுத்துப் பதிவுகளைத் தொலைபேசியில் இருந்து அகற்றுங்கள். அப்படியே விட, கணக்கிலிருந்து வெளியேறுங்கள்.',
   },
   saveBackup: { en: 'Save a backup', si: 'උපස්ථයක් සුරකින්න', ta: 'காப்புப்பிரதி எடு' },
   backupSaved: {
@@ -45,19 +45,19 @@ export const sync = {
   remove: {
     en: 'Remove from this phone',
     si: 'මෙම දුරකථනයෙන් ඉවත් කරන්න',
-    ta: 'தொலைபேசியிலிருந்து அகற்று',
+    ta: 'தொலைபேசியில் இருந்து அகற்று',
   },
   removeTitle: {
     en: 'Remove every record from this phone?',
     si: 'සියලු වාර්තා මෙම දුරකථනයෙන් ඉවත් කරන්නද?',
-    ta: 'எல்லாப் பதிவுகளையும் இந்தத் தொலைபேசியிலிருந்து அகற்றவா?',
+    ta: 'எல்லாப் பதிவுகளையும் இந்தத் தொலைபேசியில் இருந்து அகற்றவா?',
   },
   removeBody: {
     en: 'Whatever has not been synced will then be in your backup alone.',
     si: 'සමමුහූර්ත නොවූ දේ ඉන්පසු තිබෙන්නේ ඔබේ උපස්ථයේ පමණි.',
     ta: 'ஒத்திசையாதவை அதன்பின் உங்கள் காப்புப்பிரதியில் மட்டுமே இருக்கும்.',
   },
-  setAside: { en: 'Not synced', si: 'සමමුහූර්ත නොවූ දේ', ta: 'ஒத்திசையாதவை' },
+  setAside: { en: 'Not synced', si: 'සමමුහූර්ත නොවූ දේ', ta: 'ஒத்திசையாத பதிவுகள்' },
   setAsideCount_one: {
     en: "{{count, number}} record couldn't be synced",
     si: 'වාර්තා {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
@@ -87,7 +87,7 @@ export const sync = {
   unreadable: {
     en: "It came from another phone and can't be read here. Updating Kadebook may help.",
     si: 'එය වෙනත් දුරකථනයකින් ලැබුණු අතර මෙහි කියවිය නොහැක. Kadebook යාවත්කාලීන කර බලන්න.',
-    ta: 'வேறு தொலைபேசியிலிருந்து வந்த இதை இங்கே வாசிக்க முடியவில்லை. Kadebook ஐப் புதுப்பித்துப் பாருங்கள்.',
+    ta: 'வேறு தொலைபேசியில் இருந்து வந்த இதை இங்கே வாசிக்க முடியவில்லை. Kadebook ஐப் புதுப்பித்துப் பாருங்கள்.',
   },
   clashTitle: {
     en: 'Changed on another phone',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,18 +14,6 @@ import { receiptOf } from '@/documents/receipt';
 import { useNoticeClearance } from '@/hooks/use-notice-clearance';
 import { useServices } from '@/hooks/use-services';
 import { usePreferences } from '@/stores/preferences';
-
-export function GenerateReceiptButton({ orderId }: { orderId: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Button
-      label={t('receipts.generate')}
-      glyph="document-text-outline"
-      look="tinted"
-      onPress={() => router.navigate(`/orders/${orderId}/receipt`)}
-    />
-  );
-}
 
 interface FooterProps {
   orderId: string;
