@@ -11,11 +11,13 @@ import { devBackend } from './purchases/dev-backend';
 import { localPurchases } from './purchases/local-purchases';
 import { devServerUrl } from './server-address';
 import { DeveloperTools } from './tools/developer-tools';
-import { withFaults } from './tools/faults';
+import { useFaults, withFaults } from './tools/faults';
 
 const inBrowser = Platform.OS === 'web';
 // Opening the preview at /?no-store shows the screens of a release, which has no store yet.
 const withoutStore = inBrowser && location.search.includes('no-store');
+// At /?no-database, the first try at opening the records fails.
+useFaults.setState({ nextOpeningFails: inBrowser && location.search.includes('no-database') });
 
 function run(): void {
   start({

@@ -11,6 +11,7 @@ import { ShopLoader } from './shop-loader';
 
 export function DeveloperTools(): ReactNode {
   const faults = useFaults();
+  if (faults.toolsCrash) throw new Error('Developer tools was told to crash');
   return (
     <>
       <Section title="Sample shops">
@@ -26,6 +27,17 @@ export function DeveloperTools(): ReactNode {
             hint="As on a full disk"
             checked={faults.nextWriteFails}
             onChange={(nextWriteFails) => useFaults.setState({ nextWriteFails })}
+          />
+          <Checkbox
+            label="Reading fails"
+            checked={faults.readsFail}
+            onChange={(readsFail) => useFaults.setState({ readsFail })}
+          />
+          <Checkbox
+            label="This screen crashes"
+            hint="Until the app is opened again"
+            checked={false}
+            onChange={(toolsCrash) => useFaults.setState({ toolsCrash })}
           />
           <ReceiptSwitches />
         </Card>

@@ -1,0 +1,16 @@
+import { expect, test } from './fixtures';
+import { enlargeText } from '../tour/large-text';
+import { largeOrder } from '../tour/legs/large-order';
+import { misfitsOn } from '../tour/misfits';
+import { Visitor } from '../tour/visitor';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('nine-digit amounts and long names fit a small phone in Tamil with large text', async ({
+  page,
+}) => {
+  await enlargeText(page, 1.3);
+  await largeOrder(
+    new Visitor(page, 'ta', async (stop) => expect.soft(await misfitsOn(page), stop).toEqual([])),
+  );
+});
