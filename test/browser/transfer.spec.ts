@@ -161,6 +161,9 @@ test('the Dashboard asks for a backup after 30 days, until it is put off or made
   await openOn('2027-03-02');
   await owner.tap(prompt);
   await shared(owner, /backup\.json/);
+  await owner.the('button', 'Yes, it is saved').waitFor();
+  await expect(owner.text('Last made: Today')).toBeHidden();
+  await owner.tap('Yes, it is saved');
   await expect(owner.text('Last made: Today')).toBeVisible();
   await owner.tap('Back');
   await orderRows(owner).waitFor();
