@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { PhoneBookPicker } from './phone-book';
 import type { Notifications } from './notifications';
+import type { PhoneBookPicker } from './phone-book';
 import type { FilePicker } from './picked-file';
 import type { Printer } from './printer';
 import type { Day, Language } from './records';

@@ -8,8 +8,8 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
-import { dueOrdersPage, readDueCounts, schedulePage } from '@/db/repos/due';
 import { debtorCount, debtorsPage, debtsOf } from '@/db/repos/debts';
+import { dueOrdersPage, readDueCounts, schedulePage } from '@/db/repos/due';
 import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readMilestones } from '@/db/repos/milestones';
