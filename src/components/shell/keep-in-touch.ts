@@ -5,6 +5,9 @@ import { useConnection } from '@/stores/connection';
 import { notePlan } from '@/stores/entitlement';
 import { syncAfterChanges } from '@/sync/after-changes';
 
+// The first screen's reads go first.
+const FIRST_SCREEN_MS = 400;
+
 // A check that fails leaves the known plan as it was.
 const keepKnownPlan = (): void => undefined;
 
@@ -23,7 +26,7 @@ export function keepInTouch({ book, cloud, device, purchases }: Services): void 
   }
 
   const onOpening = (): void => void device.network.isOnline().then(catchUp);
-  onOpening();
+  setTimeout(onOpening, FIRST_SCREEN_MS);
   AppState.addEventListener('change', (state) => state === 'active' && onOpening());
   device.network.onChange((online) => {
     if (online !== useConnection.getState().online) catchUp(online);
