@@ -6,6 +6,7 @@ import { ConfirmationRow } from '@/components/collecting/confirmation-row';
 import { PaymentRow } from '@/components/payments/payment-row';
 import { PaymentSheet, type PaymentTask } from '@/components/payments/payment-sheet';
 import { ShareReceiptFooter } from '@/components/receipts/share-receipt-footer';
+import { AfterFirstFrame } from '@/components/ui/after-first-frame';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
@@ -99,32 +100,34 @@ function OrderPage({
         <Section title={t('shell.items')}>
           <OrderLinesCard order={order} />
         </Section>
-        {notes && (
-          <Section title={t('common.notes')}>
-            <Card>
-              <Text selectable>{notes}</Text>
-            </Card>
-          </Section>
-        )}
-        {payments.length > 0 && (
-          <Section
-            title={t('payments.title')}
-            aside={sideAction && <Button {...sideAction} look="plain" small />}
-          >
-            <RowCard>
-              {payments.map((payment) => (
-                <PaymentRow
-                  key={payment.id}
-                  payment={payment}
-                  title={t(`payments.${payment.method}`)}
-                  detail={payment.note}
-                  onPress={() => onPayment({ order, payment })}
-                />
-              ))}
-            </RowCard>
-          </Section>
-        )}
-        <OrderActions order={order} />
+        <AfterFirstFrame>
+          {notes && (
+            <Section title={t('common.notes')}>
+              <Card>
+                <Text selectable>{notes}</Text>
+              </Card>
+            </Section>
+          )}
+          {payments.length > 0 && (
+            <Section
+              title={t('payments.title')}
+              aside={sideAction && <Button {...sideAction} look="plain" small />}
+            >
+              <RowCard>
+                {payments.map((payment) => (
+                  <PaymentRow
+                    key={payment.id}
+                    payment={payment}
+                    title={t(`payments.${payment.method}`)}
+                    detail={payment.note}
+                    onPress={() => onPayment({ order, payment })}
+                  />
+                ))}
+              </RowCard>
+            </Section>
+          )}
+          <OrderActions order={order} />
+        </AfterFirstFrame>
       </ScrollBody>
       <ShareReceiptFooter orderId={order.id} mainAction={balance > 0 ? addPayment : undefined} />
     </Screen>

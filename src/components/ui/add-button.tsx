@@ -10,7 +10,7 @@ import { Tappable } from './tappable';
 /** The floating "+". */
 export function AddButton({ label, onPress }: Action): ReactNode {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={useStyles().circle}>
+    <Tappable eases aria-label={label} onPress={onPress} style={useStyles().circle}>
       <Icon glyph="add" ink="onFill" size={30} />
     </Tappable>
   );

@@ -52,6 +52,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || !!unavailable}
       faded={!!disabled}
+      eases={!small}
       style={[styles.button, small && styles.small, { backgroundColor }, style]}
     >
       {busy ? (

@@ -8,6 +8,11 @@ import { useWiring } from '@/hooks/use-services';
 import { shieldSpotOf } from './tap-shield';
 
 const MovingPressable = Animated.createAnimatedComponent(Pressable);
+const EASING = {
+  transitionProperty: 'transform',
+  transitionDuration: MOTION.press,
+  transitionTimingFunction: 'ease-out',
+};
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -15,6 +20,8 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   faded?: boolean;
   /** It is meant to be tapped several times running. */
   repeats?: boolean;
+  /** Shrinks smoothly. Small controls shrink at once: they are many, and easing is slow to mount. */
+  eases?: boolean;
   onPress(): void;
 }
 
@@ -24,6 +31,7 @@ export function Tappable({
   onPress,
   disabled,
   repeats,
+  eases,
   faded = !!disabled,
   role = 'button',
   ...rest
@@ -31,8 +39,9 @@ export function Tappable({
   const { haptics } = useWiring().device;
   const [pressed, setPressed] = useState(false);
   const still = useReducedMotion();
+  const Surface = eases ? MovingPressable : Pressable;
   return (
-    <MovingPressable
+    <Surface
       {...rest}
       role={role}
       disabled={disabled}
@@ -48,10 +57,8 @@ export function Tappable({
         {
           opacity: faded ? 0.5 : pressed ? 0.85 : 1,
           transform: [{ scale: pressed && !still ? MOTION.pressScale : 1 }],
-          transitionProperty: 'transform',
-          transitionDuration: MOTION.press,
-          transitionTimingFunction: 'ease-out',
         },
+        eases && (EASING as ViewStyle),
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import { countDistinct, desc, eq, sql } from 'drizzle-orm';
+import { count, desc, eq, sql } from 'drizzle-orm';
 
 import type { Customer, Profile } from '@/contract/records';
 import type { Debt } from '@/lib/debts';
@@ -48,10 +48,14 @@ export function debtorsPage(db: Db, page: Page): Promise<ListedDebtor[]> {
 }
 
 export async function debtorCount(db: Db): Promise<number> {
-  const [row] = await db
-    .select({ all: countDistinct(summaries.customerId) })
+  // Grouping follows the index, where counting distinct ids would build a tree of them.
+  const debtors = db
+    .select({ id: summaries.customerId })
     .from(summaries)
-    .where(ordersWhere({ owing: true }));
+    .where(ordersWhere({ owing: true }))
+    .groupBy(summaries.customerId)
+    .as('debtors');
+  const [row] = await db.select({ all: count() }).from(debtors);
   return row?.all ?? 0;
 }
 

@@ -23,11 +23,15 @@ const favouritesFirst: SQL = desc(sql`favourites.score`);
 export function suggestCustomers(db: Db, typed: string): Promise<Contact[]> {
   const favourites = sql`(select customer_id, sum(weight) as score from ${latestOrders}
     group by customer_id) favourites`;
+  // Before any typing, only these can make the list, so the rest need not be sorted.
+  const likely = sql`${customers.id} in (select customer_id from ${latestOrders} union all
+    select id from (select id from customers where saved and not deleted
+      order by name_key limit ${SUGGESTIONS}))`;
   return db
     .select(contactColumns)
     .from(customers)
     .leftJoin(favourites, sql`favourites.customer_id = ${customers.id}`)
-    .where(and(customerMatches(typed), isListedCustomer))
+    .where(and(customerMatches(typed) ?? likely, isListedCustomer))
     .orderBy(...closestCustomers(typed), favouritesFirst, customers.nameKey)
     .limit(SUGGESTIONS);
 }
