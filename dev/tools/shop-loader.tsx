@@ -5,6 +5,7 @@ import { Field } from '@/components/ui/field';
 import { useQuestion } from '@/components/ui/question';
 import { orderCount } from '@/db/repos/order-lists';
 import { useServices } from '@/hooks/use-services';
+import { NO_PLAN } from '@/lib/entitlement';
 import { notePlan } from '@/stores/entitlement';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
 import { useState, type ReactNode } from 'react';
@@ -43,6 +44,7 @@ export function ShopLoader(): ReactNode {
       .then(() => `Loaded ${plan?.orders ?? 0} orders`, String);
     useUnfinishedOrder.setState({ order: null });
     useTestStore.setState({ proUnlocked: plan !== undefined, awaitsRestore: false });
+    notePlan('account', NO_PLAN);
     notePlan('store', useTestStore.getState());
     setStatus({ busy: false, message });
   }
