@@ -29,5 +29,6 @@ const onPhone = (platform) => ({
 module.exports = {
   // Generous, because a cold run compiles React Native inside the first test.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [inNode('unit'), inNode('sync'), inNode('server'), onPhone('android'), onPhone('ios')],
 };

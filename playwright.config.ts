@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: 2,
+  // One more than a small machine has cores, because a test spends much of its time waiting.
+  workers: 3,
   reporter: 'list',
   // Only there to end a test that hangs; no test measures time.
   timeout: 120_000,

@@ -32,7 +32,7 @@ const LABEL_CSS = `
   .crowded { font-size: 10px }`;
 
 const LETTERS_TO_A_LINE = 26;
-const ROOMY_LINES = 11;
+const ROOMY_LINES = 10;
 
 /** Roughly how many lines a party's details take. */
 const lineCount = (party: Party | null): number =>

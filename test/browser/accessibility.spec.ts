@@ -13,13 +13,25 @@ const RULES = {
   light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
 };
 
+const isPaintedWith = (ground) => {
+  const { style } = document.createElement('div');
+  style.backgroundColor = ground;
+  return !!document.querySelector(`[style*="${style.cssText}"]`);
+};
+
+/** Chromium drops the news of a switch if a screen that is just mounting asks for the scheme first. */
 async function switchTo(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  await page.waitForFunction((ground) => {
-    const { style } = document.createElement('div');
-    style.backgroundColor = ground;
-    return !!document.querySelector(`[style*="${style.cssText}"]`);
-  }, SCHEMES[colorScheme].page);
+  async function emulate(scheme) {
+    await page.emulateMedia({ colorScheme: scheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  let missed = false;
+  await expect(async () => {
+    if (missed) await emulate(colorScheme === 'dark' ? 'light' : 'dark');
+    missed = true;
+    await emulate(colorScheme);
+    await page.waitForFunction(isPaintedWith, SCHEMES[colorScheme].page, { timeout: 2000 });
+  }).toPass();
 }
 
 const violationsOn = (page, runOnly) =>
