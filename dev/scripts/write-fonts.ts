@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 
 // Cuts the app's fonts down to their own scripts. Every document carries them, and the whole files
-// would make it ten times the size.
+// would make it ten times the size. The screens' Inter is cut too: most of it is Greek and Cyrillic.
 
 type Range = [first: number, last: number];
 
@@ -44,7 +44,17 @@ async function cut(
   return files;
 }
 
+async function cutScreenFace(style: string): Promise<void> {
+  const whole = readFileSync(`node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+  const subset = await subsetFont(whole, LATIN.map(lettersIn).join(''), {
+    targetFormat: 'sfnt',
+    preserveNameIds: LICENCE_NAME_IDS,
+  });
+  writeFileSync(`assets/fonts/Inter_${style}.ttf`, subset);
+}
+
 async function main(): Promise<void> {
+  for (const style of [...Object.values(WEIGHTS), '700Bold']) await cutScreenFace(style);
   const fonts = {
     // Without Inter's alternate shapes. They have private codes in a PDF, so an account number
     // set in them would be nonsense when copied or read aloud.
