@@ -45,10 +45,11 @@ test('a saved payment can be undone', async ({ owner }) => {
 });
 
 test("correcting a name's spelling keeps the one customer and their phone", async ({ owner }) => {
-  await takeOrder(owner, { Customer: 'Nimla', Phone: '0771234567' });
+  await takeOrder(owner, { Customer: 'Nimla', Phone: '0771234567', Address: '5, Temple Road' });
   await owner.tap('Edit');
-  await owner.fill({ Customer: 'Nimal' });
+  await owner.fill({ Address: '88, Galle Road', Customer: 'Nimal' });
   await owner.tap('Correct the name');
+  await expect(owner.field('Address')).toHaveValue('88, Galle Road');
   await owner.tap('Save');
   await balanceCard(owner).waitFor();
   await owner.tap('Back');

@@ -27,9 +27,10 @@ export function CustomerCard(): ReactNode {
 
   const [unpicked, setUnpicked] = useState<Contact | null>(null);
 
-  /** What was typed stays wherever the saved customer has nothing. */
+  /** A typed address stays, for this order, and so does a phone where the customer has none. */
   function pick(customer: Contact, shownName = customer.name): void {
     const part = { ...customerPart(customer), name: shownName };
+    if (getValues('address').trim()) part.address = getValues('address');
     for (const field of ['picked', 'name', ...DETAILS] as const) {
       if (part[field]) setValue(field, part[field], { shouldDirty: true });
     }
