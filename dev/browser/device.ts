@@ -17,7 +17,7 @@ export const browserDevice: Device = {
   ...phone,
   async openDatabase() {
     const connection = await phone.openDatabase();
-    // A browser has no write-ahead log. This keeps the journal file open between writes instead.
+    // The browser's file system has no shared memory, so SQLite allows WAL mode only with this lock.
     await connection.query('pragma locking_mode = exclusive');
     return connection;
   },

@@ -4,7 +4,7 @@ import type { SqlConnection } from '@/contract/device';
 
 import { atomically } from './atomically';
 import { migrate } from './migrations';
-import type { Db } from './sql';
+import { BATCH_SIZE, type Db } from './sql';
 import { applyChange, type Author, type Topic, type Tx } from './transaction';
 
 type ChangeListener = (topics: ReadonlySet<Topic>) => void;
@@ -29,7 +29,18 @@ const PRAGMAS = [
   'synchronous = full',
   'temp_store = memory',
   'cache_size = -16000',
+  // Shrinks the WAL file to this many bytes whenever SQLite resets it.
+  'journal_size_limit = 4194304',
 ];
+
+/**
+ * A bulk write leaves a WAL file as large as the data that it wrote. Phones kill the app without
+ * closing the database, so SQLite would read that whole file again at each start.
+ */
+async function truncateWal(connection: SqlConnection): Promise<void> {
+  // The transaction is already committed, so a failed checkpoint must not fail the write.
+  await connection.query('pragma wal_checkpoint(truncate)').catch(console.warn);
+}
 
 export async function openBook(connection: SqlConnection, author: Author): Promise<Book> {
   for (const pragma of PRAGMAS) await connection.query(`pragma ${pragma}`);
@@ -51,9 +62,11 @@ export async function openBook(connection: SqlConnection, author: Author): Promi
   return {
     read: (query) => inTurn(() => query(db)),
     async write(change) {
-      const { result, topics } = await inTurn(() =>
-        atomically(connection, () => applyChange(db, author, change)),
-      );
+      const { result, topics } = await inTurn(async () => {
+        const outcome = await atomically(connection, () => applyChange(db, author, change));
+        if (outcome.storedRecordCount >= BATCH_SIZE) await truncateWal(connection);
+        return outcome;
+      });
       if (topics.size) listeners.forEach((listener) => listener(topics));
       return result;
     },

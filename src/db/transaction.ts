@@ -67,9 +67,10 @@ export async function applyChange<R>(
   db: Db,
   author: Author,
   change: (tx: Tx) => Promise<R>,
-): Promise<{ result: R; topics: Set<Topic> }> {
+): Promise<{ result: R; topics: Set<Topic>; storedRecordCount: number }> {
   const topics = new Set<Topic>();
   const touchedOrders = new Set<string>();
+  let storedRecordCount = 0;
 
   const tx: Tx = {
     db,
@@ -111,6 +112,7 @@ export async function applyChange<R>(
         await putRecords(db, type, batch);
         topics.add(type);
       }
+      storedRecordCount += records.length;
       for (const record of records) {
         const orderId = orderIdOf(type, record);
         if (orderId) touchedOrders.add(orderId);
@@ -138,5 +140,5 @@ export async function applyChange<R>(
 
   const result = await change(tx);
   await tx.refreshOrders();
-  return { result, topics };
+  return { result, topics, storedRecordCount };
 }
