@@ -130,6 +130,13 @@ export const orderSummaries = sqliteTable('order_summaries', {
   lastPaidAt: text('last_paid_at'),
 });
 
+/** One row for each customer with a positive balance. Only triggers on `order_summaries` write it. */
+export const customerDebts = sqliteTable('customer_debts', {
+  customerId: text('customer_id').primaryKey(),
+  outstanding: integer('outstanding').notNull(),
+  debtCount: integer('debt_count').notNull(),
+});
+
 /** This phone's edits that lost to one made elsewhere, until the owner has looked. Never synced. */
 export const replacedEdits = sqliteTable('replaced_edits', {
   id: text('id').primaryKey(),

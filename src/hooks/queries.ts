@@ -8,8 +8,9 @@ import {
   recogniseCustomer,
 } from '@/db/repos/customers';
 import { readPeriodFigures, readStanding } from '@/db/repos/dashboard';
-import { debtorCount, debtorsPage, debtsOf } from '@/db/repos/debts';
+import { debtorsPage, debtsOf } from '@/db/repos/debts';
 import { dueOrdersPage, readDueCounts, schedulePage } from '@/db/repos/due';
+import { countExportedRows } from '@/db/repos/exported';
 import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readMilestones } from '@/db/repos/milestones';
@@ -79,6 +80,7 @@ export const queries = {
   orderTally: live('orderTally', tallyOrders, ORDERS),
   takings: live('takings', takingsPage, ORDERS),
   takingsTally: live('takingsTally', tallyTakings, ORDERS),
+  exportedRowCounts: live('exportedRowCounts', countExportedRows, ORDERS),
   report: live('report', readReport, ORDERS_AND_ITEMS),
   trendPoints: live('trendPoints', trendPointsPage, ORDERS),
   topCustomers: live('topCustomers', topCustomersPage, ORDERS),
@@ -91,7 +93,6 @@ export const queries = {
   customersWithPhone: live('customersWithPhone', customersWithPhone, ORDERS),
   recognisedCustomer: live('recognisedCustomer', recogniseCustomer, ORDERS),
   debtors: live('debtors', (db, _: null, page: Page) => debtorsPage(db, page), ORDERS),
-  debtorCount: live('debtorCount', debtorCount, ORDERS),
   debts: live('debts', debtsOf, ORDERS),
   statement: live('statement', readStatement, [...ORDERS, 'profile']),
   items: live('items', itemsPage, ['item']),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { customersPage } from '@/db/repos/customers';
-import { debtorCount, debtorsPage, debtsOf } from '@/db/repos/debts';
+import { debtorsPage, debtsOf, readDebtTotals } from '@/db/repos/debts';
 import { readStatement } from '@/db/repos/statements';
 import { dayOf } from '@/lib/days';
 import { daysOf } from '@/lib/periods';
@@ -50,7 +50,10 @@ test.each(['Asia/Colombo', 'America/Los_Angeles'])(
       const balances = debtors.map(({ outstanding }) => outstanding);
       expect(balances).toEqual([...balances].sort((a, b) => b - a));
       expect(sum(debtors, 'outstanding')).toBe(sum(orders, 'balance'));
-      expect(await shop.read(debtorCount)).toBe(debtors.length);
+      expect(await shop.read(readDebtTotals)).toEqual({
+        debtorCount: debtors.length,
+        outstanding: sum(orders, 'balance'),
+      });
 
       for (const { id, name } of await shop.read(customersPage, '', EVERYTHING)) {
         const theirs = orders.filter((order) => order.customer === name);
@@ -89,10 +92,9 @@ test('debts are read from their own index, without visiting the orders', async (
   const shop = await shopWithDebtor();
   const asked = jest.spyOn(shop.connection, 'query');
   await shop.read(debtorsPage, EVERYTHING);
-  await shop.read(debtorCount);
   await shop.read(debtsOf, shop.customerId);
   const plans = asked.mock.calls.map(([text, params]) =>
     shop.connection.database.exec(`explain query plan ${text}`, params)[0].values.join(),
   );
-  expect(plans).toEqual(Array(3).fill(expect.stringContaining('COVERING INDEX debts_by_customer')));
+  expect(plans).toEqual(Array(2).fill(expect.stringContaining('COVERING INDEX debts_by_customer')));
 });

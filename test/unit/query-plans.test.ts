@@ -69,6 +69,7 @@ const questions = () => ({
   orderTally: [[{ range, standing: true }], [{ owing: true }]],
   takings: paged(range, { ...range, method: 'cash' }),
   takingsTally: [[range]],
+  exportedRowCounts: [[range]],
   report: [[{ name: 'year' }, TODAY]],
   trendPoints: paged(range),
   topCustomers: paged(range),

@@ -16,14 +16,13 @@ import { LumpSumSheet } from './lump-sum-sheet';
 export function WhoOwesScreen(): ReactNode {
   const { t } = useTranslation();
   const debtors = useLivePages(queries.debtors, null);
-  const count = useLive(queries.debtorCount).data;
-  const outstanding = useLive(queries.standing).data?.outstanding;
+  const { debtorCount, outstanding } = useLive(queries.standing).data ?? {};
   const [paying, setPaying] = useState<Debtor | null>(null);
   return (
     <Screen>
       <Header
         title={t('collecting.whoOwes')}
-        subtitle={count === undefined ? '' : t('customers.count', { count })}
+        subtitle={debtorCount === undefined ? '' : t('customers.count', { count: debtorCount })}
         action={{
           label: t('reports.unpaid'),
           glyph: 'receipt-outline',

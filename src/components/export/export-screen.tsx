@@ -34,8 +34,7 @@ export function ExportScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>({ name: 'month' });
   const range = daysOf(period, today);
   const { progress, share, confirmSaved } = useExport(range);
-  const orders = useLive(queries.orderTally, { range }).data;
-  const takings = useLive(queries.takingsTally, range).data;
+  const counts = useLive(queries.exportedRowCounts, range).data;
 
   const sharing = (part: PartName, holds: string | undefined) =>
     ({
@@ -65,7 +64,7 @@ export function ExportScreen(): ReactNode {
                 glyph="receipt"
                 tone="blue"
                 title={t('shell.orders')}
-                {...sharing('orders', orders && t('orders.count', { count: orders.count }))}
+                {...sharing('orders', counts && t('orders.count', { count: counts.orderCount }))}
               />
               <Row
                 glyph="list"
@@ -77,7 +76,10 @@ export function ExportScreen(): ReactNode {
                 glyph="cash"
                 tone="green"
                 title={t('payments.title')}
-                {...sharing('payments', takings && t('payments.count', { count: takings.count }))}
+                {...sharing(
+                  'payments',
+                  counts && t('payments.count', { count: counts.paymentCount }),
+                )}
               />
               <Row
                 glyph="people"

@@ -2,9 +2,10 @@ import type { SqlConnection } from '@/contract/device';
 
 import { atomically } from '../atomically';
 import { records } from './001-records';
+import { customerDebts } from './002-customer-debts';
 
 /** Append only: a phone's `user_version` says how many of these it has run. */
-const MIGRATIONS: readonly string[][] = [records];
+const MIGRATIONS: readonly string[][] = [records, customerDebts];
 
 /** The database was written by a later release. It is left untouched. */
 export class NewerDatabaseError extends Error {}

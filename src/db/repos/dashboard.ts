@@ -5,7 +5,8 @@ import type { DayRange } from '@/lib/periods';
 
 import { orderSummaries as summaries } from '../schema';
 import { sumOf, type Db } from '../sql';
-import { ordersWhere, tallyOrders } from './order-lists';
+import { readDebtTotals, type DebtTotals } from './debts';
+import { ordersWhere } from './order-lists';
 import { tallyTakings } from './payments';
 
 export interface PeriodFigures {
@@ -34,9 +35,8 @@ export async function readPeriodFigures(db: Db, range: DayRange): Promise<Period
 }
 
 /** How the shop stands now, whatever the period. */
-export interface Standing {
+export interface Standing extends DebtTotals {
   hasOrders: boolean;
-  outstanding: number;
   attentionCount: number;
 }
 
@@ -48,6 +48,6 @@ export async function readStanding(db: Db): Promise<Standing> {
   return {
     hasOrders: Boolean(attention?.anyOrder),
     attentionCount: attention?.all ?? 0,
-    outstanding: (await tallyOrders(db, { owing: true })).outstanding,
+    ...(await readDebtTotals(db)),
   };
 }

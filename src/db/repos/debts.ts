@@ -4,7 +4,7 @@ import type { Customer, Profile } from '@/contract/records';
 import type { Debt } from '@/lib/debts';
 
 import { recordById } from '../record-tables';
-import { customers, orderSummaries as summaries } from '../schema';
+import { customerDebts, customers, orderSummaries as summaries } from '../schema';
 import { selectMany } from '../selection';
 import { sumOf, type Db, type Page } from '../sql';
 import { BY_DATE, ordersWhere } from './order-lists';
@@ -25,38 +25,28 @@ export interface ListedDebtor extends Debtor {
 
 /** Largest balance first. */
 export function debtorsPage(db: Db, page: Page): Promise<ListedDebtor[]> {
-  const owing = db
-    .select({
-      id: summaries.customerId,
-      outstanding: sumOf(summaries.balance).as('outstanding'),
-      debtCount: sql<number>`count(*)`.as('debt_count'),
-      since: sql<number>`min(${summaries.createdAt})`.as('since'),
-    })
-    .from(summaries)
-    .where(ordersWhere({ owing: true }))
-    .groupBy(summaries.customerId)
-    .orderBy(desc(sql`outstanding`), sql`since`, summaries.customerId)
-    .limit(page.limit)
-    .offset(page.offset)
-    .as('owing');
-  const { id, outstanding, debtCount, since } = owing;
+  const since = sql<number>`(select min(s.created_at) from order_summaries s
+    where s.customer_id = customer_debts.customer_id and s.balance > 0)`.as('since');
+  const { customerId, outstanding, debtCount } = customerDebts;
   return db
-    .select({ id, outstanding, debtCount, since, name: customers.name })
-    .from(owing)
-    .leftJoin(customers, eq(customers.id, id))
-    .orderBy(desc(outstanding), sql`${since}`, id);
+    .select({ id: customerId, outstanding, debtCount, since, name: customers.name })
+    .from(customerDebts)
+    .leftJoin(customers, eq(customers.id, customerId))
+    .orderBy(desc(outstanding), sql`since`, customerId)
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
-export async function debtorCount(db: Db): Promise<number> {
-  // Grouping follows the index, where counting distinct ids would build a tree of them.
-  const debtors = db
-    .select({ id: summaries.customerId })
-    .from(summaries)
-    .where(ordersWhere({ owing: true }))
-    .groupBy(summaries.customerId)
-    .as('debtors');
-  const [row] = await db.select({ all: count() }).from(debtors);
-  return row?.all ?? 0;
+export interface DebtTotals {
+  debtorCount: number;
+  outstanding: number;
+}
+
+export async function readDebtTotals(db: Db): Promise<DebtTotals> {
+  const [totals] = await db
+    .select({ debtorCount: count(), outstanding: sumOf(customerDebts.outstanding) })
+    .from(customerDebts);
+  return totals ?? { debtorCount: 0, outstanding: 0 };
 }
 
 /** Oldest first, and read from the index alone. */

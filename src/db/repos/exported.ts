@@ -40,6 +40,17 @@ const withCustomer = sql`left join ${customers} on ${customers.id} = ${summaries
 const withOrder = (orderId: SQLiteColumn): SQL =>
   sql`join ${summaries} on ${summaries.id} = ${orderId} ${withCustomer}`;
 
+/** The numbers of rows in the orders and payments sheets of `range`. */
+export async function countExportedRows(
+  db: Db,
+  range: DayRange,
+): Promise<{ orderCount: number; paymentCount: number }> {
+  return {
+    orderCount: await db.$count(summaries, ordersWhere({ range })),
+    paymentCount: await db.$count(payments, revenueWhere(range)),
+  };
+}
+
 export function exportedOrders(db: Db, range: DayRange) {
   const { discount, deliveryFee, notes } = orders;
   return selectInBatches(db, {
