@@ -9,15 +9,19 @@ import { LIMITS } from '@/contract/limits';
 import { useProblemText } from '@/hooks/use-shop';
 import { BLANK_LINE, isBlankLine, type OrderDraft } from '@/lib/order-draft';
 
+import { CollapsedLine } from './collapsed-line';
 import { LineCard } from './line-card';
+import { useCollapsedLines } from './use-collapsed-lines';
 
 export function LinesSection(): ReactNode {
   const { t } = useTranslation();
   const explain = useProblemText();
   const { fields, append, remove } = useFieldArray<OrderDraft, 'lines'>({ name: 'lines' });
   const [offeringAt, setOfferingAt] = useState<number | null>(() => fields.findIndex(isBlankLine));
+  const { summaries, collapseCompleteLines, expandLine } = useCollapsedLines(fields);
 
   function addLine(): void {
+    collapseCompleteLines();
     append(BLANK_LINE, { focusName: `lines.${fields.length}.name` });
     setOfferingAt(fields.length);
   }
@@ -29,15 +33,24 @@ export function LinesSection(): ReactNode {
 
   return (
     <Section title={t('shell.items')}>
-      {fields.map(({ id }, index) => (
-        <LineCard
-          key={id}
-          index={index}
-          offering={index === offeringAt}
-          onOffer={setOfferingAt}
-          onRemove={fields.length > 1 ? removeLine : undefined}
-        />
-      ))}
+      {fields.map(({ id }, index) =>
+        summaries[id] ? (
+          <CollapsedLine
+            key={id}
+            index={index}
+            summary={summaries[id]}
+            onExpand={() => expandLine(id)}
+          />
+        ) : (
+          <LineCard
+            key={id}
+            index={index}
+            offering={index === offeringAt}
+            onOffer={setOfferingAt}
+            onRemove={fields.length > 1 ? removeLine : undefined}
+          />
+        ),
+      )}
       {fields.length < LIMITS.linesPerOrder ? (
         <Button label={t('editor.addLine')} glyph="add" look="tinted" onPress={addLine} />
       ) : (
