@@ -88,6 +88,8 @@ module.exports = defineConfig([
         'error',
         ...missingOnHermes.map((api) => ({ ...api, message: notOnHermes })),
       ],
+      // Syntax that React Compiler cannot compile leaves the whole component without memoization.
+      'react-hooks/todo': 'error',
       'no-restricted-globals': ['error', { name: 'crypto', message: notOnHermes }],
       'no-restricted-syntax': ['error', { selector: iteratorHelper, message: notOnHermes }],
     },

@@ -28,8 +28,8 @@ export function CustomerCard(): ReactNode {
   const [unpicked, setUnpicked] = useState<Contact | null>(null);
 
   /** A typed address stays, for this order, and so does a phone where the customer has none. */
-  function pick(customer: Contact, shownName = customer.name): void {
-    const part = { ...customerPart(customer), name: shownName };
+  function pick(customer: Contact, correctedName?: string): void {
+    const part = { ...customerPart(customer), name: correctedName ?? customer.name };
     if (getValues('address').trim()) part.address = getValues('address');
     for (const field of ['picked', 'name', ...DETAILS] as const) {
       if (part[field]) setValue(field, part[field], { shouldDirty: true });
