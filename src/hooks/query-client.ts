@@ -1,6 +1,13 @@
-import { notifyManager, QueryClient, queryOptions, type QueryFilters } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  notifyManager,
+  QueryClient,
+  queryOptions,
+  type QueryFilters,
+} from '@tanstack/react-query';
 
 import type { Book } from '@/db/book';
+import type { Page } from '@/db/sql';
 import type { Topic } from '@/db/transaction';
 
 import type { LiveQuery } from './queries';
@@ -19,6 +26,23 @@ export function optionsFor<Args extends unknown[], Result>(
   return queryOptions({
     queryKey: [query.name, ...args] as unknown[],
     queryFn: () => book.read((db) => query.read(db, ...args)),
+    meta: { topics: query.topics },
+  });
+}
+
+const PAGE_SIZE = 40;
+
+export function getPagedQueryOptions<Filter, Row>(
+  book: Book,
+  query: LiveQuery<[Filter, Page], Row[]>,
+  filter: Filter,
+) {
+  return infiniteQueryOptions({
+    queryKey: [query.name, filter],
+    queryFn: ({ pageParam: offset }) =>
+      book.read((db) => query.read(db, filter, { offset, limit: PAGE_SIZE })),
+    initialPageParam: 0,
+    getNextPageParam: (rows, _, offset) => (rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
     meta: { topics: query.topics },
   });
 }

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useId, useState } from 'react';
 import type { Db, Page } from '@/db/sql';
 
 import type { LiveQuery } from './queries';
-import { optionsFor } from './query-client';
+import { getPagedQueryOptions, optionsFor } from './query-client';
 import { useServices } from './use-services';
 
 export interface Answer<T> {
@@ -71,8 +71,6 @@ export interface PagedAnswer<Row> extends Answer<Row[]> {
   question: string;
 }
 
-const PAGE_SIZE = 40;
-
 export function useLivePages<Filter, Row>(
   query: LiveQuery<[Filter, Page], Row[]>,
   filter: Filter,
@@ -80,12 +78,7 @@ export function useLivePages<Filter, Row>(
   const { book } = useServices();
   const [listening, heard] = useListening();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [query.name, filter],
-    queryFn: ({ pageParam: offset }) =>
-      book.read((db) => query.read(db, filter, { offset, limit: PAGE_SIZE })),
-    initialPageParam: 0,
-    getNextPageParam: (rows, _, offset) => (rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
-    meta: { topics: query.topics },
+    ...getPagedQueryOptions(book, query, filter),
     subscribed: listening,
     placeholderData: keepPreviousData,
   });

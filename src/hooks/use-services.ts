@@ -6,6 +6,8 @@ import type { Purchases } from '@/contract/purchases';
 import type { Book } from '@/db/book';
 import type { Cloud } from '@/sync/cloud';
 
+import type { ScreenPrefetcher } from './screen-prefetcher';
+
 /** A screen that an entry point adds to More. */
 export interface ExtraScreen {
   name: string;
@@ -25,6 +27,7 @@ export interface Wiring {
 
 export interface Services extends Wiring {
   book: Book;
+  prefetcher: ScreenPrefetcher;
   /** Missing in a build that has no server. */
   cloud?: Cloud;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Money } from '@/components/ui/money';
 import { Row } from '@/components/ui/row';
 import { SPACE, type Tone } from '@/constants/theme';
 import type { ListedDebtor } from '@/db/repos/debts';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { lengthOf } from '@/lib/periods';
@@ -29,6 +29,7 @@ function toneOfAge(days: number): Tone {
 export function DebtorRow({ debtor, onCollect }: Props): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
+  const { openCustomer } = useScreenNavigation();
   const name = debtor.name ?? t('orders.unknownCustomer');
   const since = dayOf(debtor.since);
   const age = lengthOf({ from: since, to: today }) - 1;
@@ -42,7 +43,7 @@ export function DebtorRow({ debtor, onCollect }: Props): ReactNode {
         title={name}
         caption={`${orders} · ${t('collecting.since', { day: format.day(since) })}`}
         figure={<Money amount={debtor.outstanding} ink="amber" />}
-        onPress={() => router.navigate(`/customers/${debtor.id}`)}
+        onPress={() => openCustomer(debtor.id)}
       />
       <View style={[layout.flow, styles.foot]}>
         <Badge

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { ListedCustomer } from '@/db/repos/customers';
 import { queries } from '@/hooks/queries';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 export function CustomersScreen(): ReactNode {
   return (
@@ -24,6 +25,7 @@ export function CustomersScreen(): ReactNode {
 
 function CustomerRow({ customer }: { customer: ListedCustomer }): ReactNode {
   const { t } = useTranslation();
+  const { openCustomer } = useScreenNavigation();
   const owes = customer.outstanding > 0;
   return (
     <Row
@@ -39,7 +41,7 @@ function CustomerRow({ customer }: { customer: ListedCustomer }): ReactNode {
           </Text>
         )
       }
-      onPress={() => router.navigate(`/customers/${customer.id}`)}
+      onPress={() => openCustomer(customer.id)}
     />
   );
 }

@@ -18,7 +18,7 @@ import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/theme';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { queries } from '@/hooks/queries';
-import { useLive, useLivePages, useReadAhead } from '@/hooks/use-live';
+import { useLive, useLivePages } from '@/hooks/use-live';
 import { useShop } from '@/hooks/use-shop';
 import { daysOf, type Period } from '@/lib/periods';
 
@@ -67,7 +67,6 @@ function Figures(): ReactNode {
   const figures = useLive(queries.periodFigures, range).data;
   const standing = useLive(queries.standing).data;
   const replaced = useLive(queries.replacedEditCount).data ?? 0;
-  useReadAhead(queries.dueCounts, today);
   if (!figures || !standing) return null;
 
   return (

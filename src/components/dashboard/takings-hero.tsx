@@ -1,9 +1,10 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandPanel } from '@/components/ui/brand-panel';
+import type { Action } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
@@ -11,6 +12,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { CORNER, HERO, SPACE } from '@/constants/theme';
 import type { PeriodFigures } from '@/db/repos/dashboard';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import type { DayRange } from '@/lib/periods';
 
@@ -24,6 +26,7 @@ interface Props {
 export function TakingsHero({ range, periodName, figures, outstanding }: Props): ReactNode {
   const { t } = useTranslation();
   const { profile } = useShop();
+  const { openWhoOwes } = useScreenNavigation();
   const params = { ...range };
   return (
     <BrandPanel>
@@ -41,17 +44,17 @@ export function TakingsHero({ range, periodName, figures, outstanding }: Props):
         <Tile
           label={t('dashboard.orderValue')}
           amount={figures.orderValue}
-          href={{ pathname: '/figures/orders', params }}
+          onPress={() => router.navigate({ pathname: '/figures/orders', params })}
         />
-        <Tile label={t('dashboard.outstanding')} amount={outstanding} href="/who-owes" />
+        <Tile label={t('dashboard.outstanding')} amount={outstanding} onPress={openWhoOwes} />
       </View>
     </BrandPanel>
   );
 }
 
-function Tile({ label, amount, href }: { label: string; amount: number; href: Href }): ReactNode {
+function Tile({ label, amount, onPress }: Action & { amount: number }): ReactNode {
   return (
-    <Tappable onPress={() => router.navigate(href)} style={styles.tile}>
+    <Tappable onPress={onPress} style={styles.tile}>
       <Text variant="caption" ink="onHero">
         {label}
       </Text>

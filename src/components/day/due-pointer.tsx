@@ -5,16 +5,16 @@ import { RowCard } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { queries } from '@/hooks/queries';
 import { useLive } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { addDays } from '@/lib/days';
 import type { DueCounts } from '@/lib/due';
-
-import { openDue } from './links';
 
 /** The Dashboard's way in to Due. */
 export function DuePointer(): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
+  const { openDue } = useScreenNavigation();
   const counts = useLive(queries.dueCounts, today).data;
 
   const phrase = (when: 'overdue' | 'today' | 'tomorrow' | 'later', count = 0): string =>
@@ -37,7 +37,7 @@ export function DuePointer(): ReactNode {
         tone={counts?.overdue ? 'red' : 'brand'}
         title={t('day.due')}
         caption={counts && summaryOf(counts)}
-        onPress={openDue}
+        onPress={() => openDue(today)}
       />
     </RowCard>
   );

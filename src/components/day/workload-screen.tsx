@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +15,7 @@ import type { LineToMake } from '@/db/repos/to-make';
 import { queries } from '@/hooks/queries';
 import { useLivePages } from '@/hooks/use-live';
 import { themed } from '@/hooks/use-scheme';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { weekdayText } from '@/i18n/weekday';
 import { fromLinkText } from '@/lib/link-text';
@@ -48,6 +49,7 @@ export function WorkloadScreen(): ReactNode {
 function LineRow({ line }: { line: LineToMake }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
+  const { openOrder } = useScreenNavigation();
   const styles = useStyles();
   return (
     <Row
@@ -63,7 +65,7 @@ function LineRow({ line }: { line: LineToMake }): ReactNode {
           {t(`status.${line.status}`)}
         </Text>
       }
-      onPress={() => router.navigate(`/orders/${line.orderId}`)}
+      onPress={() => openOrder(line.orderId)}
     >
       {line.notes && (
         <View style={styles.note}>

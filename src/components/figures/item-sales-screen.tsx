@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { fromLinkText } from '@/lib/link-text';
@@ -18,6 +19,7 @@ import { FigureList } from './figure-list';
 export function ItemSalesScreen(): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
+  const { openOrder } = useScreenNavigation();
   const item = fromLinkText(String(useLocalSearchParams().item ?? ''));
   const filter = { range: useLinkedRange(), item };
   const sales = useLive(queries.itemSales, filter).data ?? undefined;
@@ -43,7 +45,7 @@ export function ItemSalesScreen(): ReactNode {
               {`${format.quantity(line.qty, sales?.unit)} × ${format.money(line.unitPrice)}`}
             </Text>
           }
-          onPress={() => router.navigate(`/orders/${line.orderId}`)}
+          onPress={() => openOrder(line.orderId)}
         />
       )}
     />

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +7,13 @@ import { useLinkedRange } from '@/components/periods/use-linked-range';
 import { STATUS_STEPS } from '@/contract/records';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 import { FigureList } from './figure-list';
 
 export function PeriodOrdersScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openCustomer } = useScreenNavigation();
   const range = useLinkedRange();
   const link = useLocalSearchParams();
   const status = STATUS_STEPS.find((step) => step === link.status);
@@ -28,7 +30,7 @@ export function PeriodOrdersScreen(): ReactNode {
           ? {
               label: t('reports.openCustomer'),
               glyph: 'person',
-              onPress: () => router.navigate(`/customers/${customerId}`),
+              onPress: () => openCustomer(customerId),
             }
           : undefined
       }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +7,14 @@ import { useLinkedRange } from '@/components/periods/use-linked-range';
 import { PAYMENT_METHODS } from '@/contract/records';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { orderLabel } from '@/lib/order-number';
 
 import { FigureList } from './figure-list';
 
 export function RevenueScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openOrder } = useScreenNavigation();
   const range = useLinkedRange();
   const linkedMethod = useLocalSearchParams().method;
   const method = PAYMENT_METHODS.find((known) => known === linkedMethod);
@@ -34,7 +36,7 @@ export function RevenueScreen(): ReactNode {
           payment={taking}
           title={taking.customerName ?? t('orders.unknownCustomer')}
           detail={`${t(`payments.${taking.method}`)} · #${orderLabel(taking)}`}
-          onPress={() => router.navigate(`/orders/${taking.orderId}`)}
+          onPress={() => openOrder(taking.orderId)}
         />
       )}
     />

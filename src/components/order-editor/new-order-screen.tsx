@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,6 @@ import { placeOrder } from '@/db/repos/orders';
 import type { Db } from '@/db/sql';
 import { readLocalState } from '@/db/transaction';
 import { queries } from '@/hooks/queries';
-import { optionsFor } from '@/hooks/query-client';
 import { useReadAhead, useSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
@@ -79,9 +77,8 @@ interface Props {
 
 function NewOrder({ unfinished, asked }: Props): ReactNode {
   const { t } = useTranslation();
-  const { book, device } = useServices();
+  const { book, device, prefetcher } = useServices();
   const { currency } = useShop().format;
-  const client = useQueryClient();
   const { mayDiscard, dialog } = useDiscardQuestion();
   const [order, setOrder] = useState(
     () => unfinished ?? { id: device.newId(), draft: asked ?? blankDraft() },
@@ -114,7 +111,7 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
         throw error;
       });
     keepUnfinished(null);
-    await client.prefetchQuery(optionsFor(book, queries.order, id));
+    await prefetcher.prefetchOrder(id);
   }
 
   if (rival) {

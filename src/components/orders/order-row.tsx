@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { PAYMENT_TONE } from '@/constants/payment-tone';
 import type { OrderSummary } from '@/db/repos/order-lists';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
@@ -41,6 +41,7 @@ interface Props {
 export function OrderRow({ order, withoutBadges, withoutName }: Props): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
+  const { openOrder } = useScreenNavigation();
   // While an order is open, when it is due matters more than when it was taken.
   const when =
     order.dueDate && isOpen(order.status)
@@ -61,7 +62,7 @@ export function OrderRow({ order, withoutBadges, withoutName }: Props): ReactNod
           </Text>
         )
       }
-      onPress={() => router.navigate(`/orders/${order.id}`)}
+      onPress={() => openOrder(order.id)}
     >
       {!withoutBadges && <OrderBadges order={order} />}
     </Row>

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import type { Order } from '@/db/repos/order-detail';
 import { queries } from '@/hooks/queries';
 import { useLive } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
@@ -57,6 +58,7 @@ function OrderPage({
 }): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
+  const { openCustomer } = useScreenNavigation();
   const { customer, status, balance, notes, payments } = order;
   const addPayment = {
     label: t('payments.add'),
@@ -91,7 +93,7 @@ function OrderPage({
               tone="blue"
               title={customer.name}
               caption={[customer.phone, customer.address].filter(Boolean).join('\n')}
-              onPress={() => router.navigate(`/customers/${customer.id}`)}
+              onPress={() => openCustomer(customer.id)}
             />
             {isOpen(status) && <ConfirmationRow orderId={order.id} />}
           </RowCard>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import type { OrderTally } from '@/db/repos/order-lists';
 import type { Report } from '@/db/repos/reports';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
@@ -21,6 +21,7 @@ import { ShowAll } from './show-all';
 export function UnpaidSection({ report: { range, unpaid } }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const { format, today } = useShop();
+  const { openOrder } = useScreenNavigation();
   const { oldest, ofPeriod, ofAllTime } = unpaid;
   return (
     <Section title={t('reports.unpaid')} aside={oldest.length > 1 && t('orders.oldestFirst')}>
@@ -37,7 +38,7 @@ export function UnpaidSection({ report: { range, unpaid } }: { report: Report })
             title={order.customerName ?? t('orders.unknownCustomer')}
             caption={`#${orderLabel(order)} · ${format.nearDay(dayOf(order.createdAt), today)}`}
             figure={<Money amount={order.balance} ink="amber" />}
-            onPress={() => router.navigate(`/orders/${order.id}`)}
+            onPress={() => openOrder(order.id)}
           />
         ))}
         {ofPeriod.count > oldest.length && (

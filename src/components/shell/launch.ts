@@ -9,7 +9,9 @@ import type { Device } from '@/contract/device';
 import { openBook, type Book } from '@/db/book';
 import { queries } from '@/hooks/queries';
 import { optionsFor, queryClientFor } from '@/hooks/query-client';
+import { createScreenPrefetcher } from '@/hooks/screen-prefetcher';
 import type { Services, Wiring } from '@/hooks/use-services';
+import { dayOf } from '@/lib/days';
 import { useConnection } from '@/stores/connection';
 import { notePlan, useKnownPlans } from '@/stores/entitlement';
 import { useLockSetting } from '@/stores/lock';
@@ -67,9 +69,11 @@ async function prepare(wiring: Wiring): Promise<Launched> {
     ),
   ]);
   const client = queryClientFor(book);
-  await client.fetchQuery(optionsFor(book, queries.profile));
+  const prefetcher = createScreenPrefetcher(book, client);
+  const profile = await client.fetchQuery(optionsFor(book, queries.profile));
+  if (profile) await prefetcher.prefetchDashboard(dayOf(Date.now()));
   const device = notingOutings(wiring.device);
-  const services = { ...wiring, device, book, cloud: cloudFor(wiring, book) };
+  const services = { ...wiring, device, book, prefetcher, cloud: cloudFor(wiring, book) };
   keepInTouch(services);
   keepMorningsRight(services);
   return { services, client };

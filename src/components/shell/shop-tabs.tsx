@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +19,7 @@ const TABS = [
   { route: 'more', title: 'shell.more', glyph: 'grid' },
 ] as const;
 
-// The other tabs are drawn one by one while the owner reads the Dashboard, so each opens at once.
-const PAUSE_MS = 300;
+const PRELOAD_DELAY_MS = 250;
 
 export function ShopTabs(): ReactNode {
   return (
@@ -31,21 +31,31 @@ export function ShopTabs(): ReactNode {
   );
 }
 
+/**
+ * Mounts the hidden tabs one at a time, so that each opens at once. Each delay starts after the
+ * previous mount, which leaves a slow phone time for input. Preloading pauses under another screen.
+ */
+function useTabPreloading(currentRoute: string, preloadRoute: (route: string) => void): void {
+  const isFocused = useIsFocused();
+  const [nextIndex, setNextIndex] = useState(1);
+  const nextRoute = TABS[nextIndex]?.route;
+  const preloadTab = useEffectEvent((route: string) => {
+    if (route !== currentRoute) preloadRoute(route);
+    setNextIndex(nextIndex + 1);
+  });
+  useEffect(() => {
+    if (!isFocused || !nextRoute) return;
+    const timer = setTimeout(() => preloadTab(nextRoute), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, nextRoute]);
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const [places, measure] = usePlaces();
   const current = state.routes[state.index]?.name ?? '';
-
-  const drawAhead = useEffectEvent(
-    (route: string) => route !== current && navigation.preload(route),
-  );
-  useEffect(() => {
-    const timers = TABS.map(({ route }, index) =>
-      setTimeout(() => drawAhead(route), index * PAUSE_MS),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, []);
+  useTabPreloading(current, navigation.preload);
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
