@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -32,6 +32,10 @@ export function Segments<T extends string>({
   const trackWidth = useRef(0);
   const still = useReducedMotion();
   const chosen = places[value];
+  // The sliding thumb needs a measured layout, so the first frames draw a static one instead.
+  const [wasTouched, setWasTouched] = useState(false);
+  const isThumbSliding = wasTouched && chosen !== undefined;
+  const thumb = <View style={styles.thumb} />;
   // Bringing the choice to the middle shows the ones beyond it.
   useEffect(() => {
     if (!chosen || !trackWidth.current) return;
@@ -49,18 +53,22 @@ export function Segments<T extends string>({
       contentContainerStyle={layout.grow}
     >
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        <SliderMark place={chosen} style={styles.mark}>
-          <View style={styles.thumb} />
-        </SliderMark>
+        {isThumbSliding && (
+          <SliderMark place={chosen} style={styles.mark}>
+            {thumb}
+          </SliderMark>
+        )}
         {options.map((option) => (
           <Tappable
             key={option}
             role="radio"
             aria-checked={option === value}
             onLayout={measure(option)}
+            onPressIn={() => setWasTouched(true)}
             onPress={() => onChange(option)}
             style={styles.option}
           >
+            {!isThumbSliding && option === value && thumb}
             <Text variant="label" ink={option === value ? 'brand' : 'neutral'}>
               {nameOf(option)}
             </Text>
@@ -79,9 +87,10 @@ const useStyles = themed((scheme) => ({
     backgroundColor: scheme.track,
   },
   options: { flexGrow: 1, flexDirection: 'row' },
-  mark: { top: 0, bottom: 0, padding: 3 },
+  mark: { top: 0, bottom: 0 },
   thumb: {
-    flex: 1,
+    position: 'absolute',
+    inset: 3,
     borderRadius: CORNER.control - 3,
     backgroundColor: scheme.thumb,
     boxShadow: DEPTH.card,

@@ -29,6 +29,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Tappable({
   style,
   onPress,
+  onPressIn,
   disabled,
   repeats,
   eases,
@@ -45,7 +46,10 @@ export function Tappable({
       {...rest}
       role={role}
       disabled={disabled}
-      onPressIn={() => setPressed(true)}
+      onPressIn={(event) => {
+        setPressed(true);
+        onPressIn?.(event);
+      }}
       onPressOut={() => setPressed(false)}
       onPress={(press) => {
         if (role === 'button' && !repeats) shieldSpotOf(press);
