@@ -56,8 +56,10 @@ export async function openShop({
   profile = PROFILE,
   time = Date.UTC(2027, 0, 7, 9),
   newId = randomUUID,
+  sqlDump = '',
 } = {}) {
   const connection = await memoryConnection();
+  connection.database.exec(sqlDump);
   const clock = { time };
   const deviceId = newId();
   const book = await openBook(connection, { deviceId, now: () => clock.time++, newId });

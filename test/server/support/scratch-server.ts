@@ -30,6 +30,12 @@ export async function dump({ url }: ScratchDatabase): Promise<string> {
   return (await execute('pg_dump', ['--clean', url], { maxBuffer: Infinity })).stdout;
 }
 
+async function restoreDump({ url }: ScratchDatabase, sqlDump: string): Promise<void> {
+  const restoring = execute('psql', ['-X1', '-v', 'ON_ERROR_STOP=1', '-f-', url]);
+  restoring.child.stdin?.end(sqlDump);
+  await restoring;
+}
+
 export function clientOf(url: string, database: ScratchDatabase) {
   return {
     ...createHttpBackend(url),
@@ -60,11 +66,7 @@ async function startOnScratchDatabase(
     },
     async backUp() {
       const backup = await dump(database);
-      return async () => {
-        const restoring = execute('psql', ['-X1', '-v', 'ON_ERROR_STOP=1', '-f-', database.url]);
-        restoring.child.stdin?.end(backup);
-        await restoring;
-      };
+      return () => restoreDump(database, backup);
     },
     async stop() {
       await app.close();
@@ -73,10 +75,14 @@ async function startOnScratchDatabase(
   };
 }
 
-/** The production routes alone. */
-export const startScratchServer = (options: Partial<AppOptions> = {}): Promise<ScratchServer> =>
-  startOnScratchDatabase(async ({ url }, mailer) => {
-    const database = await openDatabase(url);
+/** The production routes alone. `sqlDump` is restored before the migrations run. */
+export const startScratchServer = (
+  options: Partial<AppOptions> = {},
+  sqlDump?: string,
+): Promise<ScratchServer> =>
+  startOnScratchDatabase(async (scratchDatabase, mailer) => {
+    if (sqlDump) await restoreDump(scratchDatabase, sqlDump);
+    const database = await openDatabase(scratchDatabase.url);
     const app = await buildApp({ database, mailer, logLevel: 'silent', ...options });
     await app.listen({ host: '127.0.0.1', port: 0 });
     return app;
