@@ -28,18 +28,23 @@ export function hasSeen(later: Stamp, earlier: RowVersion, thisPhone: string): b
   return seenUpTo >= earlier.updatedAt;
 }
 
+export function listOwnerFields<T extends RecordType>(type: T): OwnersField<T>[] {
+  return Object.keys(RECORD_SHAPES[type].shape).filter(
+    (field) => !BOOKKEEPING.some((internalField) => internalField === field),
+  ) as OwnersField<T>[];
+}
+
 export function differingFields<T extends RecordType>(
   type: T,
   a: RecordData<T>,
   b: RecordData<T>,
 ): OwnersField<T>[] {
-  const fields = Object.keys(RECORD_SHAPES[type].shape).filter(
-    (field) => !BOOKKEEPING.some((own) => own === field),
-  ) as OwnersField<T>[];
   // The owner chooses whether to cancel, not the moment.
-  const chosen = (record: RecordData<T>, field: OwnersField<T>): string =>
+  const serializeField = (record: RecordData<T>, field: OwnersField<T>): string =>
     JSON.stringify(field === 'cancelledAt' ? record[field] !== null : record[field]);
-  return fields.filter((field) => chosen(a, field) !== chosen(b, field));
+  return listOwnerFields(type).filter(
+    (field) => serializeField(a, field) !== serializeField(b, field),
+  );
 }
 
 /** Two phones that both delivered an order, or both deleted it, have nothing to settle. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Loaded } from '@/components/ui/loaded';
-import { rebaseOrderEdit } from '@/db/rebase';
+import { rebaseOrderEdit } from '@/db/rebase-order';
 import { readOrder, type Order } from '@/db/repos/order-detail';
 import { reviseOrder } from '@/db/repos/orders';
 import { useSnapshot } from '@/hooks/use-live';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuestion } from '@/components/ui/question';
-import type { Rebased } from '@/db/rebase';
+import type { Conflict, Rebased } from '@/db/rebase';
 import { customerNamesIn } from '@/db/repos/replaced-edits';
 import type { Db } from '@/db/sql';
 import type { Tx } from '@/db/transaction';
@@ -27,29 +27,39 @@ export function useCarefulSave<Entry>(
   const { format } = useShop();
   const { ask, dialog } = useQuestion();
 
-  /** Writes, or else gives the clashes in words. `accepted` are those the owner has already read. */
-  async function attempt(tx: Tx, typed: Entry, accepted: string): Promise<string> {
-    const { entry, clashes } = await rebase(tx.db, typed);
+  async function describeConflicts(db: Db, conflicts: readonly Conflict[]): Promise<string> {
     const lines: string[] = [];
-    for (const clash of clashes) {
-      const customerNames = await customerNamesIn(tx.db, [clash.ours, clash.current]);
-      const differences = differencesIn({ ...clash, customerNames }, { t, format });
-      const line = clash.type === 'orderLine' && 'name' in clash.ours ? `${clash.ours.name}, ` : '';
-      lines.push(...differences.map((each) => line + t('sync.clash', { replace: each })));
+    for (const conflict of conflicts) {
+      const { type, ours, current } = conflict;
+      const storedNames = await customerNamesIn(db, [ours, current]);
+      const customerNames = { ...conflict.customerNames, ...storedNames };
+      const differences = differencesIn({ ...conflict, customerNames }, { t, format });
+      const prefix = type === 'orderLine' && 'name' in ours ? `${ours.name}, ` : '';
+      lines.push(...differences.map((replace) => prefix + t('sync.clash', { replace })));
     }
-    const told = lines.join('\n');
-    if (told && told !== accepted) return told;
-    await write(tx, entry);
-    return '';
+    return lines.join('\n');
+  }
+
+  /** Writes and returns null, or returns a description of conflicts other than `acceptedText`. */
+  function trySave(typed: Entry, acceptedText: string): Promise<string | null> {
+    return book.write(async (tx) => {
+      const { entry, conflicts } = await rebase(tx.db, typed);
+      const conflictText = await describeConflicts(tx.db, conflicts);
+      if (conflictText && conflictText !== acceptedText) return conflictText;
+      await write(tx, entry);
+      return null;
+    });
   }
 
   async function save(typed: Entry): Promise<void | false> {
     const title = t('sync.clashTitle');
     const answers = { yes: t('sync.saveMine'), no: t('common.keepEditing') };
-    const tryWith = (accepted: string) => book.write((tx) => attempt(tx, typed, accepted));
-    for (let told = await tryWith(''); told; told = await tryWith(told)) {
-      const body = `${t('sync.clashBody')}\n\n${told}`;
+    let conflictText = await trySave(typed, '');
+    // Another pull can arrive while the dialog is open.
+    while (conflictText) {
+      const body = `${t('sync.clashBody')}\n\n${conflictText}`;
       if (!(await ask({ title, body, ...answers }))) return false;
+      conflictText = await trySave(typed, conflictText);
     }
   }
 

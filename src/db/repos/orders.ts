@@ -114,20 +114,13 @@ export async function placeOrder(
 }
 
 export async function reviseOrder(tx: Tx, id: string, entry: OrderEntry): Promise<void> {
-  const { lines, discount, deliveryFee, dueDate, notes } = entry;
+  const { lines, discount, deliveryFee } = entry;
   const { paid } = stillThere(await readSummary(tx.db, id));
   enforceRules({ lines, discount, deliveryFee, paid });
 
   const recipient = await recipientFor(tx, entry.buyer, await recordById(tx.db, 'order', id));
   // Editing an order that a payment brought back is the owner's word that it stays.
-  await amend(tx, 'order', id, {
-    ...recipient,
-    discount,
-    deliveryFee,
-    dueDate,
-    notes,
-    ...UNDELETED,
-  });
+  await amend(tx, 'order', id, { ...entry, ...recipient, ...UNDELETED });
   await saveLines(tx, id, lines, await linesOf(tx.db, id));
 }
 

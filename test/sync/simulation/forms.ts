@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { PROFILE_ID } from '@/contract/record-types';
-import { rebaseEdit, rebaseOrderEdit } from '@/db/rebase';
+import { rebaseEdit } from '@/db/rebase';
+import { rebaseOrderEdit } from '@/db/rebase-order';
 import { recordById } from '@/db/record-tables';
 import { saveCustomer } from '@/db/repos/customers';
 import { saveItem } from '@/db/repos/items';
