@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { RECORD_TYPES } from './record-types';
+import { PROFILE_ID, RECORD_TYPES } from './record-types';
 
 const KB = 1024;
 const MB = 1024 * KB;
@@ -32,6 +32,7 @@ export const API_ERROR_STATUS = {
   plan_inactive: 403,
   not_found: 404,
   email_taken: 409,
+  currency_mismatch: 409,
   too_large: 413,
   storage_full: 413,
   unsupported_media_type: 415,
@@ -150,6 +151,15 @@ export function supersedes(version: RowVersion, other: RowVersion): boolean {
   return version.updatedAt === other.updatedAt
     ? version.deviceId > other.deviceId
     : version.updatedAt > other.updatedAt;
+}
+
+export const isProfileRow = ({ type, id }: Pick<PulledRow, 'type' | 'id'>): boolean =>
+  type === 'profile' && id === PROFILE_ID;
+
+/** Amounts carry no currency, so all versions of an account's profile must have the same one. */
+export function hasMixedCurrencies(profiles: readonly SyncRow['data'][]): boolean {
+  const currencies = profiles.map(({ currency }) => currency);
+  return new Set(currencies.filter((currency) => typeof currency === 'string')).size > 1;
 }
 
 function faultIn(value: unknown, depth: number): RejectedRow['error'] | undefined {

@@ -102,6 +102,7 @@ const FIELD_AT_FAULT: Partial<Record<ProblemCode, string>> = {
 export function problemOf(error: unknown): Problem {
   if (error instanceof Refusal) return error;
   if (error instanceof BackendError) {
+    if (error.code === 'currency_mismatch') return { code: 'accountCurrency' };
     const code = PROBLEM_CODES.find((known) => known === error.code) ?? 'unavailable';
     return { code, field: FIELD_AT_FAULT[code] };
   }

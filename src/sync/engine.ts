@@ -1,6 +1,7 @@
-import type { Backend } from '@/contract/backend';
+import { BackendError, type Backend } from '@/contract/backend';
 import { problemOf, Refusal, type ProblemCode } from '@/contract/problems';
 import type { Book } from '@/db/book';
+import { revertUnfinishedFirstSync } from '@/db/repos/belonging';
 import { readSyncState, setSyncState } from '@/db/repos/sync-state';
 import { readLocalState, type Tx } from '@/db/transaction';
 
@@ -53,12 +54,23 @@ export function createEngine({ book, backend, sessions, now, onActivity }: Engin
     };
   }
 
-  async function exchange(run: SyncRun): Promise<null> {
+  async function pushQueue(run: SyncRun): Promise<void> {
+    // A reset queues everything again, so it needs another push.
+    while ((await push(run, pushBudget)) > 0 && (await pull(run)).wasReset);
+  }
+
+  async function exchangeRows(run: SyncRun): Promise<null> {
     const { accountId } = await run.read(readLocalState);
     if (accountId && accountId !== run.userId) throw new Refusal('otherAccount');
     await pull(run);
-    // A reset queues everything again, so it needs another push.
-    while ((await push(run, pushBudget)) > 0 && (await pull(run)).wasReset);
+    try {
+      await pushQueue(run);
+    } catch (error) {
+      if (!(error instanceof BackendError && error.code === 'currency_mismatch')) throw error;
+      // Another phone stored its profile after our pull. A second pull adopts it or throws.
+      await pull(run);
+      await pushQueue(run);
+    }
     pushBudget = Math.min(pushBudget * 2, LARGEST_PUSH_BYTES);
     await run.write((tx) => setSyncState(tx, { lastSyncedAt: tx.now, lastError: null }));
     return null;
@@ -68,7 +80,10 @@ export function createEngine({ book, backend, sessions, now, onActivity }: Engin
     if (error instanceof AccountChanged) throw error;
     const { code } = problemOf(error);
     if (code === 'timeout') pushBudget = Math.max(pushBudget / 4, SMALLEST_PUSH_BYTES);
-    await run.write((tx) => setSyncState(tx, { lastError: code }));
+    await run.write(async (tx) => {
+      if (code === 'accountCurrency') await revertUnfinishedFirstSync(tx);
+      await setSyncState(tx, { lastError: code });
+    });
     return code;
   }
 
@@ -78,7 +93,7 @@ export function createEngine({ book, backend, sessions, now, onActivity }: Engin
         const { userId, lastError } = await readSyncState(db);
         return userId && (afterFailureToo || !lastError) ? runFor(userId) : null;
       });
-      return run && (await exchange(run).catch((error) => noteFailure(run, error)));
+      return run && (await exchangeRows(run).catch((error) => noteFailure(run, error)));
     } catch (error) {
       return error instanceof AccountChanged ? null : problemOf(error).code;
     } finally {

@@ -1,4 +1,5 @@
 import { describeAccounts } from './contract/accounts';
+import { describeCurrency } from './contract/currency';
 import { describeSync } from './contract/sync';
 import { withServer } from './support/hooks';
 import { createMemoryBackend } from '../support/backend/memory-backend';
@@ -10,4 +11,5 @@ describe.each([
   const backend = provideBackend();
   describeAccounts(backend);
   describeSync(backend);
+  describeCurrency(backend);
 });

@@ -1,17 +1,20 @@
 import {
   API_LIMITS,
   checkRows,
+  hasMixedCurrencies,
+  isProfileRow,
   type PushReply,
   rowKey,
   type RowVersion,
   type SizedRow,
   supersedes,
 } from '@/contract/api';
-import { eq, sql } from 'drizzle-orm';
+import { PROFILE_ID } from '@/contract/record-types';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { lockAccount } from '../accounts/accounts';
 import type { Connection, Database } from '../db/database';
-import { accounts, stampRanges } from '../db/schema';
+import { accounts, records, stampRanges } from '../db/schema';
 import { Refusal } from '../refusal';
 
 type StoredVersion = RowVersion & { type: string; id: string; bytes: number };
@@ -34,6 +37,26 @@ async function readStoredVersions(
       limit 1
     ) as stored`);
   return new Map(rows.map((version) => [rowKey(version), version]));
+}
+
+/** Two first syncs can both pull an empty account, so only the server can refuse the second. */
+async function checkCurrency(tx: Connection, accountId: string, pushed: SizedRow[]): Promise<void> {
+  const pushedProfiles = pushed.filter(({ row }) => isProfileRow(row)).map(({ row }) => row.data);
+  if (pushedProfiles.length === 0) return;
+  const storedRows = await tx
+    .select({ data: records.data })
+    .from(records)
+    .where(
+      and(
+        eq(records.accountId, accountId),
+        eq(records.type, 'profile'),
+        eq(records.id, PROFILE_ID),
+      ),
+    );
+  const storedProfiles = storedRows.map(({ data }) => JSON.parse(data));
+  if (hasMixedCurrencies([...storedProfiles, ...pushedProfiles])) {
+    throw new Refusal('currency_mismatch');
+  }
 }
 
 /** The rows that beat what is stored, each key once, in the order that they were sent. */
@@ -82,6 +105,7 @@ async function writeRecords(
 async function storeRows(tx: Connection, accountId: string, pushed: SizedRow[]): Promise<void> {
   const account = await lockAccount(tx, accountId);
   if (!account) throw new Refusal('unauthorized');
+  await checkCurrency(tx, accountId, pushed);
 
   const stored = await readStoredVersions(tx, accountId, pushed);
   const winners = pickWinners(pushed, stored);

@@ -3,7 +3,7 @@ import { RECORD_TYPES } from '@/contract/record-types';
 import * as tables from '../schema';
 import type { Tx } from '../transaction';
 import { queueEverything } from './queued-rows';
-import { setSyncState } from './sync-state';
+import { readSyncState, setSyncState } from './sync-state';
 
 // Which account this phone's records belong to, and how far it has read that account.
 
@@ -24,6 +24,12 @@ export async function handRecordsTo(tx: Tx, accountId: string | null): Promise<v
   await syncFromTheStart(tx);
   await tx.setLocal({ accountId });
   await setSyncState(tx, { joined: false, lastSyncedAt: null, lastError: null });
+}
+
+/** Reverts the link made by a first sync that pulled but never finished. This unlocks the currency. */
+export async function revertUnfinishedFirstSync(tx: Tx): Promise<void> {
+  const { joined, lastSyncedAt } = await readSyncState(tx.db);
+  if (joined && lastSyncedAt === null) await handRecordsTo(tx, null);
 }
 
 /** Leaves no tombstones, so no other phone loses anything. The counters stay. */

@@ -1,11 +1,14 @@
 import {
   API_LIMITS,
+  hasMixedCurrencies,
+  isProfileRow,
   type PullPage,
   rowKey,
   type SizedRow,
   supersedes,
   type SyncRow,
 } from '@/contract/api';
+import { BackendError } from '@/contract/backend';
 
 const EMPTY_PAGE_BYTES = 100;
 
@@ -25,6 +28,10 @@ export const emptyRowStore = (): RowStore => ({
 const overTheWire = (row: SyncRow): SyncRow => JSON.parse(JSON.stringify(row));
 
 export function storeRows(store: RowStore, pushed: SizedRow[], nextStamp: () => number): void {
+  const profiles = [...store.rows.values(), ...pushed].filter(({ row }) => isProfileRow(row));
+  if (hasMixedCurrencies(profiles.map(({ row }) => row.data))) {
+    throw new BackendError('currency_mismatch');
+  }
   for (const { row, bytes } of pushed) {
     const key = rowKey(row);
     const rival = store.rows.get(key);
