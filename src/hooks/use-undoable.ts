@@ -14,15 +14,22 @@ export function useProblemNotice(): (error: unknown) => false {
   };
 }
 
+/** Shows a notice whose Undo writes `reversal`, and reports the error if that write fails. */
+export function useUndoNotice(): (message: string, reversal: Reversal) => void {
+  const { book } = useServices();
+  const showProblem = useProblemNotice();
+  return (message, reversal) =>
+    showNotice({ message, undo: () => void book.write(reversal).catch(showProblem) });
+}
+
 type Undoable<Result> = (message: string, change: (tx: Tx) => Promise<Reversal>) => Promise<Result>;
 
 /** Makes a change and offers Undo. A refusal is left to the caller, such as a form. */
 export function useWriteWithUndo(): Undoable<true> {
   const { book } = useServices();
-  const report = useProblemNotice();
+  const showUndoNotice = useUndoNotice();
   return async (message, change) => {
-    const reversal = await book.write(change);
-    showNotice({ message, undo: () => void book.write(reversal).catch(report) });
+    showUndoNotice(message, await book.write(change));
     return true;
   };
 }

@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentDetails } from '@/components/payments/payment-details';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { AmountField } from '@/components/ui/form-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { LoadFailure } from '@/components/ui/loaded';
-import { useDiscardQuestion } from '@/components/ui/question';
-import { Sheet } from '@/components/ui/sheet';
 import type { Debtor } from '@/db/repos/debts';
 import { payLumpSum } from '@/db/repos/lump-sum';
 import { queries } from '@/hooks/queries';
@@ -36,7 +33,6 @@ export function LumpSumSheet({ debtor, onClose }: Props): ReactNode {
   const { format, today } = useShop();
   const { currency } = format;
   const writeWithUndo = useWriteWithUndo();
-  const { mayDiscard, dialog } = useDiscardQuestion();
   const { data: debts, failed, retry } = useLive(queries.debts, debtor.id);
   const owed = debts ? owedOn(debts) : debtor.outstanding;
 
@@ -49,7 +45,6 @@ export function LumpSumSheet({ debtor, onClose }: Props): ReactNode {
       note: '',
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
   const typed = readAmount(useWatch({ control: form.control, name: 'amount' }), currency).value;
 
   const { submit, problem } = useSubmit(form, async (entry) => {
@@ -59,36 +54,24 @@ export function LumpSumSheet({ debtor, onClose }: Props): ReactNode {
     onClose();
   });
 
-  async function dismiss(): Promise<void> {
-    if (!isDirty || (await mayDiscard())) onClose();
-  }
-
-  const footer = (
-    <>
-      {problem !== undefined && <Banner tone="red" message={problem} />}
-      <Button label={t('common.save')} onPress={submit} />
-    </>
-  );
-
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('payments.add')}
       subtitle={debtor.name ?? t('orders.unknownCustomer')}
-      footer={footer}
-      onClose={dismiss}
+      problem={problem}
+      onSubmit={submit}
+      onClose={onClose}
     >
-      <FormProvider {...form}>
-        <AmountField
-          name="amount"
-          label={t('payments.amount')}
-          hint={t('money.balanceOf', { amount: format.money(owed) })}
-          onSubmitEditing={submit}
-        />
-        {failed && <LoadFailure retry={retry} />}
-        {!!debts?.length && <SpreadCard portions={spreadOver(debts, typed ?? 0)} />}
-        <PaymentDetails />
-      </FormProvider>
-      {dialog}
-    </Sheet>
+      <AmountField
+        name="amount"
+        label={t('payments.amount')}
+        hint={t('money.balanceOf', { amount: format.money(owed) })}
+        onSubmitEditing={submit}
+      />
+      {failed && <LoadFailure retry={retry} />}
+      {!!debts?.length && <SpreadCard portions={spreadOver(debts, typed ?? 0)} />}
+      <PaymentDetails />
+    </FormSheet>
   );
 }

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MethodField } from '@/components/payments/method-field';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { AmountField } from '@/components/ui/form-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { layout } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { cancelOrder } from '@/db/repos/cancelling';
 import type { Order } from '@/db/repos/order-detail';
@@ -56,24 +54,22 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
       }
     />
   );
-  const footer = (
-    <>
-      {problem !== undefined && <Banner tone="red" message={problem} />}
-      <Button label={t('cancelling.action')} tone="red" onPress={submit} />
-    </>
-  );
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('cancelling.title', { number })}
       subtitle={order.customerName ?? undefined}
-      footer={footer}
+      problem={problem}
+      submitLabel={t('cancelling.action')}
+      destructive
+      onSubmit={submit}
       onClose={onClose}
     >
       <Text ink="neutral">{t('cancelling.body')}</Text>
       {/* A sync can take the payments away while a refund is still typed here. */}
       {(paid > 0 || refund !== 0) && (
-        <FormProvider {...form}>
+        <>
           <Text variant="strong">{t('cancelling.howMuch', { paid: format.money(paid) })}</Text>
           <View style={layout.flow}>
             {offer(t('cancelling.all'), paid)}
@@ -85,8 +81,8 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
             hint={kept >= 0 ? t('cancelling.youKeep', { amount: format.money(kept) }) : undefined}
           />
           {refund !== 0 && <MethodField name="method" isRefund />}
-        </FormProvider>
+        </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

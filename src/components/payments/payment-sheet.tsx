@@ -1,16 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { AmountField } from '@/components/ui/form-field';
-import { layout } from '@/components/ui/layout';
-import { useDiscardQuestion } from '@/components/ui/question';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import type { Payment } from '@/contract/records';
 import { rebaseEdit } from '@/db/rebase';
 import type { OrderSummary } from '@/db/repos/order-lists';
@@ -18,7 +13,7 @@ import { removePayment, takePayment } from '@/db/repos/payments';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import { useSubmit } from '@/hooks/use-submit';
-import { useProblemNotice, useUndoable } from '@/hooks/use-undoable';
+import { useUndoable, useUndoNotice } from '@/hooks/use-undoable';
 import { paymentFields, type PaymentEntry } from '@/lib/forms';
 import { orderLabel } from '@/lib/order-number';
 import { refundableOn, refundMethodFor } from '@/lib/payment-rules';
@@ -27,17 +22,17 @@ import { showNotice } from '@/stores/notice';
 
 import { PaymentDetails } from './payment-details';
 
-const PAYMENT_WORDS = {
+const PAYMENT_STRING_KEYS = {
   add: 'payments.add',
   edit: 'payments.edit',
-  room: 'money.balanceOf',
+  maxAmount: 'money.balanceOf',
   saved: 'payments.saved',
   deleted: 'payments.deleted',
 } as const;
-const REFUND_WORDS = {
+const REFUND_STRING_KEYS = {
   add: 'cancelling.addRefund',
   edit: 'cancelling.editRefund',
-  room: 'cancelling.refundable',
+  maxAmount: 'cancelling.refundable',
   saved: 'cancelling.refundSaved',
   deleted: 'cancelling.refundDeleted',
 } as const;
@@ -54,17 +49,16 @@ type Props = PaymentTask & { onClose(): void };
 
 export function PaymentSheet({ order, payment, refunding, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { book, device } = useServices();
+  const { device } = useServices();
   const { format, today } = useShop();
   const undoable = useUndoable();
-  const report = useProblemNotice();
-  const { mayDiscard, dialog } = useDiscardQuestion();
+  const showUndoNotice = useUndoNotice();
   const [id] = useState(() => payment?.id ?? device.newId());
 
   const isRefund = payment ? payment.amount < 0 : refunding;
-  const words = isRefund ? REFUND_WORDS : PAYMENT_WORDS;
-  const room = isRefund ? refundableOn(order) : order.balance;
-  const amount = payment ? Math.abs(payment.amount) : room;
+  const stringKeys = isRefund ? REFUND_STRING_KEYS : PAYMENT_STRING_KEYS;
+  const maxAmount = isRefund ? refundableOn(order) : order.balance;
+  const amount = payment ? Math.abs(payment.amount) : maxAmount;
   const form = useForm({
     resolver: zodResolver(paymentFields(format.currency)),
     defaultValues: {
@@ -74,7 +68,6 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
       note: payment?.note ?? '',
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
 
   const saving = useCarefulSave<PaymentEntry>(
     (db, typed) => rebaseEdit(db, 'payment', payment, typed),
@@ -84,53 +77,37 @@ export function PaymentSheet({ order, payment, refunding, onClose }: Props): Rea
     const signed = { ...entry, amount: isRefund ? -entry.amount : entry.amount };
     if ((await saving.save(signed)) === false) return;
     device.haptics.success();
-    const takeBack = (): void => void book.write((tx) => removePayment(tx, id)).catch(report);
-    showNotice({
-      message: t(words.saved, { amount: format.money(entry.amount) }),
-      undo: payment ? undefined : takeBack,
-    });
+    const message = t(stringKeys.saved, { amount: format.money(entry.amount) });
+    if (payment) showNotice({ message });
+    else showUndoNotice(message, (tx) => removePayment(tx, id));
     onClose();
   });
 
-  function remove(): void {
+  function deletePayment(): void {
     onClose();
-    void undoable(t(words.deleted, { amount: format.money(amount) }), (tx) =>
+    void undoable(t(stringKeys.deleted, { amount: format.money(amount) }), (tx) =>
       removePayment(tx, id),
     );
   }
 
-  async function dismiss(): Promise<void> {
-    if (!isDirty || (await mayDiscard())) onClose();
-  }
-
-  const footer = (
-    <>
-      {problem !== undefined && <Banner tone="red" message={problem} />}
-      <View style={layout.flow}>
-        {payment && <Button label={t('common.delete')} look="tinted" tone="red" onPress={remove} />}
-        <Button label={t('common.save')} style={layout.grow} onPress={submit} />
-      </View>
-    </>
-  );
-
   return (
-    <Sheet
-      title={t(payment ? words.edit : words.add)}
+    <FormSheet
+      form={form}
+      title={t(payment ? stringKeys.edit : stringKeys.add)}
       subtitle={`#${orderLabel(order)} · ${order.customerName ?? t('orders.unknownCustomer')}`}
-      footer={footer}
-      onClose={dismiss}
+      problem={problem}
+      onSubmit={submit}
+      onDelete={payment && deletePayment}
+      onClose={onClose}
     >
-      <FormProvider {...form}>
-        <AmountField
-          name="amount"
-          label={t('payments.amount')}
-          hint={t(words.room, { amount: format.money(room) })}
-          onSubmitEditing={submit}
-        />
-        <PaymentDetails isRefund={isRefund} />
-      </FormProvider>
-      {dialog}
+      <AmountField
+        name="amount"
+        label={t('payments.amount')}
+        hint={t(stringKeys.maxAmount, { amount: format.money(maxAmount) })}
+        onSubmitEditing={submit}
+      />
+      <PaymentDetails isRefund={isRefund} />
       {saving.dialog}
-    </Sheet>
+    </FormSheet>
   );
 }
