@@ -9,26 +9,32 @@ import type { SyncRun } from './run';
 export const LARGEST_PUSH_BYTES = 256 * 1024;
 const EMPTY_PUSH_BYTES = jsonBytes({ rows: [] });
 // The queue is read in short turns, so that taking an order never waits behind it.
-const STRETCH = 200;
+const QUEUE_PAGE_SIZE = 200;
 
 /** Rows that go in one push if they can, so that no other phone sees some without the rest. */
 type Parcel = SyncRow[];
 
-/** `claim` is true only the first time that it is asked about an id. */
-async function parcelsFor(
+/** The queued rows of `ownerIds`, except those of `packedIds`, and the ids that they cover. */
+async function readParcels(
   db: Db,
   type: RecordType,
-  owners: string[],
-  claim: (id: string) => boolean,
-): Promise<Parcel[]> {
-  const ids = owners.filter(claim);
-  if (ids.length === 0) return [];
-  if (!isOrderPart(type)) return (await queuedRows(db, type, ids)).map((row) => [row]);
+  ownerIds: readonly string[],
+  packedIds: ReadonlySet<string>,
+): Promise<{ ids: string[]; parcels: Parcel[] }> {
+  const ids = [...new Set(ownerIds)].filter((id) => !packedIds.has(id));
+  if (ids.length === 0) return { ids, parcels: [] };
+  if (!isOrderPart(type)) {
+    const rows = await queuedRows(db, type, ids);
+    return { ids, parcels: rows.map((row) => [row]) };
+  }
 
   const orders = await queuedOrderParts(db, ids);
-  // An order taken during this push can have a customer whose turn has already gone by.
-  const buyers = orders.flatMap(([row]) => (row?.type === 'order' ? `${row.data.customerId}` : []));
-  return [...(await parcelsFor(db, 'customer', buyers, claim)), ...orders];
+  // An order created during this push can have a customer queued after the customers were read.
+  const customerIds = orders.flatMap(([row]) =>
+    row?.type === 'order' ? `${row.data.customerId}` : [],
+  );
+  const customers = await readParcels(db, 'customer', customerIds, packedIds);
+  return { ids: [...customers.ids, ...ids], parcels: [...customers.parcels, ...orders] };
 }
 
 /** Gathers parcels into pushes of about `budget` bytes. */
@@ -69,17 +75,18 @@ export async function push(run: SyncRun, budget: number): Promise<number> {
     sent += rows.length;
   });
 
-  const packed = new Set<string>();
-  const claim = (id: string): boolean => !packed.has(id) && packed.add(id).has(id);
+  // An order is reached once through each of its record types, and must be sent only once.
+  const packedIds = new Set<string>();
   for (const type of RECORD_TYPES) {
-    for (let after: string | undefined = ''; after !== undefined;) {
-      const from: string = after;
-      const queued = await run.read((db) => queuedAfter(db, type, from, STRETCH));
-      const owners = queued.map(({ owner }) => owner);
-      for (const parcel of await run.read((db) => parcelsFor(db, type, owners, claim))) {
-        await packer.add(parcel);
-      }
-      after = queued[STRETCH - 1]?.id;
+    let cursor: string | undefined = '';
+    while (cursor !== undefined) {
+      const afterId: string = cursor;
+      const page = await run.read((db) => queuedAfter(db, type, afterId, QUEUE_PAGE_SIZE));
+      const ownerIds = page.map(({ owner }) => owner);
+      const { ids, parcels } = await run.read((db) => readParcels(db, type, ownerIds, packedIds));
+      for (const id of ids) packedIds.add(id);
+      for (const parcel of parcels) await packer.add(parcel);
+      cursor = page[QUEUE_PAGE_SIZE - 1]?.id;
     }
   }
   await packer.flush();

@@ -20,6 +20,9 @@ export async function putAside(
 }
 
 export async function clearAside(tx: Tx, rows: readonly PulledRow[]): Promise<void> {
+  // The table is almost always empty, and this runs for every pulled page.
+  const [firstRow] = await tx.db.select({ id: setAside.id }).from(setAside).limit(1);
+  if (!firstRow) return;
   await tx.db.delete(setAside).where(isOneOf(setAside.id, rows.map(rowKey)));
   tx.announce('syncState');
 }
