@@ -6,10 +6,11 @@ import { dayOf } from '@/lib/days';
 import { orderLabel } from '@/lib/order-number';
 import { waivedOn } from '@/lib/payment-rules';
 
-import { balanceLine, closing, CLOSING_CSS, sumLine } from './closing';
-import { FRAME_CSS, framed, pill, type Letterhead } from './frame';
+import { balanceLine, closing, sumLine } from './closing';
+import { buildCustomerDocument } from './customer-document';
+import { pill } from './frame';
 import { html, type Content, type Markup } from './markup';
-import { A4, type Printable } from './page';
+import type { Printable } from './page';
 import { wordingFor, type Wording } from './wording';
 
 const { outline } = SCHEMES.light;
@@ -69,31 +70,21 @@ export function receiptOf(order: Order, business: Profile, language: Language): 
   const wording = wordingFor(language, business);
   const { t, format } = wording;
   const number = orderLabel(order);
-  const title = t('receipts.title', { number });
   const { customer, dueDate, paymentStatus, balance } = order;
+  const bankDetails = balance > 0 ? business.bankDetails : null;
 
-  const letterhead: Letterhead = {
+  return buildCustomerDocument(wording, {
+    title: t('receipts.title', { number }),
+    fileName: t('receipts.fileName', { number, business: business.name }),
+    language,
     business,
-    title,
     customer,
-    customerLabel: t('editor.customer'),
     facts: [
       [t('payments.date'), format.day(dayOf(order.createdAt))],
       [t('editor.dueDate'), dueDate && format.day(dueDate)],
       [t('orders.paymentFilter'), pill(t(`status.${paymentStatus}`), PAYMENT_TONE[paymentStatus])],
     ],
-  };
-  const bankDetails = balance > 0 ? business.bankDetails : null;
-
-  return {
-    title,
-    fileName: t('receipts.fileName', { number, business: business.name }),
-    language,
-    paper: A4,
-    css: FRAME_CSS + CLOSING_CSS + RECEIPT_CSS,
-    body: framed(letterhead, [
-      lineTable(order, wording),
-      closing(sums(order, wording), bankDetails, wording),
-    ]),
-  };
+    css: RECEIPT_CSS,
+    content: [lineTable(order, wording), closing(sums(order, wording), bankDetails, wording)],
+  });
 }

@@ -5,10 +5,10 @@ import { netChange, type Ledger, type Movement } from '@/lib/ledger';
 import { orderLabel } from '@/lib/order-number';
 import { isAllTime } from '@/lib/periods';
 
-import { balanceLine, closing, CLOSING_CSS, sumLine } from './closing';
-import { FRAME_CSS, framed, type Letterhead } from './frame';
+import { balanceLine, closing, sumLine } from './closing';
+import { buildCustomerDocument } from './customer-document';
 import { html, type Content, type Markup } from './markup';
-import { A4, type Printable } from './page';
+import type { Printable } from './page';
 import { wordingFor, type Wording } from './wording';
 
 const STATEMENT_CSS = `
@@ -74,28 +74,20 @@ export function statementOf(records: StatementRecords, language: Language, today
   const wording = wordingFor(language, business);
   const { t, format } = wording;
   const title = t('statements.title');
-  const letterhead: Letterhead = {
-    business,
+  // A past period can close on a balance that has since been paid.
+  const bankDetails = records.closing > 0 && customer.outstanding > 0 ? business.bankDetails : null;
+
+  return buildCustomerDocument(wording, {
     title,
+    fileName: `${title} - ${customer.name} - ${today}`,
+    language,
+    business,
     customer,
-    customerLabel: t('editor.customer'),
     facts: [
       [t('calendar.period'), isAllTime(range) ? t('calendar.allTime') : format.briefRange(range)],
       [t('payments.date'), format.day(today)],
     ],
-  };
-  // A past period can close on a balance that has since been paid.
-  const stillOwed = records.closing > 0 && customer.outstanding > 0;
-
-  return {
-    title,
-    fileName: `${title} - ${customer.name} - ${today}`,
-    language,
-    paper: A4,
-    css: FRAME_CSS + CLOSING_CSS + STATEMENT_CSS,
-    body: framed(letterhead, [
-      entryTable(records, wording),
-      closing(sums(records, wording), stillOwed ? business.bankDetails : null, wording),
-    ]),
-  };
+    css: STATEMENT_CSS,
+    content: [entryTable(records, wording), closing(sums(records, wording), bankDetails, wording)],
+  });
 }
