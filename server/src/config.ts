@@ -7,7 +7,7 @@ import type { SmtpSettings } from './mailer';
 
 type Environment = Record<string, string | undefined>;
 
-export interface Config extends Omit<AppOptions, 'database' | 'mailer'> {
+interface Config extends Omit<AppOptions, 'database' | 'mailer'> {
   databaseUrl: string;
   poolSize: number;
   host: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PROFILE_ID, RECORD_TYPES } from './record-types';
+import { RECORD_TYPES } from './record-types';
 
 const KB = 1024;
 const MB = 1024 * KB;
@@ -138,7 +138,6 @@ export const ROW_FORMAT = 1;
 export type SyncRow = z.infer<typeof rowSchema>;
 export type RowVersion = Pick<SyncRow, 'updatedAt' | 'deviceId'>;
 export type RejectedRow = z.infer<typeof rejectedRowSchema>;
-export type SizedRow = { row: SyncRow; bytes: number };
 
 /** An order and its status share an id, so a row is known by its type as well. */
 export const rowKey = ({ type, id }: { type: string; id: string }): string => `${type}/${id}`;
@@ -151,58 +150,6 @@ export function supersedes(version: RowVersion, other: RowVersion): boolean {
   return version.updatedAt === other.updatedAt
     ? version.deviceId > other.deviceId
     : version.updatedAt > other.updatedAt;
-}
-
-export const isProfileRow = ({ type, id }: Pick<PulledRow, 'type' | 'id'>): boolean =>
-  type === 'profile' && id === PROFILE_ID;
-
-/** Amounts carry no currency, so all versions of an account's profile must have the same one. */
-export function hasMixedCurrencies(profiles: readonly SyncRow['data'][]): boolean {
-  const currencies = profiles.map(({ currency }) => currency);
-  return new Set(currencies.filter((currency) => typeof currency === 'string')).size > 1;
-}
-
-function faultIn(value: unknown, depth: number): RejectedRow['error'] | undefined {
-  // Parsing has already rounded a larger number, so it could not be returned as it was sent.
-  if (typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER) return 'invalid_row';
-  if (typeof value !== 'object' || value === null) return undefined;
-  if (depth > API_LIMITS.dataDepth) return 'row_too_deep';
-  for (const child of Object.values(value)) {
-    const fault = faultIn(child, depth + 1);
-    if (fault) return fault;
-  }
-  return undefined;
-}
-
-/** The limits come first, because zod would list every fault in a huge row before refusing it. */
-function checkRow(candidate: object): SizedRow | RejectedRow['error'] {
-  const fault = faultIn(candidate, 0);
-  if (fault) return fault;
-  const bytes = jsonBytes(candidate);
-  if (bytes > API_LIMITS.rowBytes) return 'row_too_large';
-  const row = rowSchema.safeParse(candidate).data;
-  return row ? { row, bytes } : 'invalid_row';
-}
-
-const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
-
-/** Splits a push into the rows that can be stored and the names of those that cannot. */
-export function checkRows(candidates: readonly unknown[]): {
-  accepted: SizedRow[];
-  rejected: RejectedRow[];
-} {
-  const accepted: SizedRow[] = [];
-  const rejected: RejectedRow[] = [];
-  for (const candidate of candidates) {
-    const fields: Record<string, unknown> = Object(candidate);
-    const result = checkRow(fields);
-    if (typeof result === 'string') {
-      rejected.push({ type: textOrNull(fields.type), id: textOrNull(fields.id), error: result });
-    } else {
-      accepted.push(result);
-    }
-  }
-  return { accepted, rejected };
 }
 
 // Push and pull

@@ -18,7 +18,7 @@ import { orders, replacedEdits, syncQueue } from './schema';
 import { isOneOf, upsert } from './sql';
 import type { Tx } from './transaction';
 
-export interface MergeOptions {
+interface MergeOptions {
   /**
    * What is taken from a backup joins the queue. A record leaves the queue when the server sends
    * this phone's version of it, or a later one.
@@ -28,7 +28,7 @@ export interface MergeOptions {
   profileWins?: boolean;
 }
 
-export interface MergeOutcome {
+interface MergeOutcome {
   /** How many records were added or changed. */
   taken: number;
   /** These were passed over. Throw to roll the whole write back. */

@@ -50,7 +50,7 @@ export function nearestSpot(spots: readonly Spot[], x: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-export interface LabelPlace {
+interface LabelPlace {
   index: number;
   left: number;
   width: number;

@@ -82,7 +82,7 @@ export function readAmount(typed: string, currency: Currency): Reading {
   });
 }
 
-export const QUANTITY_DECIMALS = 3;
+const QUANTITY_DECIMALS = 3;
 
 /** In thousandths. */
 export function readQuantity(typed: string): Reading {

@@ -9,7 +9,7 @@ import { readSyncState, setSyncState } from '@/db/repos/sync-state';
 import { createEngine, type Engine, type EngineParts } from './engine';
 import { createSessions, type Authorised } from './session';
 
-export interface CloudParts extends Omit<EngineParts, 'sessions'> {
+interface CloudParts extends Omit<EngineParts, 'sessions'> {
   secrets: Secrets;
   /** Hears each answer of the server about the account's plan. */
   onAccount(account: Account): void;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { checkRows } from '@/contract/api';
+import { checkRows } from '@/contract/push-validation';
 import { RECORD_TYPES } from '@/contract/record-types';
 import { readCustomer, removeCustomer } from '@/db/repos/customers';
 import { ordersPage } from '@/db/repos/order-lists';

@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { fingerprint } from './secrets';
 
 /** All but `address` are counted for each email, whether or not it has an account. */
-export const ATTEMPT_LIMITS = {
+const ATTEMPT_LIMITS = {
   password: { max: 10, minutes: 15 },
   resetCode: { max: 10, minutes: 60 },
   resetMail: { max: 5, minutes: 60 },

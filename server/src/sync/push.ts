@@ -1,14 +1,10 @@
+import { API_LIMITS, type PushReply, rowKey, type RowVersion, supersedes } from '@/contract/api';
 import {
-  API_LIMITS,
   checkRows,
   hasMixedCurrencies,
   isProfileRow,
-  type PushReply,
-  rowKey,
-  type RowVersion,
   type SizedRow,
-  supersedes,
-} from '@/contract/api';
+} from '@/contract/push-validation';
 import { PROFILE_ID } from '@/contract/record-types';
 import { and, eq, sql } from 'drizzle-orm';
 

@@ -13,7 +13,7 @@ export interface Difference {
   current: string;
 }
 
-export interface Words {
+interface Words {
   t: TFunction;
   format: Formatter;
 }

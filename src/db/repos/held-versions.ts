@@ -6,7 +6,7 @@ import { selectMany } from '../selection';
 import { isOneOf, type Db } from '../sql';
 import { isQueued } from './queued-rows';
 
-export interface HeldVersion extends RowVersion {
+interface HeldVersion extends RowVersion {
   deleted: boolean;
   queued: 0 | 1;
 }

@@ -3,7 +3,6 @@ import type { ZodType } from 'zod';
 import {
   type Account,
   API_LIMITS,
-  checkRows,
   codeOfIssues,
   jsonBytes,
   loginSchema,
@@ -15,6 +14,7 @@ import {
   type SignIn,
 } from '@/contract/api';
 import { type Backend, BackendError, type BackendErrorCode } from '@/contract/backend';
+import { checkRows } from '@/contract/push-validation';
 
 import { type FaultControls, withFaults } from './faults';
 import { emptyRowStore, readPage, type RowStore, storeRows } from './row-store';
@@ -28,7 +28,7 @@ export interface BackendControls {
   backUp(): Promise<() => Promise<void>>;
 }
 
-export type MemoryBackend = Backend & BackendControls & FaultControls;
+type MemoryBackend = Backend & BackendControls & FaultControls;
 
 type TokenPair = { access?: string; refresh: string; signIn: number; predecessor?: string };
 type Shop = {

@@ -1,14 +1,6 @@
-import {
-  API_LIMITS,
-  hasMixedCurrencies,
-  isProfileRow,
-  type PullPage,
-  rowKey,
-  type SizedRow,
-  supersedes,
-  type SyncRow,
-} from '@/contract/api';
+import { API_LIMITS, type PullPage, rowKey, supersedes, type SyncRow } from '@/contract/api';
 import { BackendError } from '@/contract/backend';
+import { hasMixedCurrencies, isProfileRow, type SizedRow } from '@/contract/push-validation';
 
 const EMPTY_PAGE_BYTES = 100;
 
