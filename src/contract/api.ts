@@ -32,6 +32,7 @@ export const API_ERROR_STATUS = {
   plan_inactive: 403,
   not_found: 404,
   email_taken: 409,
+  currency_mismatch: 409,
   too_large: 413,
   storage_full: 413,
   unsupported_media_type: 415,
@@ -137,7 +138,6 @@ export const ROW_FORMAT = 1;
 export type SyncRow = z.infer<typeof rowSchema>;
 export type RowVersion = Pick<SyncRow, 'updatedAt' | 'deviceId'>;
 export type RejectedRow = z.infer<typeof rejectedRowSchema>;
-export type SizedRow = { row: SyncRow; bytes: number };
 
 /** An order and its status share an id, so a row is known by its type as well. */
 export const rowKey = ({ type, id }: { type: string; id: string }): string => `${type}/${id}`;
@@ -150,49 +150,6 @@ export function supersedes(version: RowVersion, other: RowVersion): boolean {
   return version.updatedAt === other.updatedAt
     ? version.deviceId > other.deviceId
     : version.updatedAt > other.updatedAt;
-}
-
-function faultIn(value: unknown, depth: number): RejectedRow['error'] | undefined {
-  // Parsing has already rounded a larger number, so it could not be returned as it was sent.
-  if (typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER) return 'invalid_row';
-  if (typeof value !== 'object' || value === null) return undefined;
-  if (depth > API_LIMITS.dataDepth) return 'row_too_deep';
-  for (const child of Object.values(value)) {
-    const fault = faultIn(child, depth + 1);
-    if (fault) return fault;
-  }
-  return undefined;
-}
-
-/** The limits come first, because zod would list every fault in a huge row before refusing it. */
-function checkRow(candidate: object): SizedRow | RejectedRow['error'] {
-  const fault = faultIn(candidate, 0);
-  if (fault) return fault;
-  const bytes = jsonBytes(candidate);
-  if (bytes > API_LIMITS.rowBytes) return 'row_too_large';
-  const row = rowSchema.safeParse(candidate).data;
-  return row ? { row, bytes } : 'invalid_row';
-}
-
-const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
-
-/** Splits a push into the rows that can be stored and the names of those that cannot. */
-export function checkRows(candidates: readonly unknown[]): {
-  accepted: SizedRow[];
-  rejected: RejectedRow[];
-} {
-  const accepted: SizedRow[] = [];
-  const rejected: RejectedRow[] = [];
-  for (const candidate of candidates) {
-    const fields: Record<string, unknown> = Object(candidate);
-    const result = checkRow(fields);
-    if (typeof result === 'string') {
-      rejected.push({ type: textOrNull(fields.type), id: textOrNull(fields.id), error: result });
-    } else {
-      accepted.push(result);
-    }
-  }
-  return { accepted, rejected };
 }
 
 // Push and pull
