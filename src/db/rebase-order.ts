@@ -55,15 +55,19 @@ async function findRecipientConflicts(
 async function rebaseBuyer(
   db: Db,
   opened: Order,
-  { buyer }: OrderEntry,
+  { buyer: editedBuyer, picked = opened.customer }: OrderEntry,
   stored: Stored<'order'>,
 ): Promise<Rebased<Buyer>> {
+  // Picking the order's customer again shows their own address in place of `deliverTo`.
+  const isAddressReset =
+    picked?.id === opened.customerId && picked.address !== opened.customer?.address;
+  const buyer = isAddressReset ? { address: null, ...editedBuyer } : editedBuyer;
   const hasEditedDetails = Object.keys(buyer).some((field) => field !== 'id');
   if ('id' in buyer && buyer.id === opened.customerId && !hasEditedDetails) {
     return { entry: { id: stored.customerId }, conflicts: [] };
   }
   const conflicts = [
-    ...(await findCustomerConflicts(db, opened.customer, buyer)),
+    ...(await findCustomerConflicts(db, picked, buyer)),
     ...(await findRecipientConflicts(db, opened, buyer, stored)),
   ];
   return { entry: buyer, conflicts };
@@ -121,4 +125,9 @@ export async function rebaseOrderEdit(
     entry: { ...order.entry, buyer: buyer.entry, lines: lines.entry },
     conflicts: [...buyer.conflicts, ...order.conflicts, ...lines.conflicts],
   };
+}
+
+/** A new order can conflict only in the details of its picked customer. */
+export async function rebaseNewOrder(db: Db, entry: OrderEntry): Promise<Rebased<OrderEntry>> {
+  return { entry, conflicts: await findCustomerConflicts(db, entry.picked ?? null, entry.buyer) };
 }

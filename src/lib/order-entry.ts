@@ -31,6 +31,8 @@ export type Buyer =
 /** A draft that has been read: what the order repo stores. */
 export interface OrderEntry extends Adjustments {
   buyer: Buyer;
+  /** The picked customer as the editor first showed them, which `buyer` is a difference from. */
+  picked?: Contact | null;
   lines: LineEntry[];
   advance: number;
   advanceMethod: PaymentMethod;
@@ -134,6 +136,7 @@ export function readDraft(draft: OrderDraft, currency: Currency): DraftReading {
 
   const entry: OrderEntry = {
     buyer,
+    picked,
     lines,
     discount: number('discount', readDiscount(draft, subtotalOf(lines), currency)),
     deliveryFee: number('deliveryFee', readOptional(draft.deliveryFee, currency)),

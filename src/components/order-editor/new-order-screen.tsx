@@ -2,11 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCarefulSave } from '@/components/replaced-edits/use-careful-save';
 import { Paywall } from '@/components/trial/paywall';
 import { Banner } from '@/components/ui/banner';
 import { Loaded } from '@/components/ui/loaded';
 import { useDiscardQuestion } from '@/components/ui/question';
 import { Refusal } from '@/contract/problems';
+import { rebaseNewOrder } from '@/db/rebase-order';
 import { recordById } from '@/db/record-tables';
 import { readCustomer } from '@/db/repos/customers';
 import { readToRepeat } from '@/db/repos/order-detail';
@@ -85,6 +87,9 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
   );
   const [rival, setRival] = useState(unfinished && asked);
   const { id } = order;
+  const saving = useCarefulSave(rebaseNewOrder, (tx, entry) =>
+    placeOrder(tx, id, entry, currentEntitlement()),
+  );
 
   function begin(draft: OrderDraft): void {
     const next = { id: device.newId(), draft };
@@ -102,14 +107,13 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
     if (await mayDiscard()) begin(blankDraft());
   }
 
-  async function save(entry: OrderEntry): Promise<void> {
-    await book
-      .write((tx) => placeOrder(tx, id, entry, currentEntitlement()))
-      .catch((error: unknown) => {
-        // Another phone took the last free order meanwhile. The draft waits under the way to buy.
-        if (error instanceof Refusal && error.code === 'trialEnded') router.navigate('/purchases');
-        throw error;
-      });
+  async function save(entry: OrderEntry): Promise<void | false> {
+    const result = await saving.save(entry).catch((error: unknown) => {
+      // Another phone took the last free order meanwhile. The draft waits under the way to buy.
+      if (error instanceof Refusal && error.code === 'trialEnded') router.navigate('/purchases');
+      throw error;
+    });
+    if (result === false) return false;
     keepUnfinished(null);
     await prefetcher.prefetchOrder(id);
   }
@@ -142,6 +146,7 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
       )}
       {isBlankDraft(order.draft) && <RecentOrders onRepeat={repeat} />}
       {dialog}
+      {saving.dialog}
     </OrderEditor>
   );
 }

@@ -26,7 +26,6 @@ export const payments = {
     si: '{{amount}} ක ගෙවීම සුරැකුවා',
     ta: '{{amount}} கொடுப்பனவு சேமிக்கப்பட்டது',
   },
-  delete: { en: 'Delete payment', si: 'ගෙවීම මකන්න', ta: 'கொடுப்பனவை நீக்கு' },
   deleted: {
     en: 'Payment of {{amount}} deleted',
     si: '{{amount}} ක ගෙවීම මැකුවා',
