@@ -14,6 +14,7 @@ import { countExportedRows } from '@/db/repos/exported';
 import { readItemSales, soldLinesPage, topItemsPage } from '@/db/repos/item-sales';
 import { itemCount, itemsPage } from '@/db/repos/items';
 import { readMilestones } from '@/db/repos/milestones';
+import { readNewOrderSources } from '@/db/repos/new-order-sources';
 import { readOrder } from '@/db/repos/order-detail';
 import { attentionPage, orderCount, ordersPage, tallyOrders } from '@/db/repos/order-lists';
 import { readDispatch } from '@/db/repos/parcels';
@@ -74,6 +75,10 @@ export const queries = {
   linesToMake: live('linesToMake', linesToMakePage, ORDERS_AND_ITEMS),
   dispatch: live('dispatch', readDispatch, [...ORDERS, 'profile']),
   order: live('order', readOrder, ORDERS_AND_ITEMS),
+  newOrderSources: live('newOrderSources', readNewOrderSources, [
+    ...ORDERS_AND_ITEMS,
+    'localState',
+  ]),
   receipt: live('receipt', readReceiptRecords, [...ORDERS_AND_ITEMS, 'profile']),
   orders: live('orders', ordersPage, ORDERS),
   orderCount: live('orderCount', orderCount, ORDERS),

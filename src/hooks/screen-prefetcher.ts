@@ -2,8 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Day } from '@/contract/records';
 import type { Book } from '@/db/book';
+import type { NewOrderParams } from '@/db/repos/new-order-sources';
 import type { Page } from '@/db/sql';
 import { daysOf } from '@/lib/periods';
+import { useUnfinishedOrder } from '@/stores/unfinished-order';
 
 import { queries, type LiveQuery } from './queries';
 import { getPagedQueryOptions, optionsFor } from './query-client';
@@ -15,6 +17,7 @@ import { getPagedQueryOptions, optionsFor } from './query-client';
 export interface ScreenPrefetcher {
   prefetchDashboard(today: Day): Promise<unknown>;
   prefetchOrder(orderId: string): Promise<unknown>;
+  prefetchNewOrder(params: NewOrderParams): Promise<unknown>;
   prefetchCustomer(customerId: string): Promise<unknown>;
   prefetchWhoOwes(): Promise<unknown>;
   prefetchDue(today: Day): Promise<unknown>;
@@ -48,6 +51,14 @@ export function createScreenPrefetcher(book: Book, client: QueryClient): ScreenP
         prefetchPagedQuery(queries.attention, null),
       ]),
     prefetchOrder: (orderId) => prefetchQuery(queries.order, orderId),
+    prefetchNewOrder: (params) =>
+      Promise.all([
+        prefetchQuery(queries.suggestedRepeats, params.customer),
+        prefetchQuery(queries.suggestedCustomers, ''),
+        prefetchQuery(queries.suggestedItems, ''),
+        // Last, so that the form never mounts before the suggestions that would shift its fields.
+        prefetchQuery(queries.newOrderSources, params, useUnfinishedOrder.getState().order?.id),
+      ]),
     prefetchCustomer: (customerId) =>
       Promise.all([
         prefetchQuery(queries.customer, customerId),

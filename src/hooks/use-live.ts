@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { useId, useState } from 'react';
 
 import type { Db, Page } from '@/db/sql';
 
@@ -43,26 +43,27 @@ export function useLive<Args extends unknown[], Result>(
   return { data, failed: isError, retry: () => void refetch() };
 }
 
-/** Starts a read whose answer a part of the screen will want. Reads are answered in turn. */
-export function useReadAhead<Args extends unknown[]>(
-  query: LiveQuery<Args, unknown>,
-  ...args: Args
-): void {
-  const { book } = useServices();
-  const client = useQueryClient();
-  const read = useEffectEvent(() => client.prefetchQuery(optionsFor(book, query, ...args)));
-  useEffect(() => void read(), []);
-}
-
-/** Reads once, past the cache. Forms start from this, so they never start from an old answer. */
-export function useSnapshot<T>(read: (db: Db) => Promise<T>): Answer<T> {
+/** Reads once, bypassing the cache. Forms start from this, so they never start from stale data. */
+export function useSnapshot<T>(read: (db: Db) => Promise<T>, initialData?: T): Answer<T> {
   const { book } = useServices();
   const { data, isError, refetch } = useQuery({
     queryKey: ['snapshot', useId()],
     queryFn: () => book.read(read),
+    initialData,
     gcTime: 0,
   });
   return { data, failed: isError, retry: () => void refetch() };
+}
+
+/** A snapshot that takes the prefetched result of `query`, unless a write has invalidated it. */
+export function usePrefetchedSnapshot<Args extends unknown[], Result>(
+  query: LiveQuery<Args, Result>,
+  ...args: Args
+): Answer<Result> {
+  const { book } = useServices();
+  const cached = useQueryClient().getQueryState(optionsFor(book, query, ...args).queryKey);
+  const freshData = cached?.isInvalidated ? undefined : cached?.data;
+  return useSnapshot((db) => query.read(db, ...args), freshData);
 }
 
 export interface PagedAnswer<Row> extends Answer<Row[]> {

@@ -56,6 +56,7 @@ const questions = () => ({
   periodFigures: [[range]],
   attention: paged(null),
   order: [[order.id]],
+  newOrderSources: [[{ repeat: order.id, customer: order.customerId }, order.id]],
   receipt: [[order.id]],
   orders: paged(
     {},

@@ -10,11 +10,13 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Footer, Header, Screen } from '@/components/ui/screen';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 import { CustomerProfile } from './customer-profile';
 
 export function CustomerScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const history = useLivePages(queries.orders, { customerId: id });
   return (
@@ -45,7 +47,7 @@ export function CustomerScreen(): ReactNode {
             <Button
               label={t('customers.newOrder')}
               glyph="add"
-              onPress={() => router.navigate(`/orders/new?customer=${id}`)}
+              onPress={() => openNewOrder({ customer: id })}
             />
           </Footer>
         </Screen>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SyncStoppedBanner } from '@/components/account/sync-stopped-banner';
 import { DuePointer } from '@/components/day/due-pointer';
 import { BackupPrompt } from '@/components/export/backup-prompt';
-import { NoOrders, openNewOrder } from '@/components/orders/no-orders';
+import { NoOrders } from '@/components/orders/no-orders';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { PeriodPicker, usePeriodName } from '@/components/periods/period-picker';
 import { ReplacedEditsPointer } from '@/components/replaced-edits/replaced-edits-pointer';
@@ -19,6 +19,7 @@ import { SPACE } from '@/constants/theme';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { daysOf, type Period } from '@/lib/periods';
 
@@ -30,6 +31,7 @@ const PERIODS = ['today', 'week', 'month', 'custom'] as const;
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   const [collecting, setCollecting] = useState<OrderSummary | null>(null);
   const standing = useLive(queries.standing).data;
   const attention = useLivePages(queries.attention, null);

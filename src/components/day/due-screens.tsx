@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttentionRow } from '@/components/dashboard/attention-row';
-import { openNewOrder } from '@/components/orders/no-orders';
 import { BlankState } from '@/components/ui/blank-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Header, Screen } from '@/components/ui/screen';
 import type { OrderSummary } from '@/db/repos/order-lists';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { daysBefore } from '@/lib/due';
 import { isOverdue } from '@/lib/status';
@@ -20,6 +20,7 @@ const renderRow = (order: OrderSummary): ReactNode => <AttentionRow order={order
 
 export function DueScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   const { today } = useShop();
   const orders = useLivePages(queries.schedule, today);
   const counts = useLive(queries.dueCounts, today).data;

@@ -9,14 +9,11 @@ import { Loaded } from '@/components/ui/loaded';
 import { useDiscardQuestion } from '@/components/ui/question';
 import { Refusal } from '@/contract/problems';
 import { rebaseNewOrder } from '@/db/rebase-order';
-import { recordById } from '@/db/record-tables';
-import { readCustomer } from '@/db/repos/customers';
+import type { NewOrderParams, NewOrderSources } from '@/db/repos/new-order-sources';
 import { readToRepeat } from '@/db/repos/order-detail';
 import { placeOrder } from '@/db/repos/orders';
-import type { Db } from '@/db/sql';
-import { readLocalState } from '@/db/transaction';
 import { queries } from '@/hooks/queries';
-import { useReadAhead, useSnapshot } from '@/hooks/use-live';
+import { usePrefetchedSnapshot } from '@/hooks/use-live';
 import { useServices } from '@/hooks/use-services';
 import { useShop } from '@/hooks/use-shop';
 import type { Currency } from '@/lib/currency';
@@ -30,20 +27,10 @@ import { OrderEditor } from './order-editor';
 import { RecentOrders } from './recent-orders';
 import { UnfinishedChoice } from './unfinished-choice';
 
-/** The order to repeat, or the customer to order for. */
-type Origin = { repeat?: string; customer?: string };
-
-async function draftFrom(db: Db, origin: Origin, currency: Currency): Promise<OrderDraft | null> {
-  const order = origin.repeat && (await readToRepeat(db, origin.repeat));
-  if (order) return draftToRepeat(order, currency);
-  const customer = origin.customer && (await readCustomer(db, origin.customer));
-  return customer ? blankDraft(customer) : null;
-}
-
-/** An app killed between saving an order and dropping its draft leaves a draft that is finished. */
-async function readUnfinished(db: Db): Promise<UnfinishedOrder | null> {
-  const { order } = useUnfinishedOrder.getState();
-  return order && !(await recordById(db, 'order', order.id)) ? order : null;
+/** Null for a blank order. */
+function createRequestedDraft(sources: NewOrderSources, currency: Currency): OrderDraft | null {
+  if (sources.orderToRepeat) return draftToRepeat(sources.orderToRepeat, currency);
+  return sources.customer ? blankDraft(sources.customer) : null;
 }
 
 const keepUnfinished = (order: UnfinishedOrder | null): void =>
@@ -51,22 +38,26 @@ const keepUnfinished = (order: UnfinishedOrder | null): void =>
 
 /** Every way to a new order comes through here, so this is where the trial ends. */
 export function NewOrderScreen(): ReactNode {
-  const origin = useLocalSearchParams<Origin>();
+  const { repeat, customer } = useLocalSearchParams<NewOrderParams>();
   const { currency } = useShop().format;
   const { proUnlocked } = useEntitlement();
-  // These are read first, so the editor opens with its offers and nothing moves under the thumb.
-  useReadAhead(queries.suggestedRepeats, undefined);
-  useReadAhead(queries.suggestedCustomers, '');
-  useReadAhead(queries.suggestedItems, '');
-  const answer = useSnapshot(async (db) => ({
-    created: (await readLocalState(db)).ordersCreatedCount,
-    unfinished: await readUnfinished(db),
-    asked: await draftFrom(db, origin, currency),
-  }));
+  const [unfinished] = useState(() => useUnfinishedOrder.getState().order);
+  const answer = usePrefetchedSnapshot(
+    queries.newOrderSources,
+    { repeat, customer },
+    unfinished?.id,
+  );
   return (
     <Loaded answer={answer}>
-      {({ created, ...drafts }) =>
-        mayCreateOrder(created, proUnlocked) ? <NewOrder {...drafts} /> : <Paywall />
+      {(sources) =>
+        mayCreateOrder(sources.ordersCreatedCount, proUnlocked) ? (
+          <NewOrder
+            unfinished={sources.isDraftSaved ? null : unfinished}
+            asked={createRequestedDraft(sources, currency)}
+          />
+        ) : (
+          <Paywall />
+        )
       }
     </Loaded>
   );
@@ -98,9 +89,9 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
     setRival(null);
   }
 
-  async function repeat(orderId: string): Promise<void> {
-    const draft = await book.read((db) => draftFrom(db, { repeat: orderId }, currency));
-    if (draft) begin(draft);
+  async function repeatOrder(orderId: string): Promise<void> {
+    const orderToRepeat = await book.read((db) => readToRepeat(db, orderId));
+    if (orderToRepeat) begin(draftToRepeat(orderToRepeat, currency));
   }
 
   async function startOver(): Promise<void> {
@@ -144,7 +135,7 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
           action={{ label: t('editor.startOver'), onPress: startOver }}
         />
       )}
-      {isBlankDraft(order.draft) && <RecentOrders onRepeat={repeat} />}
+      {isBlankDraft(order.draft) && <RecentOrders onRepeat={repeatOrder} />}
       {dialog}
       {saving.dialog}
     </OrderEditor>

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/components/ui/blank-state';
-
-export const openNewOrder = (): void => router.navigate('/orders/new');
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 export function NoOrders(): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   return (
     <BlankState
       glyph="receipt-outline"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,13 +10,17 @@ import { waivedOn } from '@/lib/payment-rules';
 
 import { LineRow } from './line-row';
 
+// Later lines are below the fold, so they mount after the first frame.
+const INITIAL_LINE_COUNT = 6;
+
 export function OrderLinesCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { lines, subtotal, discount, deliveryFee, quoted, paid } = order;
+  const mountedLineCount = useDeferredValue(Infinity, INITIAL_LINE_COUNT);
   const waived = waivedOn(order);
   return (
     <RowCard>
-      {lines.map((line) => (
+      {lines.slice(0, mountedLineCount).map((line) => (
         <LineRow key={line.id} line={line} />
       ))}
       <View style={styles.totals}>

@@ -10,14 +10,16 @@ import { PAYMENT_STATUSES, STATUS_STEPS } from '@/contract/records';
 import type { OrderListing } from '@/db/repos/order-lists';
 import { queries } from '@/hooks/queries';
 import { useLive, useLivePages } from '@/hooks/use-live';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
-import { NoOrders, openNewOrder } from './no-orders';
+import { NoOrders } from './no-orders';
 import { renderOrderRow } from './order-row';
 
 const STATUS_OPTIONS = ['all', ...STATUS_STEPS] as const;
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   const [listing, setListing] = useState<OrderListing>({});
   const { search = '', status, paymentStatus, oldestFirst } = listing;
   const cancelled = status === 'Cancelled';
