@@ -1,18 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { FilePicker } from '@/contract/picked-file';
 
+import { clearCacheDirectoryOnce } from './cache';
+
 let lastCopy: File | undefined;
 
-/** The picker never removes its copies, and each may be a whole backup. */
-function removeEarlierRunsCopies(): void {
-  const copies = new Directory(Paths.cache, 'DocumentPicker');
-  if (copies.exists) copies.delete();
-}
-
 export const pickPhoneFile: FilePicker = async () => {
-  if (!lastCopy) removeEarlierRunsCopies();
+  clearCacheDirectoryOnce('DocumentPicker');
   // Any type, because chat apps and drives relabel files. The copy can be read at any offset.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   const [asset] = assets ?? [];

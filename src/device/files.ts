@@ -4,33 +4,27 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '@/contract/device';
 
+import { clearCacheDirectoryOnce } from './cache';
 import { storableName } from './file-name';
 
 // A phone can keep one run of the app alive for weeks.
 const KEPT_FILES = 10;
 
 const recent: Directory[] = [];
-let outbox: Directory | undefined;
 let openSheet: Promise<void> | undefined;
 
-/** Emptied once a run, not after each share: the other app may still be reading the file. */
-function emptiedOutbox(): Directory {
-  const folder = new Directory(Paths.cache, 'outbox');
-  if (folder.exists) folder.delete();
-  return folder;
-}
-
-function folderForNextFile(): Directory {
-  outbox ??= emptiedOutbox();
-  const folder = new Directory(outbox, randomUUID());
-  recent.unshift(folder);
-  for (const old of recent.splice(KEPT_FILES)) if (old.exists) old.delete();
-  return folder;
+/** A file is not deleted after its share, because the receiving app may still be reading it. */
+function allocateDirectory(): Directory {
+  clearCacheDirectoryOnce('outbox');
+  const directory = new Directory(Paths.cache, 'outbox', randomUUID());
+  recent.unshift(directory);
+  for (const evicted of recent.splice(KEPT_FILES)) if (evicted.exists) evicted.delete();
+  return directory;
 }
 
 export const phoneFiles: Files = {
   create(name, mimeType) {
-    const file = new File(folderForNextFile(), storableName(name));
+    const file = new File(allocateDirectory(), storableName(name));
     file.create({ intermediates: true });
     return {
       append: (bytes) => file.write(bytes, { append: true }),
