@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { phone } from '@/device';
@@ -36,6 +37,26 @@ test('only Android asks for permission, and opens no picker without it', async (
 test('a company with no person, number or address is still a contact', async () => {
   presentContactPickerAsync.mockResolvedValue({ company: 'Lake Cafe' });
   expect(await phone.pickFromPhoneBook()).toEqual({ name: 'Lake Cafe', phones: [], address: '' });
+});
+
+test.each([
+  [{ firstName: 'Nimal' }, 'Nimal'],
+  [{ firstName: 'Nimal', middleName: 'K.', lastName: 'Perera' }, 'Nimal K. Perera'],
+  [{ lastName: 'Perera', company: 'Lake Cafe' }, 'Perera'],
+  [{ name: 'Dr Nimal Perera', firstName: 'Nimal', lastName: 'Perera' }, 'Dr Nimal Perera'],
+])('the contact %j is named %j', async (contact, expectedName) => {
+  presentContactPickerAsync.mockResolvedValue(contact);
+  expect((await phone.pickFromPhoneBook()).name).toBe(expectedName);
+});
+
+test("a picked contact's photo is deleted from the cache", async () => {
+  const photo = new File(Paths.cache, 'Contacts', '1-imageData.png');
+  presentContactPickerAsync.mockImplementation(async () => {
+    photo.create({ intermediates: true });
+    return { firstName: 'Nimal', rawImage: { uri: photo.uri } };
+  });
+  await phone.pickFromPhoneBook();
+  expect(photo.exists).toBe(false);
 });
 
 test('an order is filled in from a contact and from the clipboard', async () => {
