@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useServices } from '@/hooks/use-services';
 import { useLockSetting, useLockState } from '@/stores/lock';
 
@@ -22,15 +23,9 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   }, [on, screenLock]);
 
   // Neither typing nor Android's Back may reach the hidden screen.
+  useAndroidBack(locked, BackHandler.exitApp);
   useEffect(() => {
-    if (!locked) return;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => back.remove();
+    if (locked) Keyboard.dismiss();
   }, [locked]);
 
   return <LockVeil>{children}</LockVeil>;

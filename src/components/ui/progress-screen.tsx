@@ -1,11 +1,13 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import type { JobProgress } from '@/hooks/use-long-job';
 import { themed } from '@/hooks/use-scheme';
+import { useLockState } from '@/stores/lock';
 
 import { BlankState } from './blank-state';
 import { layout } from './layout';
@@ -58,9 +60,16 @@ interface Props {
  * modal, because iOS would close a share sheet together with the modal under it.
  */
 export function BehindProgress({ progress, children }: Props): ReactNode {
+  const isCovered = progress !== null;
+  const isLocked = useLockState() === 'locked';
+  // Neither Back nor the keyboard may act on the covered screen. The lock has its own Back handler.
+  useAndroidBack(isCovered && !isLocked);
+  useEffect(() => {
+    if (isCovered) Keyboard.dismiss();
+  }, [isCovered]);
   return (
     <View style={layout.fill}>
-      <View aria-hidden={progress !== null} collapsable={false} style={layout.fill}>
+      <View aria-hidden={isCovered} collapsable={false} style={layout.fill}>
         {children}
       </View>
       {progress && (
