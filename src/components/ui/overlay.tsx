@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LockVeil } from '@/components/lock/lock-veil';
 import { useScheme } from '@/hooks/use-scheme';
@@ -28,6 +29,7 @@ interface Props {
 export function Overlay({ title, onDismiss, style, children }: Props): ReactNode {
   const backgroundColor = useScheme().scrim;
   const locked = useLockState() === 'locked';
+  const { bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -37,7 +39,12 @@ export function Overlay({ title, onDismiss, style, children }: Props): ReactNode
       onRequestClose={locked ? BackHandler.exitApp : onDismiss}
     >
       <LockVeil>
-        <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor }, style]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard's height includes the bottom inset, which a sheet already pads.
+          keyboardVerticalOffset={-bottom}
+          style={[layout.fill, { backgroundColor }, style]}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
