@@ -31,3 +31,11 @@ test('the picker opens on the local day, may stay on its last day, and gives tha
   picker.onValueChange({}, new Date(2027, 3, 14, 0, 5));
   expect(await picked).toBe('2027-04-14');
 });
+
+if (Platform.OS === 'android') {
+  test.each(['onDismiss', 'onError'])('the dialog resolves to null after %s', async (callback) => {
+    const { picker, picked } = openOn('2027-04-14');
+    picker[callback]();
+    expect(await picked).toBeNull();
+  });
+}
