@@ -12,9 +12,9 @@ export const privacy = {
   },
   account: { en: 'With an account', si: 'ගිණුමක් ඇති විට', ta: 'கணக்கு இருந்தால்' },
   accountBody: {
-    en: 'Our server keeps your email, your plans, the times that the app connects and a scrambled form of your password. With the Cloud plan it also keeps a copy of your records, to send to your phones. They travel encrypted. The people who run the server are able to read that copy.',
-    si: 'අපේ සේවාදායකය ඔබේ ඊමේල් ලිපිනය, සැලසුම්, යෙදුම සම්බන්ධ වන වේලාවන් සහ මුරපදයේ කියවිය නොහැකි රූපයක් තබා ගනී. ක්ලවුඩ් සැලසුම සමඟ, ඔබේ දුරකථනවලට යැවීමට වාර්තාවල පිටපතක්ද තබා ගනී. ඒවා ගමන් කරන්නේ සංකේතනය වීය. සේවාදායකය පවත්වන අයට එම පිටපත කියවිය හැක.',
-    ta: 'எங்கள் சேவையகம் உங்கள் மின்னஞ்சல், திட்டங்கள், செயலி இணையும் நேரங்கள், கடவுச்சொல்லின் வாசிக்க முடியாத வடிவம் ஆகியவற்றை வைத்திருக்கும். கிளவுட் திட்டத்தில், உங்கள் தொலைபேசிகளுக்கு அனுப்புவதற்காகப் பதிவுகளின் பிரதியையும் வைத்திருக்கும். அவை மறைகுறியாக்கப்பட்டே செல்கின்றன. சேவையகத்தை நடத்துபவர்களால் அந்தப் பிரதியை வாசிக்க முடியும்.',
+    en: 'Our server keeps your email, your plans, the times that the app connects and a scrambled form of your password. To limit password guessing, it briefly keeps a scrambled form of your internet address. With the Cloud plan it also keeps a random ID for each phone, and a copy of your records to send to your phones. They travel encrypted. The people who run the server are able to read that copy.',
+    si: 'අපේ සේවාදායකය ඔබේ ඊමේල් ලිපිනය, සැලසුම්, යෙදුම සම්බන්ධ වන වේලාවන් සහ මුරපදයේ කියවිය නොහැකි රූපයක් තබා ගනී. මුරපද අනුමාන කිරීම සීමා කිරීමට, ඔබේ අන්තර්ජාල ලිපිනයේ කියවිය නොහැකි රූපයක් කෙටි කලක් තබා ගනී. ක්ලවුඩ් සැලසුම සමඟ, එක් එක් දුරකථනයට අහඹු හැඳුනුම් අංකයක්ද, ඔබේ දුරකථනවලට යැවීමට වාර්තාවල පිටපතක්ද තබා ගනී. ඒවා ගමන් කරන්නේ සංකේතනය වීය. සේවාදායකය පවත්වන අයට එම පිටපත කියවිය හැක.',
+    ta: 'எங்கள் சேவையகம் உங்கள் மின்னஞ்சல், திட்டங்கள், செயலி இணையும் நேரங்கள், கடவுச்சொல்லின் வாசிக்க முடியாத வடிவம் ஆகியவற்றை வைத்திருக்கும். கடவுச்சொல்லை ஊகிப்பதைக் கட்டுப்படுத்த, உங்கள் இணைய முகவரியின் வாசிக்க முடியாத வடிவத்தைச் சிறிது நேரம் வைத்திருக்கும். கிளவுட் திட்டத்தில், ஒவ்வொரு தொலைபேசிக்கும் ஓர் எழுமாறான அடையாள எண்ணையும், உங்கள் தொலைபேசிகளுக்கு அனுப்புவதற்காகப் பதிவுகளின் பிரதியையும் வைத்திருக்கும். அவை மறைகுறியாக்கப்பட்டே செல்கின்றன. சேவையகத்தை நடத்துபவர்களால் அந்தப் பிரதியை வாசிக்க முடியும்.',
   },
   sharing: { en: 'What you share', si: 'ඔබ බෙදාගන්නා දේ', ta: 'நீங்கள் பகிர்பவை' },
   sharingBody: {
