@@ -8,6 +8,7 @@ const generated = (path) => readFileSync(join(project, path), 'utf8').replace(/>
 const manifest = () => generated('android/app/src/main/AndroidManifest.xml');
 const resource = (path) => generated(`android/app/src/main/res/${path}.xml`);
 const infoPlist = () => generated('ios/Kadebook/Info.plist');
+const readPrivacyManifest = () => generated('ios/Kadebook/PrivacyInfo.xcprivacy');
 const captured = (text, pattern) => [...text.matchAll(pattern)].map(([, part]) => part);
 
 // In a copy, because prebuild also rewrites package.json.
@@ -92,6 +93,18 @@ describe('Android', () => {
     ]);
   });
 
+  test('does not mirror the layout under a right-to-left system language', () => {
+    expect(manifest()).toContain('android:supportsRtl="false"');
+  });
+
+  test('opts out of predictive back', () => {
+    expect(manifest()).toContain('android:enableOnBackInvokedCallback="false"');
+  });
+
+  test("uses the brand colour as the theme's primary colour", () => {
+    expect(resource('values/colors')).toContain('"colorPrimary">#0F766E');
+  });
+
   test('has its own identifier, scheme, splash and adaptive icon', () => {
     expect(generated('android/app/build.gradle')).toContain("applicationId 'lk.kadebook.app'");
     expect(manifest()).toContain('<data android:scheme="kadebook"/>');
@@ -111,6 +124,28 @@ describe('iOS', () => {
       const translated = generated(`ios/Kadebook/Supporting/${language}.lproj/InfoPlist.strings`);
       expect(uses(translated)).toEqual(uses(infoPlist()));
     }
+  });
+
+  test('the privacy manifest declares the data types that the release manual lists', () => {
+    const manual = readFileSync('docs/releasing.md', 'utf8');
+    const expectedTypes = captured(manual, /^\| (`[A-Z][a-z].*?) \|/gm).flatMap((cell) =>
+      captured(cell, /`(\w+)`/g),
+    );
+    const declaredTypes = captured(
+      readPrivacyManifest(),
+      /DataType<\/key><string>NSPrivacyCollectedDataType(\w+)/g,
+    );
+    expect(declaredTypes).toContain('EmailAddress');
+    expect(declaredTypes).toEqual(expectedTypes);
+  });
+
+  test("the privacy manifest gives reasons for SQLite's file system calls", () => {
+    expect(readPrivacyManifest()).toMatch(/FileTimestamp.+C617\.1.+DiskSpace.+E174\.1/);
+  });
+
+  test('the privacy manifest declares no tracking', () => {
+    expect(readPrivacyManifest()).toContain('<key>NSPrivacyTracking</key><false/>');
+    expect(readPrivacyManifest()).not.toContain('Tracking</key><true/>');
   });
 
   test('has no entitlement, push included, and no background mode', () => {
