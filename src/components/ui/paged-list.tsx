@@ -6,6 +6,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import type { PagedAnswer } from '@/hooks/use-live';
 
 import { CardSlice } from './card';
+import { KeyboardSpacer } from './keyboard-spacer';
 import { LoadFailure } from './loaded';
 import { PlaceholderRows } from './placeholder-rows';
 
@@ -64,6 +65,7 @@ export function PagedList<T extends { id: string }>({
       ListEmptyComponent={
         failed ? <LoadFailure retry={retry} /> : data ? whenEmpty : <PlaceholderRows />
       }
+      ListFooterComponent={KeyboardSpacer}
       drawDistance={DRAWN_AHEAD}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}

@@ -68,7 +68,12 @@ export function Header({ title, subtitle, isTab, action }: HeaderProps): ReactNo
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.stack, styles.body]}>
+    <ScrollView
+      tabIndex={0}
+      // By default it captures the first tap while the keyboard is open, even in a descendant sheet.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, layout.stack, styles.body]}
+    >
       {children}
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, DEPTH, SIZE, SPACE } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { SquareButton } from './button';
 import { layout } from './layout';
 import { Overlay } from './overlay';
 import { Rise } from './rise';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 interface Props {
@@ -44,16 +45,7 @@ export function Sheet({ title, subtitle, tall, footer, onClose, children }: Prop
           </View>
           <SquareButton label={t('common.close')} glyph="close" tone="neutral" onPress={onClose} />
         </View>
-        {tall ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.column, styles.body]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {tall ? children : <SheetScrollView>{children}</SheetScrollView>}
         {footer && <View style={[layout.column, layout.closeStack]}>{footer}</View>}
       </Rise>
     </Overlay>
@@ -73,5 +65,4 @@ const useStyles = themed((scheme) => ({
     backgroundColor: scheme.card,
     boxShadow: DEPTH.overlay,
   },
-  body: { gap: SPACE.md, paddingBottom: SPACE.xs },
 }));
