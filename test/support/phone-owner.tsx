@@ -15,13 +15,17 @@ export async function press(name, role = 'button') {
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-/** Starts the whole app on the phone's own device, and ends on an empty Dashboard. */
-export async function onboard() {
+export function renderApp(): void {
   render(
     <WiringContext value={{ device: phone }}>
       <ExpoRoot context={getMockContext('src/app')} location="/" />
     </WiringContext>,
   );
+}
+
+/** Starts the whole app on the phone's own device, and ends on an empty Dashboard. */
+export async function onboard() {
+  renderApp();
   await press('English');
   await type('Business name', 'Test Bakes');
   await press('Start');

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { LANGUAGES, RECORD_SHAPES, type Language, type Profile } from '@/contract/records';
 import { saveProfile } from '@/db/repos/profile';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useServices } from '@/hooks/use-services';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { HOME_CURRENCY } from '@/lib/currency';
@@ -40,6 +42,7 @@ export function OnboardingScreen(): ReactNode {
   const language = usePreferences((state) => state.language);
   const [welcomed, setWelcomed] = useState(false);
   const form = useForm({ defaultValues: NEW_SHOP, resolver: zodResolver(RECORD_SHAPES.profile) });
+  useAndroidBack(useIsFocused() && welcomed, () => setWelcomed(false));
 
   if (!welcomed) {
     return (
