@@ -22,7 +22,10 @@ async function exchange(method: string, url: string, { token, body }: Call): Pro
   const timer = setTimeout(() => deadline.abort(), BACKEND_TIMEOUT_MS);
   try {
     const response = await fetch(url, { ...request, signal: deadline.signal });
-    return { status: response.status, text: await response.text() };
+    const text = await response.text();
+    // On Android, Expo's fetch resolves `text()` with the partial body after an abort.
+    if (deadline.signal.aborted) throw new Error('The request was aborted while reading the body');
+    return { status: response.status, text };
   } catch (cause) {
     throw new BackendError(deadline.signal.aborted ? 'timeout' : 'offline', { cause });
   } finally {

@@ -49,6 +49,17 @@ test.each([
   expect(await outcome).toBe('timeout');
 });
 
+test('a partial body that resolves after the abort is a timeout', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, 'fetch').mockImplementationOnce(async (_url, { signal }) => ({
+    status: 200,
+    text: () => once(signal, 'abort').then(() => '{"rows":['),
+  }));
+  const outcome = outcomeOf(backend.pull('token', 12));
+  await jest.advanceTimersByTimeAsync(BACKEND_TIMEOUT_MS);
+  expect(await outcome).toBe('timeout');
+});
+
 test('a page is readable with a type of row from a later release in it', async () => {
   const page = {
     rows: [makeRow({ type: 'expense' })],
