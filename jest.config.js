@@ -1,5 +1,18 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/(dev|server)/dist'];
+// Reading a global inside Jest's sandbox is slow, so the most used ones become module variables.
+const sandboxInjectedGlobals = [
+  'Array',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+];
 
 const inNode = (name) => ({
   displayName: name,
@@ -7,6 +20,7 @@ const inNode = (name) => ({
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   moduleNameMapper,
   modulePathIgnorePatterns,
+  sandboxInjectedGlobals,
   // d3 and saxen ship as ES modules only.
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|saxen)'],
@@ -19,6 +33,7 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   moduleNameMapper,
   modulePathIgnorePatterns,
+  sandboxInjectedGlobals,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@shopify/flash-list|standard-navigation|d3-|internmap|saxen|uuid)',
