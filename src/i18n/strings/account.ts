@@ -8,21 +8,21 @@ export const account = {
   pitch: {
     en: 'Your shop, safe on every phone',
     si: 'ඔබේ කඩය සෑම දුරකථනයකම සුරක්ෂිතව',
-    ta: 'உங்கள் கடை, எல்லாத் தொலைபேசியிலும் பாதுகாப்பாக',
+    ta: 'உங்கள் கடை, எங்கும் பாதுகாப்பாக',
   },
   pitchBody: {
     en: 'With an account and the Cloud plan, your records are backed up as you work. Without one, Kadebook works just the same.',
-    si: 'ගිණුමක් සහ ක්ලවුඩ් සැලසුම ඇති විට ඔබ වැඩ කරන අතරේම වාර්තා උපස්ථ වේ. ඒවා නැතිවත් Kadebook ක්‍රියා කරයි.',
+    si: 'ගිණුමක් සහ ක්ලවුඩ් සැලසුම ඇති විට ඔබ වැඩ කරන අතරේම දත්ත උපස්ථ වේ. ඒවා නැතිවත් Kadebook ක්‍රියා කරයි.',
     ta: 'கணக்கும் கிளவுட் திட்டமும் இருந்தால், வேலை செய்யும்போதே பதிவுகள் காப்புப்பிரதி ஆகும். அவை இல்லாமலும் Kadebook இயங்கும்.',
   },
   noServer: {
     en: 'This Kadebook has no cloud sync',
-    si: 'මෙම Kadebook හි ක්ලවුඩ් සමමුහූර්තය නැත',
-    ta: 'இந்த Kadebook இல் கிளவுட் ஒத்திசைவு இல்லை',
+    si: 'මෙම Kadebook\u00a0හි ක්ලවුඩ් සමමුහූර්තය නැත',
+    ta: 'இந்த Kadebook\u00a0இல் கிளவுட் ஒத்திசைவு இல்லை',
   },
   noServerBody: {
     en: 'Your records are on this phone only, so save a backup now and then.',
-    si: 'ඔබේ වාර්තා ඇත්තේ මෙම දුරකථනයේ පමණි. ඉඳහිට උපස්ථයක් සුරකින්න.',
+    si: 'ඔබේ දත්ත ඇත්තේ මෙම දුරකථනයේ පමණි. ඉඳහිට උපස්ථයක් සුරකින්න.',
     ta: 'பதிவுகள் இந்தத் தொலைபேசியில் மட்டுமே உள்ளன. அவ்வப்போது காப்புப்பிரதி எடுங்கள்.',
   },
   signIn: { en: 'Sign in', si: 'පිවිසෙන්න', ta: 'உள்நுழை' },
@@ -45,7 +45,7 @@ export const account = {
   },
   sendCode: { en: 'Send code', si: 'කේතය එවන්න', ta: 'குறியீட்டை அனுப்பு' },
   sendAgain: { en: 'Send a new code', si: 'අලුත් කේතයක් එවන්න', ta: 'புதிய குறியீட்டை அனுப்பு' },
-  reset: { en: 'Set new password', si: 'අලුත් මුරපදය දමන්න', ta: 'புதிய கடவுச்சொல்லை அமை' },
+  reset: { en: 'Set new password', si: 'අලුත් මුරපදය දමන්න', ta: 'கடவுச்சொல்லை மாற்று' },
   resetBody: {
     en: 'If this email has an account, a code is on its way. Look in Spam too.',
     si: 'මෙම ඊමේල් ලිපිනයට ගිණුමක් ඇත්නම් කේතයක් ලැබේවි. Spam ෆෝල්ඩරයත් බලන්න.',
@@ -91,7 +91,7 @@ export const account = {
   },
   signedOut: {
     en: 'Signed out. Your records stay on this phone.',
-    si: 'ඉවත් විය. ඔබේ වාර්තා මෙම දුරකථනයේ පවතී.',
+    si: 'ඉවත් විය. ඔබේ දත්ත මෙම දුරකථනයේ පවතී.',
     ta: 'வெளியேறினீர்கள். பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
   },
   delete: {
@@ -106,12 +106,12 @@ export const account = {
   },
   deleteBody: {
     en: "{{email}}, its plans and all its records are erased from our server. This can't be undone. The records on this phone stay.",
-    si: '{{email}} ගිණුම, එහි සැලසුම් සහ සියලු වාර්තා අපේ සේවාදායකයෙන් මැකේ. මෙය ආපසු හැරවිය නොහැක. මෙම දුරකථනයේ වාර්තා පවතී.',
+    si: '{{email}} ගිණුම, එහි සැලසුම් සහ සියලු දත්ත අපේ සේවාදායකයෙන් මැකේ. මෙය ආපසු හැරවිය නොහැක. මෙම දුරකථනයේ දත්ත පවතී.',
     ta: '{{email}} கணக்கும் அதன் திட்டங்களும் எல்லாப் பதிவுகளும் எங்கள் சேவையகத்திலிருந்து அழிக்கப்படும். இதை மீளப்பெற முடியாது. இந்தத் தொலைபேசியின் பதிவுகள் இருக்கும்.',
   },
   deleted: {
     en: 'The account is deleted. Your records stay on this phone.',
-    si: 'ගිණුම මකා දමන ලදී. ඔබේ වාර්තා මෙම දුරකථනයේ පවතී.',
+    si: 'ගිණුම මකා දමන ලදී. ඔබේ දත්ත මෙම දුරකථනයේ පවතී.',
     ta: 'கணக்கு நீக்கப்பட்டது. பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
   },
 };

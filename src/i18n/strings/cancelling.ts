@@ -2,8 +2,8 @@ export const cancelling = {
   action: { en: 'Cancel order', si: 'ඇණවුම අවලංගු කරන්න', ta: 'ஆர்டரை இரத்துசெய்' },
   title: {
     en: 'Cancel order #{{number}}?',
-    si: '#{{number}} ඇණවුම අවලංගු කරන්නද?',
-    ta: 'ஆர்டர் #{{number}} ஐ இரத்துசெய்யவா?',
+    si: 'ඇණවුම #{{number}} අවලංගු කරන්නද?',
+    ta: 'ஆர்டர் #{{number}}\u00a0ஐ இரத்துசெய்யவா?',
   },
   body: {
     en: 'It stays in your history, but no longer counts as a sale or as owed. You can reopen it.',
@@ -19,19 +19,19 @@ export const cancelling = {
   nothing: { en: 'Nothing', si: 'කිසිවක් නැත', ta: 'எதுவுமில்லை' },
   youKeep: {
     en: 'You keep {{amount}}',
-    si: 'ඔබ {{amount}} තබා ගනී',
+    si: 'ඔබ තබා ගන්නා මුදල {{amount}}',
     ta: 'நீங்கள் வைத்திருப்பது {{amount}}',
   },
   kept: { en: 'Kept', si: 'තබා ගත් මුදල', ta: 'வைத்துக்கொண்டது' },
   done: {
     en: 'Order #{{number}} is cancelled',
-    si: '#{{number}} ඇණවුම අවලංගු කළා',
+    si: 'ඇණවුම #{{number}} අවලංගු කළා',
     ta: 'ஆர்டர் #{{number}} இரத்தானது',
   },
   reopen: { en: 'Reopen', si: 'නැවත විවෘත කරන්න', ta: 'மீளத் திற' },
   reopened: {
     en: 'Order #{{number}} is reopened',
-    si: '#{{number}} ඇණවුම නැවත විවෘත කළා',
+    si: 'ඇණවුම #{{number}} නැවත විවෘත කළා',
     ta: 'ஆர்டர் #{{number}} மீளத் திறக்கப்பட்டது',
   },
   refund: { en: 'Refund', si: 'ආපසු ගෙවීම', ta: 'மீளளிப்பு' },
@@ -45,12 +45,12 @@ export const cancelling = {
   },
   refundSaved: {
     en: 'Refund of {{amount}} saved',
-    si: '{{amount}} ක ආපසු ගෙවීම සුරැකුණා',
+    si: '{{amount}}\u00a0ක ආපසු ගෙවීම සුරැකුවා',
     ta: '{{amount}} மீளளிப்பு சேமிக்கப்பட்டது',
   },
   refundDeleted: {
     en: 'Refund of {{amount}} deleted',
-    si: '{{amount}} ක ආපසු ගෙවීම මැකුණා',
+    si: '{{amount}}\u00a0ක ආපසු ගෙවීම මැකුවා',
     ta: '{{amount}} மீளளிப்பு நீக்கப்பட்டது',
   },
   keepIt: { en: 'Keep it', si: 'තබා ගන්න', ta: 'வைத்துக்கொள்' },

@@ -1,5 +1,5 @@
 export const collecting = {
-  whoOwes: { en: 'Who owes', si: 'ගෙවීමට ඇති අය', ta: 'நிலுவை உள்ளோர்' },
+  whoOwes: { en: 'Who owes', si: 'හිඟ මුදල් ඇති අය', ta: 'நிலுவை உள்ளோர்' },
   nobodyBody: {
     en: 'Customers with a balance will show here.',
     si: 'ගෙවීමට මුදලක් ඉතිරිව ඇති අය මෙහි පෙන්වයි.',
@@ -25,7 +25,7 @@ export const collecting = {
   chatFailed: {
     en: "Couldn't open WhatsApp",
     si: 'WhatsApp විවෘත කළ නොහැකි විය',
-    ta: 'WhatsApp ஐத் திறக்க முடியவில்லை',
+    ta: 'WhatsApp\u00a0ஐத் திறக்க முடியவில்லை',
   },
   messageFailed: {
     en: "Couldn't share the message. Try again",

@@ -1,7 +1,7 @@
 export const customers = {
   new: { en: 'New customer', si: 'අලුත් ගනුදෙනුකරු', ta: 'புதிய வாடிக்கையாளர்' },
   add: { en: 'Add customer', si: 'ගනුදෙනුකරුවෙකු එක් කරන්න', ta: 'வாடிக்கையாளரைச் சேர்' },
-  edit: { en: 'Edit customer', si: 'ගනුදෙනුකරු සංස්කරණය', ta: 'விவரங்களைத் திருத்து' },
+  edit: { en: 'Edit customer', si: 'විස්තර සංස්කරණය', ta: 'விவரங்களைத் திருத்து' },
   count_one: {
     en: '{{count, number}} customer',
     si: 'ගනුදෙනුකරුවන් {{count, number}}',
@@ -25,7 +25,7 @@ export const customers = {
   history: { en: 'Order history', si: 'ඇණවුම් ඉතිහාසය', ta: 'ஆர்டர் வரலாறு' },
   newOrder: {
     en: 'New order for this customer',
-    si: 'මෙම ගනුදෙනුකරුට අලුත් ඇණවුමක්',
+    si: 'අලුත් ඇණවුමක් ගන්න',
     ta: 'இவருக்குப் புதிய ஆர்டர்',
   },
   oneOff: {
@@ -41,9 +41,9 @@ export const customers = {
   samePhone: {
     en: '{{name}} already has this number',
     si: 'මෙම අංකය දැනටමත් {{name}} සතුයි',
-    ta: 'இந்த இலக்கம் ஏற்கெனவே {{name}} இடம் உள்ளது',
+    ta: 'இந்த இலக்கம் ஏற்கனவே {{name}} இடம் உள்ளது',
   },
-  deleteTitle: { en: 'Delete {{name}}?', si: '{{name}} මකන්නද?', ta: '{{name}} ஐ நீக்கவா?' },
+  deleteTitle: { en: 'Delete {{name}}?', si: '{{name}} මකන්නද?', ta: '{{name}}\u00a0ஐ நீக்கவா?' },
   deleteBody: {
     en: 'Their phone, address and notes go too.',
     si: 'දුරකථන අංකය, ලිපිනය සහ සටහන්ද මැකේ.',

@@ -1,5 +1,5 @@
 export const day = {
-  due: { en: 'Due', si: 'භාර දීමට ඇති', ta: 'வழங்க வேண்டியவை' },
+  due: { en: 'Due', si: 'භාර දීමට ඇති දේ', ta: 'வழங்க வேண்டியவை' },
   overdueCount: { en: '{{number}} overdue', si: 'ප්‍රමාද {{number}}', ta: 'தாமதம் {{number}}' },
   todayCount: { en: '{{number}} today', si: 'අද {{number}}', ta: 'இன்று {{number}}' },
   tomorrowCount: { en: '{{number}} tomorrow', si: 'හෙට {{number}}', ta: 'நாளை {{number}}' },

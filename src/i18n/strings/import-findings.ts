@@ -24,7 +24,7 @@ export const importFindings = {
   otherCurrency: {
     en: 'Your shop counts in {{currency}}, and amounts are not converted.',
     si: 'ඔබේ ව්‍යාපාරය {{currency}} භාවිත කරයි. මුදල් පරිවර්තනය නොකෙරේ.',
-    ta: 'உங்கள் கடை {{currency}} இல் உள்ளது. தொகைகள் மாற்றப்படாது.',
+    ta: 'உங்கள் கடை {{currency}}\u00a0இல் உள்ளது. தொகைகள் மாற்றப்படாது.',
   },
   withOrder: {
     en: "Another line of the same order can't be read.",
@@ -104,7 +104,7 @@ export const importFindings = {
   cancelledSinceImport: {
     en: 'The file says this order is cancelled, but here it stands. Cancel it on the order.',
     si: 'ගොනුවේ මෙම ඇණවුම අවලංගු වුවත් මෙහි එසේ නැත. ඇණවුම විවෘත කර අවලංගු කරන්න.',
-    ta: 'கோப்பில் இந்த ஆர்டர் ரத்து, ஆனால் இங்கு இல்லை. ஆர்டரைத் திறந்து ரத்துச் செய்யுங்கள்.',
+    ta: 'கோப்பில் இந்த ஆர்டர் இரத்தாகியுள்ளது; இங்கு இரத்தாகவில்லை. ஆர்டரைத் திறந்து இரத்துசெய்யுங்கள்.',
   },
   sameNumber: {
     en: 'An order of this number and day is already here, and stays as it is.',
@@ -123,8 +123,8 @@ export const importFindings = {
   },
   priceOfLine: {
     en: "The order's own figures show that this is the whole line's price.",
-    si: 'ඇණවුමේ ගණන් අනුව මෙය මුළු පේළියේම මිලයි.',
-    ta: 'ஆர்டரின் தொகைகளின்படி இது முழு வரியின் விலை.',
+    si: 'ඇණවුමේ ගණන් අනුව මෙය මුළු ප්‍රමාණයේම මිලයි.',
+    ta: 'ஆர்டரின் தொகைகளின்படி இது முழு அளவின் விலை.',
   },
   totalKept: {
     en: 'The prices come to {{ours}}. A discount or delivery fee makes it {{theirs}}.',
@@ -169,12 +169,12 @@ export const importFindings = {
   unknownWord: {
     en: "Kadebook doesn't know this word, and goes on without it.",
     si: 'Kadebook මෙම වචනය නොදන්නා නිසා එය නොසලකයි.',
-    ta: 'Kadebook க்கு இந்தச் சொல் தெரியாததால் அது கருதப்படாது.',
+    ta: 'Kadebook\u00a0க்கு இந்தச் சொல் தெரியாததால் அது கருதப்படாது.',
   },
   refundAsDiscount: {
     en: 'This refund is also taken off the total, so that it is not owed again.',
     si: 'නැවත ණයක් නොවන පිණිස මෙම ආපසු ගෙවීම මුළු එකතුවෙන් ද අඩු කෙරේ.',
-    ta: 'மீண்டும் கடனாகாதிருக்க, திருப்பிய தொகை மொத்தத்திலும் கழிக்கப்படும்.',
+    ta: 'மீண்டும் கடனாகாதிருக்க, மீளளித்த தொகை மொத்தத்திலும் கழிக்கப்படும்.',
   },
   numberNotKept: {
     en: 'Its notes are full, so the old number is not kept.',

@@ -5,7 +5,7 @@ export const importing = {
     si: 'Excel හෝ CSV පත්‍රයක් ගෙන එන්න',
     ta: 'Excel அல்லது CSV தாளிலிருந்து',
   },
-  invite: { en: 'Bring in your sheet', si: 'ඔබේ පත්‍රය ගෙන එන්න', ta: 'உங்கள் தாளைக் கொண்டுவாருங்கள்' },
+  invite: { en: 'Bring in your sheet', si: 'ඔබේ පත්‍රය ගෙන එන්න', ta: 'உங்கள் தாளைச் சேருங்கள்' },
   inviteBody: {
     en: 'Choose an Excel or CSV file of orders, customers or items. You will see what it holds before anything is saved.',
     si: 'ඇණවුම්, ගනුදෙනුකරුවන් හෝ අයිතම ඇති Excel හෝ CSV ගොනුවක් තෝරන්න. සුරැකීමට පෙර එහි ඇති දේ ඔබට පෙන්වයි.',
@@ -23,20 +23,20 @@ export const importing = {
     si: 'Google Contacts, Shopify, WooCommerce, Loyverse හෝ Square',
     ta: 'Google Contacts, Shopify, WooCommerce, Loyverse அல்லது Square',
   },
-  ownExport: { en: 'From Kadebook', si: 'Kadebook වෙතින්', ta: 'Kadebook இலிருந்து' },
+  ownExport: { en: 'From Kadebook', si: 'Kadebook වෙතින්', ta: 'Kadebook\u00a0இலிருந்து' },
   ownExportBody: {
     en: 'The zip or the sheets from Export',
     si: 'නිර්යාත කළ zip එක හෝ පත්‍ර',
     ta: 'ஏற்றுமதி செய்த zip அல்லது தாள்கள்',
   },
   reading: { en: 'Reading the file', si: 'ගොනුව කියවමින්', ta: 'கோப்பு வாசிக்கப்படுகிறது' },
-  working: { en: 'Importing your records', si: 'ඔබේ දත්ත ආයාත කරමින්', ta: 'பதிவுகள் இறக்குமதியாகின்றன' },
+  working: { en: 'Importing your records', si: 'ඔබේ දත්ත ආයාත කරමින්', ta: 'இறக்குமதி நடைபெறுகிறது' },
   toAdd: { en: 'To be added', si: 'එක් වන දේ', ta: 'சேரவுள்ளவை' },
   added: { en: 'Added', si: 'එක් කළ දේ', ta: 'சேர்த்தவை' },
   known: {
     en: '{{count, number}} already here',
     si: '{{count, number}}ක් දැනටමත් ඇත',
-    ta: '{{count, number}} ஏற்கனவே உள்ளன',
+    ta: 'ஏற்கனவே உள்ளவை: {{count, number}}',
   },
   nothingNew: {
     en: 'Nothing in this file is new to your shop.',
@@ -46,7 +46,7 @@ export const importing = {
   partOfExport: {
     en: 'Kadebook keeps an order in three files: orders.csv, order-lines.csv and payments.csv. Add the others first, or choose the whole zip.',
     si: 'Kadebook ඇණවුමක් ගොනු තුනක තබයි: orders.csv, order-lines.csv සහ payments.csv. පළමුව අනෙක් ඒවා එක් කරන්න, නැත්නම් මුළු zip එක තෝරන්න.',
-    ta: 'Kadebook ஓர் ஆர்டரை மூன்று கோப்புகளில் வைக்கிறது: orders.csv, order-lines.csv, payments.csv. முதலில் மற்றவற்றைச் சேருங்கள், அல்லது முழு zip ஐத் தெரிவுசெய்யுங்கள்.',
+    ta: 'Kadebook ஓர் ஆர்டரை மூன்று கோப்புகளில் வைக்கிறது: orders.csv, order-lines.csv, payments.csv. முதலில் மற்றவற்றைச் சேருங்கள், அல்லது முழு zip\u00a0ஐத் தெரிவுசெய்யுங்கள்.',
   },
   faults: { en: 'Lines left out', si: 'අත්හැරෙන පේළි', ta: 'விடப்படும் வரிகள்' },
   remarks: { en: 'Worth a look', si: 'බැලිය යුතු දේ', ta: 'கவனிக்க வேண்டியவை' },
@@ -98,7 +98,7 @@ export const importing = {
   comma: {
     en: 'How much is {{text}} under {{heading}}?',
     si: '{{heading}} යටතේ {{text}} යනු කීයද?',
-    ta: '{{heading}} இன் கீழ் {{text}} என்பது எவ்வளவு?',
+    ta: '{{heading}}\u00a0இன் கீழ் {{text}} என்பது எவ்வளவு?',
   },
   repeats: {
     en: '{{heading}} is {{text}} on each line of an order. How does it count?',
@@ -128,12 +128,12 @@ export const importing = {
   priceBasis: {
     en: 'What is {{text}} under {{heading}} the price of?',
     si: '{{heading}} යටතේ {{text}} යනු කුමක මිලද?',
-    ta: '{{heading}} இன் கீழ் {{text}} எதன் விலை?',
+    ta: '{{heading}}\u00a0இன் கீழ் {{text}} எதன் விலை?',
   },
   whichTotal: {
     en: '{{text}} under {{heading}} is not what the prices come to. Where they differ, which counts?',
     si: '{{heading}} යටතේ {{text}} මිල ගණන්වල එකතුවට නොගැළපේ. වෙනස් තැන්වල ගන්නේ කුමක්ද?',
-    ta: '{{heading}} இன் கீழ் {{text}} விலைகளின் கூட்டுடன் பொருந்தவில்லை. வேறுபடும்போது எதை எடுப்பது?',
+    ta: '{{heading}}\u00a0இன் கீழ் {{text}} விலைகளின் கூட்டுடன் பொருந்தவில்லை. வேறுபடும்போது எதை எடுப்பது?',
   },
   lookalikes: {
     en: '{{orders}} may be here already. See the lines below.',
@@ -141,7 +141,7 @@ export const importing = {
     ta: '{{orders}} ஏற்கனவே இருக்கலாம். கீழுள்ள வரிகளைப் பாருங்கள்.',
   },
   perUnit: { en: 'One piece or kilo', si: 'එකක හෝ කිලෝවක', ta: 'ஒன்றின் அல்லது கிலோவின்' },
-  perLine: { en: 'The whole line', si: 'මුළු පේළියේම', ta: 'முழு வரியின்' },
+  perLine: { en: 'The whole line', si: 'මුළු ප්‍රමාණයේම', ta: 'முழு அளவின்' },
   byLines: { en: 'Quantity × price', si: 'ප්‍රමාණය × මිල', ta: 'அளவு × விலை' },
   byFile: { en: "The file's total", si: 'ගොනුවේ එකතුව', ta: 'கோப்பின் மொத்தம்' },
   skipThem: { en: 'Skip', si: 'මඟ හරින්න', ta: 'தவிர்' },
@@ -179,7 +179,7 @@ export const importing = {
   oldNumber: { en: 'Old number', si: 'පැරණි අංකය', ta: 'பழைய இலக்கம்' },
   tooLarge: {
     en: 'This file is too large. It can be at most {{megabytes}} MB, and {{unzippedMegabytes}} MB once unzipped. Split it and import each part.',
-    si: 'මෙම ගොනුව විශාල වැඩියි. උපරිමය {{megabytes}} MB ද, දිග හැරිය පසු {{unzippedMegabytes}} MB ද වේ. එය කොටස් කර ආයාත කරන්න.',
+    si: 'මෙම ගොනුව විශාල වැඩියි. උපරිමය {{megabytes}} MB\u00a0ද, දිග හැරිය පසු {{unzippedMegabytes}} MB\u00a0ද වේ. එය කොටස් කර ආයාත කරන්න.',
     ta: 'இந்தக் கோப்பு மிகப் பெரியது. அதிகபட்சம் {{megabytes}} MB, திறந்த பின் {{unzippedMegabytes}} MB. பிரித்து இறக்குமதி செய்யுங்கள்.',
   },
   tooManyRows: {
@@ -194,7 +194,7 @@ export const importing = {
   },
   notASheet: {
     en: "Kadebook can't read this kind of file. Save it as Excel (.xlsx) with no password, or as CSV UTF-8.",
-    si: 'Kadebook ට මෙවැනි ගොනු කියවිය නොහැක. මුරපදයක් නැති Excel (.xlsx) හෝ CSV UTF-8 ලෙස සුරකින්න.',
+    si: 'Kadebook\u00a0ට මෙවැනි ගොනු කියවිය නොහැක. මුරපදයක් නැති Excel (.xlsx) හෝ CSV UTF-8 ලෙස සුරකින්න.',
     ta: 'இவ்வகைக் கோப்பை Kadebook வாசிக்க முடியாது. கடவுச்சொல் இல்லாத Excel (.xlsx) அல்லது CSV UTF-8 ஆகச் சேமியுங்கள்.',
   },
   empty: {
@@ -204,8 +204,8 @@ export const importing = {
   },
   openQuote: {
     en: 'A quotation mark on line {{line}} is out of place. Correct it, or save the file as Excel (.xlsx).',
-    si: 'පේළිය {{line}} හි උද්ධෘත ලකුණක් වැරදි තැනක ඇත. එය නිවැරදි කරන්න, නැත්නම් Excel (.xlsx) ලෙස සුරකින්න.',
-    ta: 'வரி {{line}} இல் மேற்கோள் குறி தவறான இடத்தில் உள்ளது. திருத்துங்கள், அல்லது Excel (.xlsx) ஆகச் சேமியுங்கள்.',
+    si: 'පේළිය {{line}}\u00a0හි උද්ධෘත ලකුණක් වැරදි තැනක ඇත. එය නිවැරදි කරන්න, නැත්නම් Excel (.xlsx) ලෙස සුරකින්න.',
+    ta: 'வரி {{line}}\u00a0இல் மேற்கோள் குறி தவறான இடத்தில் உள்ளது. திருத்துங்கள், அல்லது Excel (.xlsx) ஆகச் சேமியுங்கள்.',
   },
   damaged: {
     en: 'This file is damaged or cut off. Save or download it again.',
@@ -214,7 +214,7 @@ export const importing = {
   },
   locked: {
     en: "This zip has a password, or is of a kind that Kadebook can't open. Unzip it and choose a sheet.",
-    si: 'මෙම zip එකට මුරපදයක් ඇත, නැත්නම් Kadebook ට එය විවෘත කළ නොහැක. එය දිග හැර පත්‍රයක් තෝරන්න.',
+    si: 'මෙම zip එකට මුරපදයක් ඇත, නැත්නම් Kadebook\u00a0ට එය විවෘත කළ නොහැක. එය දිග හැර පත්‍රයක් තෝරන්න.',
     ta: 'இந்த zip கடவுச்சொல் கொண்டது, அல்லது Kadebook திறக்க முடியாத வகை. அதைத் திறந்து ஒரு தாளைத் தெரிவுசெய்யுங்கள்.',
   },
 };

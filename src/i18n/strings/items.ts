@@ -30,7 +30,7 @@ export const items = {
     ta: 'ஆர்டர் எடுக்கும்போது காட்டப்படும்',
   },
   inactive: { en: 'Inactive', si: 'අක්‍රියයි', ta: 'பயன்பாட்டில் இல்லை' },
-  deleteTitle: { en: 'Delete {{name}}?', si: '{{name}} මකන්නද?', ta: '{{name}} ஐ நீக்கவா?' },
+  deleteTitle: { en: 'Delete {{name}}?', si: '{{name}} මකන්නද?', ta: '{{name}}\u00a0ஐ நீக்கவா?' },
   deleteBody: {
     en: 'Orders that have this item keep its name and price.',
     si: 'මෙම අයිතමය ඇති ඇණවුම්වල එහි නම සහ මිල එලෙසම පවතී.',

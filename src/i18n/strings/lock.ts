@@ -2,7 +2,7 @@ export const lock = {
   title: { en: 'App lock', si: 'යෙදුම් අගුල', ta: 'செயலிப் பூட்டு' },
   on: { en: 'On', si: 'සක්‍රියයි', ta: 'இயக்கத்தில் உள்ளது' },
   off: { en: 'Off', si: 'අක්‍රියයි', ta: 'இயக்கத்தில் இல்லை' },
-  lockApp: { en: 'Lock Kadebook', si: 'Kadebook අගුළු දමන්න', ta: 'Kadebook ஐப் பூட்டு' },
+  lockApp: { en: 'Lock Kadebook', si: 'Kadebook අගුළු දමන්න', ta: 'Kadebook\u00a0ஐப் பூட்டு' },
   lockAppHint: {
     en: "Asks for this phone's fingerprint, face or passcode each time you come back.",
     si: 'ඔබ නැවත එන සෑම විටම දුරකථනයේ ඇඟිලි සලකුණ, මුහුණ හෝ මුරකේතය අසයි.',

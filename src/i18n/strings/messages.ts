@@ -19,7 +19,7 @@ export const messages = {
   alreadyPaid: {
     en: 'If you have already paid, please let us know. Thank you!',
     si: 'ඔබ දැනටමත් ගෙවා ඇත්නම් කරුණාකර අපට දන්වන්න. ස්තුතියි!',
-    ta: 'ஏற்கெனவே செலுத்தியிருந்தால் தயவுசெய்து எங்களுக்குத் தெரிவியுங்கள். நன்றி!',
+    ta: 'ஏற்கனவே செலுத்தியிருந்தால் தயவுசெய்து எங்களுக்குத் தெரிவியுங்கள். நன்றி!',
   },
   confirmed: {
     en: 'Your order with {{business}} is confirmed. Thank you!',

@@ -13,7 +13,7 @@ export const morning = {
     si: 'මෙම දුරකථනය Kadebook දැනුම්දීම් අවහිර කරයි.',
     ta: 'இந்தத் தொலைபேசி Kadebook அறிவிப்புகளைத் தடுக்கிறது.',
   },
-  openSettings: { en: 'Open settings', si: 'සැකසුම් අරින්න', ta: 'அமைப்புகளைத் திற' },
+  openSettings: { en: 'Open settings', si: 'සැකසුම් විවෘත කරන්න', ta: 'அமைப்புகளைத் திற' },
   due_one: {
     en: '{{count, number}} order is due today',
     si: 'අද ඇණවුම් {{count, number}}ක් භාර දීමට ඇත',
@@ -36,7 +36,7 @@ export const morning = {
   },
   tapToSee: {
     en: 'Tap to see the list.',
-    si: 'ලැයිස්තුව බැලීමට තට්ටු කරන්න.',
-    ta: 'பட்டியலைப் பார்க்கத் தட்டுங்கள்.',
+    si: 'ලැයිස්තුව බැලීමට ඔබන්න.',
+    ta: 'பட்டியலைப் பார்க்க அழுத்துங்கள்.',
   },
 };

@@ -28,22 +28,22 @@ export const orders = {
   oldestFirst: { en: 'Oldest first', si: 'පරණ ඒවා මුලින්', ta: 'பழையவை முதலில்' },
   sort: { en: 'Sort by date', si: 'දිනය අනුව පෙළගස්වන්න', ta: 'திகதிப்படி வரிசைப்படுத்து' },
   title: { en: 'Order #{{number}}', si: 'ඇණවුම #{{number}}', ta: 'ஆர்டர் #{{number}}' },
-  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'கெடு: {{day}}' },
+  due: { en: 'Due {{day}}', si: 'නියමිත: {{day}}', ta: 'வழங்கல்: {{day}}' },
   unknownCustomer: { en: 'Unknown customer', si: 'නොදන්නා ගනුදෙනුකරු', ta: 'அறியப்படாத வாடிக்கையாளர்' },
-  repeat: { en: 'Repeat', si: 'නැවත ගන්න', ta: 'மீண்டும் எடு' },
+  repeat: { en: 'Repeat', si: 'ඇණවුම නැවත දමන්න', ta: 'மீண்டும் இதே ஆர்டர்' },
   deleteTitle: {
     en: 'Delete order #{{number}}?',
     si: 'ඇණවුම #{{number}} මකන්නද?',
-    ta: 'ஆர்டர் #{{number}} ஐ நீக்கவா?',
+    ta: 'ஆர்டர் #{{number}}\u00a0ஐ நீக்கவா?',
   },
   deleteBody: {
     en: "This is {{customer}}'s order of {{total}}.",
-    si: 'මෙය {{customer}} ගේ {{total}} ක ඇණවුමයි.',
-    ta: 'இது {{customer}} இன் {{total}} பெறுமதியான ஆர்டர்.',
+    si: 'මෙය {{customer}}\u00a0ගේ {{total}}\u00a0ක ඇණවුමයි.',
+    ta: 'இது {{customer}}\u00a0இன் {{total}} பெறுமதியான ஆர்டர்.',
   },
   deletePaymentsBody: {
     en: 'Its payments of {{paid}} will leave your revenue.',
-    si: 'එහි {{paid}} ක ගෙවීම් ඔබේ ආදායමෙන් ඉවත් වේ.',
+    si: 'එහි {{paid}}\u00a0ක ගෙවීම් ඔබේ ආදායමෙන් ඉවත් වේ.',
     ta: 'அதன் {{paid}} கொடுப்பனவுகள் உங்கள் வருமானத்திலிருந்து நீங்கும்.',
   },
   deleted: {
@@ -57,7 +57,7 @@ export const orders = {
     si: 'තැන් දෙකක කළ වෙනස්කම් නිසා මෙම ඇණවුමේ අයිතම නැත. සංස්කරණය කර ඒවා එක් කරන්න, නැත්නම් මකන්න.',
     ta: 'இரண்டு இடங்களில் செய்த மாற்றங்களால் இந்த ஆர்டரில் பொருட்கள் இல்லை. திருத்திச் சேருங்கள், அல்லது நீக்குங்கள்.',
   },
-  discountTooLarge: { en: 'Check the discount', si: 'වට්ටම බලන්න', ta: 'தள்ளுபடியைப் பாருங்கள்' },
+  discountTooLarge: { en: 'Check the discount', si: 'වට්ටම බලන්න', ta: 'தள்ளுபடி அதிகம்' },
   discountTooLargeBody: {
     en: 'Changes from two places left the discount above the subtotal. Edit the order to correct it.',
     si: 'තැන් දෙකක කළ වෙනස්කම් නිසා වට්ටම උප එකතුවට වඩා වැඩියි. ඇණවුම සංස්කරණය කර නිවැරදි කරන්න.',
@@ -80,7 +80,11 @@ export const orders = {
     si: 'දුරකථන දෙකක වෙනස්කම් නිසා ගෙවූවාට වඩා ආපසු දී ඇත. ආපසු ගෙවීමක් දෙවරක් සටහන් වී ඇත්නම් එකක් මකන්න.',
     ta: 'இரு தொலைபேசிகளின் மாற்றங்களால் செலுத்தியதை விட அதிகம் மீளளிக்கப்பட்டுள்ளது. ஒரு மீளளிப்பு இருமுறை பதியப்பட்டிருந்தால் ஒன்றை நீக்குங்கள்.',
   },
-  paidThoughCancelled: { en: 'Paid since', si: 'පසුව ගෙවා ඇත', ta: 'பின்னர் செலுத்தியது' },
+  paidThoughCancelled: {
+    en: 'Paid after cancelling',
+    si: 'අවලංගු කළ පසු ගෙවූ',
+    ta: 'இரத்தான பின் செலுத்தியது',
+  },
   paidThoughCancelledBody: {
     en: 'This order holds more money than when it was cancelled. Refund it, reopen the order, or keep it.',
     si: 'මෙම ඇණවුමේ, අවලංගු කරන විට තිබුණාට වඩා මුදල් ඇත. එය ආපසු දෙන්න, ඇණවුම නැවත විවෘත කරන්න, නැත්නම් තබා ගන්න.',

@@ -10,12 +10,12 @@ export const paste = {
   nothingCopied: {
     en: 'Nothing to paste. Copy a message first, and allow pasting if asked.',
     si: 'ඇලවීමට දෙයක් නැත. මුලින් පණිවිඩයක් පිටපත් කර, ඇසුවොත් ඇලවීමට ඉඩ දෙන්න.',
-    ta: 'ஒட்ட எதுவும் இல்லை. முதலில் செய்தியை நகலெடுத்து, கேட்டால் ஒட்ட அனுமதியுங்கள்.',
+    ta: 'ஒட்ட எதுவும் இல்லை. முதலில் செய்தியைப் பிரதிசெய்து, கேட்டால் ஒட்ட அனுமதியுங்கள்.',
   },
   alreadyPasted: {
     en: 'That message is already in this order',
     si: 'එම පණිවිඩය දැනටමත් මෙම ඇණවුමේ ඇත',
-    ta: 'அந்தச் செய்தி ஏற்கெனவே இந்த ஆர்டரில் உள்ளது',
+    ta: 'அந்தச் செய்தி ஏற்கனவே இந்த ஆர்டரில் உள்ளது',
   },
   quantityMissing: {
     en: 'A quantity was not clear. Type it in below.',

@@ -23,13 +23,13 @@ export const payments = {
   note: { en: 'Note', si: 'සටහන', ta: 'குறிப்பு' },
   saved: {
     en: 'Payment of {{amount}} saved',
-    si: '{{amount}} ක ගෙවීම සුරැකුවා',
+    si: '{{amount}}\u00a0ක ගෙවීම සුරැකුවා',
     ta: '{{amount}} கொடுப்பனவு சேமிக்கப்பட்டது',
   },
   delete: { en: 'Delete payment', si: 'ගෙවීම මකන්න', ta: 'கொடுப்பனவை நீக்கு' },
   deleted: {
     en: 'Payment of {{amount}} deleted',
-    si: '{{amount}} ක ගෙවීම මැකුවා',
+    si: '{{amount}}\u00a0ක ගෙවීම මැකුවා',
     ta: '{{amount}} கொடுப்பனவு நீக்கப்பட்டது',
   },
 };

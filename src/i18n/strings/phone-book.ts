@@ -2,7 +2,7 @@ export const phoneBook = {
   pick: { en: 'Choose from contacts', si: 'සම්බන්ධතාවලින් තෝරන්න', ta: 'தொடர்புகளிலிருந்து தெரிவுசெய்' },
   refusedTitle: {
     en: "Kadebook can't see your contacts",
-    si: 'Kadebook ට ඔබේ සම්බන්ධතා නොපෙනේ',
+    si: 'Kadebook\u00a0ට ඔබේ සම්බන්ධතා නොපෙනේ',
     ta: 'தொடர்புகளைப் பார்க்க அனுமதி இல்லை',
   },
   refusedBody: {

@@ -30,7 +30,7 @@ export const problems = {
   negative: {
     en: "This can't be less than 0",
     si: 'මෙය 0ට වඩා අඩු විය නොහැක',
-    ta: 'இது 0 ஐ விடக் குறைவாக இருக்க முடியாது',
+    ta: 'இது 0\u00a0ஐ விடக் குறைவாக இருக்க முடியாது',
   },
   misplacedSeparator: {
     en: 'A comma, dot or space is in the wrong place',
@@ -39,8 +39,8 @@ export const problems = {
   },
   ambiguousComma: {
     en: 'Is that {{whole}} or {{decimal}}? Type one of those',
-    si: 'එය {{whole}} ද {{decimal}} ද? ඉන් එකක් ලියන්න',
-    ta: 'இது {{whole}} ஆ, {{decimal}} ஆ? அவற்றில் ஒன்றை எழுதுங்கள்',
+    si: 'එය {{whole}}\u00a0ද {{decimal}}\u00a0ද? ඉන් එකක් ලියන්න',
+    ta: 'இது {{whole}}\u00a0ஆ, {{decimal}}\u00a0ஆ? அவற்றில் ஒன்றை எழுதுங்கள்',
   },
   tooManyDecimals: {
     en: 'Use at most {{decimals}} digits after the dot',
@@ -60,7 +60,7 @@ export const problems = {
   mustBePositive: {
     en: 'This must be more than 0',
     si: 'මෙය 0ට වඩා වැඩි විය යුතුයි',
-    ta: 'இது 0 ஐ விட அதிகமாக இருக்க வேண்டும்',
+    ta: 'இது 0\u00a0ஐ விட அதிகமாக இருக்க வேண்டும்',
   },
   quantityRequired: { en: 'Enter a quantity', si: 'ප්‍රමාණය ලියන්න', ta: 'அளவை எழுதுங்கள்' },
   quantityDecimals: {
@@ -71,7 +71,7 @@ export const problems = {
   quantityTooLarge: {
     en: 'A quantity must be below 100,000',
     si: 'ප්‍රමාණය 100,000ට අඩු විය යුතුයි',
-    ta: 'அளவு 1,00,000 ஐ விடக் குறைவாக இருக்க வேண்டும்',
+    ta: 'அளவு 1,00,000\u00a0ஐ விடக் குறைவாக இருக்க வேண்டும்',
   },
   percentDecimals: {
     en: 'A percentage can have at most 2 digits after the dot',
@@ -95,18 +95,18 @@ export const problems = {
   },
   tooManyLines: {
     en: 'An order can have at most {{linesPerOrder}} lines',
-    si: 'ඇණවුමකට පේළි {{linesPerOrder}}කට වඩා තිබිය නොහැක',
-    ta: 'ஓர் ஆர்டரில் அதிகபட்சம் {{linesPerOrder}} வரிகள் இருக்கலாம்',
+    si: 'ඇණවුමකට අයිතම {{linesPerOrder}}කට වඩා තිබිය නොහැක',
+    ta: 'ஓர் ஆர்டரில் அதிகபட்சம் {{linesPerOrder}} பொருட்கள் இருக்கலாம்',
   },
   lineTooLarge: {
     en: 'This line comes to more than {{largest}}',
-    si: 'මෙම පේළියේ එකතුව {{largest}}ට වඩා වැඩියි',
-    ta: 'இந்த வரியின் தொகை {{largest}} ஐ விட அதிகம்',
+    si: 'මෙම අයිතමයේ එකතුව {{largest}}ට වඩා වැඩියි',
+    ta: 'இந்தப் பொருளின் தொகை {{largest}}\u00a0ஐ விட அதிகம்',
   },
   totalTooLarge: {
     en: 'This order comes to more than {{largest}}',
     si: 'මෙම ඇණවුමේ එකතුව {{largest}}ට වඩා වැඩියි',
-    ta: 'இந்த ஆர்டரின் தொகை {{largest}} ஐ விட அதிகம்',
+    ta: 'இந்த ஆர்டரின் தொகை {{largest}}\u00a0ஐ விட அதிகம்',
   },
   discountExceedsSubtotal: {
     en: "The discount can't be more than the subtotal",
@@ -146,7 +146,7 @@ export const problems = {
   itemNameTaken: {
     en: 'You already have an item with this name',
     si: 'මේ නමින් අයිතමයක් දැනටමත් ඇත',
-    ta: 'இந்தப் பெயரில் ஏற்கெனவே ஒரு பொருள் உள்ளது',
+    ta: 'இந்தப் பெயரில் ஏற்கனவே ஒரு பொருள் உள்ளது',
   },
   trialEnded: {
     en: 'You have used your {{trialOrders}} free orders',

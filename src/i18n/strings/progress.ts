@@ -2,6 +2,6 @@ export const progress = {
   keepOpen: {
     en: 'Keep Kadebook open until this is done.',
     si: 'මෙය අවසන් වන තුරු Kadebook විවෘතව තබන්න.',
-    ta: 'இது முடியும்வரை Kadebook ஐத் திறந்தே வையுங்கள்.',
+    ta: 'இது முடியும்வரை Kadebook\u00a0ஐத் திறந்தே வையுங்கள்.',
   },
 };

@@ -6,7 +6,7 @@ export const purchases = {
     si: 'Pro, ක්ලවුඩ් සැලසුම සහ නැවත ලබා ගැනීම',
     ta: 'Pro, கிளவுட் திட்டம், மீட்டமைப்பு',
   },
-  pro: { en: 'Pro unlock', si: 'Pro අගුළු හැරීම', ta: 'Pro திறப்பு' },
+  pro: { en: 'Pro unlock', si: 'Pro සැලසුම', ta: 'Pro திட்டம்' },
   proTerms: {
     en: 'Pay once, keep it for good',
     si: 'එක් වරක් ගෙවන්න, සැමදාටම',
@@ -28,7 +28,7 @@ export const purchases = {
   cloudTerms: { en: 'Paid yearly', si: 'වසරකට වරක් ගෙවන්න', ta: 'வருடாந்தக் கட்டணம்' },
   cloudBody: {
     en: 'Backs up your records by itself, and keeps all your phones the same.',
-    si: 'ඔබේ වාර්තා ඉබේම උපස්ථ කර, ඔබේ සියලු දුරකථන එක සමානව තබයි.',
+    si: 'ඔබේ දත්ත ඉබේම උපස්ථ කර, ඔබේ සියලු දුරකථන එක සමානව තබයි.',
     ta: 'பதிவுகளைத் தானாகவே காப்புப்பிரதி எடுத்து, உங்கள் எல்லாத் தொலைபேசிகளிலும் ஒரேமாதிரி வைத்திருக்கும்.',
   },
   cloudBuy: { en: 'Buy the Cloud plan', si: 'ක්ලවුඩ් සැලසුම මිලදී ගන්න', ta: 'கிளவுட் திட்டத்தை வாங்கு' },

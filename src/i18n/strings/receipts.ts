@@ -10,7 +10,11 @@ export const receipts = {
   generate: { en: 'Generate receipt', si: 'ලදුපත සාදන්න', ta: 'இரசீதை உருவாக்கு' },
   shareReceipt: { en: 'Share receipt', si: 'ලදුපත යවන්න', ta: 'இரசீதைப் பகிர்' },
   share: { en: 'Share', si: 'බෙදාගන්න', ta: 'பகிர்' },
-  shareToWhatsApp: { en: 'Share to WhatsApp', si: 'WhatsApp මගින් යවන්න', ta: 'WhatsApp இல் பகிர்' },
+  shareToWhatsApp: {
+    en: 'Share to WhatsApp',
+    si: 'WhatsApp මගින් යවන්න',
+    ta: 'WhatsApp\u00a0இல் பகிர்',
+  },
   language: {
     en: 'Language for this customer',
     si: 'මෙම ගනුදෙනුකරුගේ භාෂාව',

@@ -51,5 +51,5 @@ export const reports = {
   beforeDiscounts: { en: 'Before discounts', si: 'වට්ටම්වලට පෙර', ta: 'தள்ளுபடிக்கு முன்' },
   sold: { en: '{{quantity}} sold', si: '{{quantity}} විකිණුණා', ta: '{{quantity}} விற்றது' },
   unpaid: { en: 'Unpaid orders', si: 'මුදල් ලැබිය යුතු ඇණවුම්', ta: 'நிலுவை உள்ள ஆர்டர்கள்' },
-  owedForPeriod: { en: 'Owed for this period', si: 'මෙම කාලයෙන් ලැබිය යුතු', ta: 'இக்கால நிலுவை' },
+  owedForPeriod: { en: 'Owed for this period', si: 'මෙම කාලයේ හිඟ මුදල', ta: 'இக்கால நிலுவை' },
 };

@@ -36,8 +36,8 @@ export const restore = {
   },
   otherName: {
     en: "This backup has another business name. Its records will join those of {{ours}}, and that can't be undone. The shop may take the backup's name and details.",
-    si: 'මෙම උපස්ථයේ ඇත්තේ වෙනත් ව්‍යාපාර නාමයකි. එහි දත්ත {{ours}} හි දත්තවලට එකතු වන අතර එය ආපසු හැරවිය නොහැක. කඩයට උපස්ථයේ නම සහ විස්තර ලැබිය හැක.',
-    ta: 'இதில் வேறு வணிகப் பெயர் உள்ளது. இதன் பதிவுகள் {{ours}} இன் பதிவுகளுடன் சேரும்; பின்னர் பிரிக்க முடியாது. கடை இதிலுள்ள பெயரையும் விவரங்களையும் பெறலாம்.',
+    si: 'මෙම උපස්ථයේ ඇත්තේ වෙනත් ව්‍යාපාර නාමයකි. එහි දත්ත {{ours}}\u00a0හි දත්තවලට එකතු වන අතර එය ආපසු හැරවිය නොහැක. කඩයට උපස්ථයේ නම සහ විස්තර ලැබිය හැක.',
+    ta: 'இதில் வேறு வணிகப் பெயர் உள்ளது. இதன் பதிவுகள் {{ours}}\u00a0இன் பதிவுகளுடன் சேரும்; பின்னர் பிரிக்க முடியாது. கடை இதிலுள்ள பெயரையும் விவரங்களையும் பெறலாம்.',
   },
   deletedSince: {
     en: 'Deleted since this backup',
@@ -49,7 +49,7 @@ export const restore = {
   working: {
     en: 'Restoring your records',
     si: 'ඔබේ දත්ත නැවත පිහිටුවමින්',
-    ta: 'பதிவுகள் மீட்டமைக்கப்படுகின்றன',
+    ta: 'மீட்டமைப்பு நடைபெறுகிறது',
   },
   done: { en: 'Backup restored', si: 'උපස්ථය නැවත පිහිටුවන ලදී', ta: 'காப்புப்பிரதி மீட்டமைக்கப்பட்டது' },
   doneBody: {
@@ -86,27 +86,27 @@ export const restore = {
   otherCurrency: {
     en: "This backup is in {{theirs}} and your shop is in {{ours}}. Amounts in two currencies can't be mixed.",
     si: 'මෙම උපස්ථය {{theirs}} වලින් ද ඔබේ ව්‍යාපාරය {{ours}} වලින් ද ඇත. මුදල් වර්ග දෙකක් මිශ්‍ර කළ නොහැක.',
-    ta: 'இந்தக் காப்புப்பிரதி {{theirs}} இலும் உங்கள் கடை {{ours}} இலும் உள்ளன. இரு நாணயங்களைக் கலக்க முடியாது.',
+    ta: 'இந்தக் காப்புப்பிரதி {{theirs}}\u00a0இலும் உங்கள் கடை {{ours}}\u00a0இலும் உள்ளன. இரு நாணயங்களைக் கலக்க முடியாது.',
   },
   tooLarge: {
     en: 'This file is too large. A backup can be at most {{limit}} GB, also once unzipped.',
     si: 'මෙම ගොනුව විශාල වැඩියි. zip එක දිග හැරිය පසුවත් උපස්ථයක් {{limit}} GB නොඉක්මවිය යුතුය.',
-    ta: 'இந்தக் கோப்பு மிகப் பெரியது. zip ஐத் திறந்த பின்பும் அதிகபட்சம் {{limit}} GB இருக்கலாம்.',
+    ta: 'இந்தக் கோப்பு மிகப் பெரியது. zip\u00a0ஐத் திறந்த பின்பும் அதிகபட்சம் {{limit}} GB இருக்கலாம்.',
   },
   notInZip: {
     en: 'This zip has no backup.json in it. Choose the zip that you shared from Export.',
     si: 'මෙම zip එකේ backup.json නැත. ඔබ නිර්යාත කළ zip එක තෝරන්න.',
-    ta: 'இந்த zip இல் backup.json இல்லை. நீங்கள் ஏற்றுமதி செய்த zip ஐத் தெரிவுசெய்யுங்கள்.',
+    ta: 'இந்த zip\u00a0இல் backup.json இல்லை. நீங்கள் ஏற்றுமதி செய்த zip\u00a0ஐத் தெரிவுசெய்யுங்கள்.',
   },
   severalInZip: {
     en: 'This zip holds more than one backup. Unzip it and choose the backup.json that you want.',
     si: 'මෙම zip එකේ උපස්ථ එකකට වඩා ඇත. එය දිග හැර අවශ්‍ය backup.json ගොනුව තෝරන්න.',
-    ta: 'இந்த zip இல் பல காப்புப்பிரதிகள் உள்ளன. அதைத் திறந்து தேவையான backup.json ஐத் தெரிவுசெய்யுங்கள்.',
+    ta: 'இந்த zip\u00a0இல் பல காப்புப்பிரதிகள் உள்ளன. அதைத் திறந்து தேவையான backup.json\u00a0ஐத் தெரிவுசெய்யுங்கள்.',
   },
   lockedZip: {
     en: "This zip has a password, or is of a kind that Kadebook can't open. Unzip it and choose backup.json.",
-    si: 'මෙම zip එකට මුරපදයක් ඇත, නැත්නම් එය Kadebook ට විවෘත කළ නොහැකි වර්ගයකි. එය දිග හැර backup.json තෝරන්න.',
-    ta: 'இந்த zip கடவுச்சொல் கொண்டது, அல்லது Kadebook திறக்க முடியாத வகை. அதைத் திறந்து backup.json ஐத் தெரிவுசெய்யுங்கள்.',
+    si: 'මෙම zip එකට මුරපදයක් ඇත, නැත්නම් එය Kadebook\u00a0ට විවෘත කළ නොහැකි වර්ගයකි. එය දිග හැර backup.json තෝරන්න.',
+    ta: 'இந்த zip கடவுச்சொல் கொண்டது, அல்லது Kadebook திறக்க முடியாத வகை. அதைத் திறந்து backup.json\u00a0ஐத் தெரிவுசெய்யுங்கள்.',
   },
   unreadable: {
     en: "Couldn't open this file. Save it on this phone, check that there is free space, and try again.",

@@ -23,7 +23,7 @@ export const statements = {
   shortened: {
     en: 'That period is too long for one statement, so this one starts on {{day}}.',
     si: 'එම කාලය එක් ප්‍රකාශයකට දිග වැඩි නිසා මෙය {{day}} සිට ඇරඹේ.',
-    ta: 'அந்தக் காலம் ஒரு கூற்றுக்கு மிக நீளமானது; எனவே இது {{day}} இல் தொடங்குகிறது.',
+    ta: 'அந்தக் காலம் ஒரு கூற்றுக்கு மிக நீளமானது; எனவே இது {{day}}\u00a0இல் தொடங்குகிறது.',
   },
   failed: {
     en: "Couldn't create statement",

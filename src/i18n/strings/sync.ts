@@ -3,7 +3,7 @@ export const sync = {
   now: { en: 'Sync now', si: 'දැන් සමමුහූර්ත කරන්න', ta: 'இப்போது ஒத்திசை' },
   syncing: { en: 'Syncing…', si: 'සමමුහූර්ත වෙමින්…', ta: 'ஒத்திசைகிறது…' },
   stopped: { en: 'Syncing has stopped', si: 'සමමුහූර්තය නැවතී ඇත', ta: 'ஒத்திசைவு நின்றுவிட்டது' },
-  notStarted: { en: 'Not syncing yet', si: 'තවම සමමුහූර්ත නොවේ', ta: 'இன்னும் ஒத்திசையவில்லை' },
+  notStarted: { en: 'Not syncing yet', si: 'තවම සමමුහූර්ත නොවේ', ta: 'இன்னும் ஒத்திசைவு இல்லை' },
   waiting: { en: 'Waiting to sync', si: 'සමමුහූර්ත වීමට ඇත', ta: 'ஒத்திசைவுக்குக் காத்திருக்கிறது' },
   upToDate: { en: 'Up to date', si: 'යාවත්කාලීනයි', ta: 'எல்லாம் ஒத்திசைந்தது' },
   lastSynced: { en: 'Last synced', si: 'අවසන් වරට', ta: 'கடைசியாக' },
@@ -19,11 +19,11 @@ export const sync = {
   bringingShop: {
     en: 'Bringing your shop to this phone',
     si: 'ඔබේ කඩය මෙම දුරකථනයට ගෙන එමින්',
-    ta: 'உங்கள் கடையை இந்தத் தொலைபேசிக்குக் கொண்டுவருகிறது',
+    ta: 'உங்கள் கடை இந்தத் தொலைபேசிக்கு வருகிறது',
   },
   whose: {
     en: "What about this phone's records?",
-    si: 'මෙම දුරකථනයේ වාර්තාවලට කුමක් කරන්නද?',
+    si: 'මෙම දුරකථනයේ දත්තවලට කුමක් කරන්නද?',
     ta: 'இங்குள்ள பதிவுகளை என்ன செய்வது?',
   },
   copy: {
@@ -33,7 +33,7 @@ export const sync = {
   },
   removeHint: {
     en: "To see only this account's shop, save a backup and remove the records from this phone. To leave all as it is, sign out.",
-    si: 'මෙම ගිණුමේ කඩය පමණක් බැලීමට, උපස්ථයක් සුරැක වාර්තා දුරකථනයෙන් ඉවත් කරන්න. සියල්ල මෙලෙසම තැබීමට ගිණුමෙන් ඉවත් වන්න.',
+    si: 'මෙම ගිණුමේ කඩය පමණක් බැලීමට, උපස්ථයක් සුරැක දත්ත දුරකථනයෙන් ඉවත් කරන්න. සියල්ල මෙලෙසම තැබීමට ගිණුමෙන් ඉවත් වන්න.',
     ta: 'இந்தக் கணக்கின் கடையை மட்டும் பார்க்க, காப்புப்பிரதி எடுத்துப் பதிவுகளைத் தொலைபேசியில் இருந்து அகற்றுங்கள். அப்படியே விட, கணக்கிலிருந்து வெளியேறுங்கள்.',
   },
   saveBackup: { en: 'Save a backup', si: 'උපස්ථයක් සුරකින්න', ta: 'காப்புப்பிரதி எடு' },
@@ -49,8 +49,8 @@ export const sync = {
   },
   removeTitle: {
     en: 'Remove every record from this phone?',
-    si: 'සියලු වාර්තා මෙම දුරකථනයෙන් ඉවත් කරන්නද?',
-    ta: 'எல்லாப் பதிவுகளையும் இந்தத் தொலைபேசியில் இருந்து அகற்றவா?',
+    si: 'සියලු දත්ත මෙම දුරකථනයෙන් ඉවත් කරන්නද?',
+    ta: 'இங்குள்ள எல்லாப் பதிவுகளையும் அகற்றவா?',
   },
   removeBody: {
     en: 'Whatever has not been synced will then be in your backup alone.',
@@ -60,12 +60,12 @@ export const sync = {
   setAside: { en: 'Not synced', si: 'සමමුහූර්ත නොවූ දේ', ta: 'ஒத்திசையாத பதிவுகள்' },
   setAsideCount_one: {
     en: "{{count, number}} record couldn't be synced",
-    si: 'වාර්තා {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
+    si: 'දත්ත සටහන් {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
     ta: '{{count, number}} பதிவை ஒத்திசைக்க முடியவில்லை',
   },
   setAsideCount_other: {
     en: "{{count, number}} records couldn't be synced",
-    si: 'වාර්තා {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
+    si: 'දත්ත සටහන් {{count, number}}ක් සමමුහූර්ත කළ නොහැකි විය',
     ta: '{{count, number}} பதிவுகளை ஒத்திசைக்க முடியவில்லை',
   },
   setAsideBody: {
@@ -75,10 +75,10 @@ export const sync = {
   },
   nothingAside: {
     en: 'Every record has gone through.',
-    si: 'සියලු වාර්තා සමමුහූර්ත වී ඇත.',
+    si: 'සියලු දත්ත සමමුහූර්ත වී ඇත.',
     ta: 'எல்லாப் பதிவுகளும் ஒத்திசைந்துவிட்டன.',
   },
-  record: { en: 'A record', si: 'වාර්තාවක්', ta: 'ஒரு பதிவு' },
+  record: { en: 'A record', si: 'දත්ත සටහනක්', ta: 'ஒரு பதிவு' },
   refused: {
     en: "Our server didn't accept it. It is safe on this phone.",
     si: 'අපේ සේවාදායකය එය පිළිගත්තේ නැත. එය මෙම දුරකථනයේ සුරක්ෂිතයි.',
@@ -87,7 +87,7 @@ export const sync = {
   unreadable: {
     en: "It came from another phone and can't be read here. Updating Kadebook may help.",
     si: 'එය වෙනත් දුරකථනයකින් ලැබුණු අතර මෙහි කියවිය නොහැක. Kadebook යාවත්කාලීන කර බලන්න.',
-    ta: 'வேறு தொலைபேசியில் இருந்து வந்த இதை இங்கே வாசிக்க முடியவில்லை. Kadebook ஐப் புதுப்பித்துப் பாருங்கள்.',
+    ta: 'வேறு தொலைபேசியில் இருந்து வந்த இதை இங்கே வாசிக்க முடியவில்லை. Kadebook\u00a0ஐப் புதுப்பித்துப் பாருங்கள்.',
   },
   clashTitle: {
     en: 'Changed on another phone',
