@@ -8,9 +8,9 @@ import { RowCard } from '@/components/ui/card';
 import { layout } from '@/components/ui/layout';
 import { useQuestion } from '@/components/ui/question';
 import { LinkRow } from '@/components/ui/row';
-import { goBack } from '@/components/ui/screen';
 import type { Order } from '@/db/repos/order-detail';
 import { removeOrder } from '@/db/repos/orders';
+import { useCloseRecordScreens } from '@/hooks/use-close-record-screens';
 import { useShop } from '@/hooks/use-shop';
 import { useUndoable } from '@/hooks/use-undoable';
 import { orderLabel } from '@/lib/order-number';
@@ -22,23 +22,25 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const { format } = useShop();
   const { ask, dialog } = useQuestion();
   const undoable = useUndoable();
+  const closeRecordScreens = useCloseRecordScreens();
   const [cancelling, setCancelling] = useState(false);
   const number = orderLabel(order);
-  const stands = order.status !== 'Cancelled';
+  const isActive = order.status !== 'Cancelled';
 
-  async function remove(): Promise<void> {
+  async function deleteOrder(): Promise<void> {
     const customer = order.customerName ?? t('orders.unknownCustomer');
-    const whose = t('orders.deleteBody', { customer, total: format.money(order.quoted) });
-    const revenue = t('orders.deletePaymentsBody', { paid: format.money(order.paid) });
-    const sure = await ask({
+    const orderSummary = t('orders.deleteBody', { customer, total: format.money(order.quoted) });
+    const revenueWarning = t('orders.deletePaymentsBody', { paid: format.money(order.paid) });
+    const isConfirmed = await ask({
       title: t('orders.deleteTitle', { number }),
-      body: order.paid > 0 ? `${whose} ${revenue}` : whose,
+      body: order.paid > 0 ? `${orderSummary} ${revenueWarning}` : orderSummary,
       yes: t('common.delete'),
       destructive: true,
     });
-    if (!sure) return;
+    if (!isConfirmed) return;
     const message = t('orders.deleted', { number });
-    if (await undoable(message, (tx) => removeOrder(tx, order.id, order.paid))) goBack();
+    const isDeleted = await undoable(message, (tx) => removeOrder(tx, order.id, order.paid));
+    if (isDeleted) closeRecordScreens(order.id);
   }
 
   return (
@@ -49,7 +51,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           title={t('receipts.generate')}
           onPress={() => router.navigate(`/orders/${order.id}/receipt`)}
         />
-        {stands && (
+        {isActive && (
           <LinkRow
             glyph="cube"
             tone="amber"
@@ -65,7 +67,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         />
       </RowCard>
       <View style={layout.flow}>
-        {stands && (
+        {isActive && (
           <Button
             label={t('cancelling.action')}
             glyph="close-circle-outline"
@@ -81,7 +83,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           look="plain"
           tone="red"
           style={layout.grow}
-          onPress={remove}
+          onPress={deleteOrder}
         />
         {dialog}
         {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
