@@ -7,7 +7,7 @@ import { BlankState } from '@/components/ui/blank-state';
 import { RowCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { LinkRow } from '@/components/ui/row';
-import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Header, Screen, ScrollBody } from '@/components/ui/screen';
 import type { SyncStanding } from '@/db/repos/sync-state';
 import { queries } from '@/hooks/queries';
 import { useLive } from '@/hooks/use-live';
@@ -37,16 +37,14 @@ export function AccountScreen(): ReactNode {
             ) : state.userId ? (
               <SignedIn state={state} />
             ) : (
-              <>
-                <BlankState
-                  glyph="cloud"
-                  title={t('account.pitch')}
-                  body={t('account.pitchBody')}
-                />
-                <SignInButtons />
-              </>
+              <BlankState glyph="cloud" title={t('account.pitch')} body={t('account.pitchBody')} />
             )}
           </ScrollBody>
+          {cloud && !state.userId && (
+            <Footer>
+              <SignInButtons />
+            </Footer>
+          )}
         </Screen>
       )}
     </Loaded>

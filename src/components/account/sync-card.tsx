@@ -71,7 +71,9 @@ function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible style={[layout.flow, layout.apart]}>
       <Text ink="neutral">{label}</Text>
-      <Text variant="strong">{value}</Text>
+      <Text variant="strong" style={layout.atEnd}>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -20,7 +20,7 @@ export function BackupPrompt(): ReactNode {
   const isDue = useLive(queries.backupDue, useShop().today).data;
   if (!isDue) return null;
 
-  const putOff = (): void =>
+  const postponeBackup = (): void =>
     void book.write((tx) => markMilestone(tx, 'backupPutOff')).catch(console.warn);
   return (
     <Card>
@@ -30,8 +30,14 @@ export function BackupPrompt(): ReactNode {
           {t('exporting.prompt')}
         </Text>
       </View>
-      <View style={[layout.flow, layout.atEnd]}>
-        <Button label={t('exporting.notNow')} look="plain" tone="neutral" small onPress={putOff} />
+      <View style={[layout.flow, styles.actions]}>
+        <Button
+          label={t('exporting.notNow')}
+          look="plain"
+          tone="neutral"
+          small
+          onPress={postponeBackup}
+        />
         <Button
           label={t('exporting.backUp')}
           look="tinted"
@@ -42,3 +48,5 @@ export function BackupPrompt(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });

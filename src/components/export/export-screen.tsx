@@ -81,13 +81,13 @@ export function ExportScreen(): ReactNode {
               />
               <Row
                 glyph="people"
-                tone="violet"
+                tone="blue"
                 title={t('shell.customers')}
                 {...sharing('customers', t('exporting.wholeList'))}
               />
               <Row
                 glyph="pricetags"
-                tone="amber"
+                tone="violet"
                 title={t('shell.items')}
                 {...sharing('items', t('exporting.wholeList'))}
               />

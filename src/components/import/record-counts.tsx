@@ -11,8 +11,8 @@ import type { ImportPreview } from '@/transfer/import/preview';
 
 export const KIND_LOOKS = {
   orders: { title: 'shell.orders', glyph: 'receipt', tone: 'blue' },
-  customers: { title: 'shell.customers', glyph: 'people', tone: 'violet' },
-  items: { title: 'shell.items', glyph: 'pricetags', tone: 'amber' },
+  customers: { title: 'shell.customers', glyph: 'people', tone: 'blue' },
+  items: { title: 'shell.items', glyph: 'pricetags', tone: 'violet' },
   payments: { title: 'payments.title', glyph: 'cash', tone: 'green' },
 } as const;
 

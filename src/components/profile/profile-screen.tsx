@@ -47,8 +47,8 @@ function ProfileEditor({ profile, ties }: { profile: Profile; ties: CurrencyTies
     const question = {
       title: t('profile.changeCurrencyTitle', { code: edited.currency }),
       body: t('profile.changeCurrencyBody', {
-        before: `${profile.currency} ${example}`,
-        after: `${edited.currency} ${example}`,
+        before: `${profile.currency}\u00a0${example}`,
+        after: `${edited.currency}\u00a0${example}`,
       }),
       yes: t('profile.changeCurrency'),
     };

@@ -9,8 +9,8 @@ import { orderLabel } from '@/lib/order-number';
 
 export const RECORD_LOOKS = {
   profile: { glyph: 'storefront', tone: 'brand', name: 'profile.title' },
-  customer: { glyph: 'person', tone: 'violet', name: 'editor.customer' },
-  item: { glyph: 'pricetag', tone: 'amber', name: 'editor.item' },
+  customer: { glyph: 'person', tone: 'blue', name: 'editor.customer' },
+  item: { glyph: 'pricetag', tone: 'violet', name: 'editor.item' },
   order: { glyph: 'receipt', tone: 'blue', name: 'editor.details' },
   orderStatus: { glyph: 'receipt', tone: 'blue', name: 'status.label' },
   orderLine: { glyph: 'receipt', tone: 'blue', name: 'editor.item' },
