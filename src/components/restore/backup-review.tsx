@@ -78,9 +78,10 @@ export function BackupReview({ survey, problem, onChooseAnother, onRestore }: Pr
   return (
     <>
       <ScrollBody>
+        {/* First, so that a warning is visible above the pinned Restore button without scrolling. */}
+        {(survey.hasNews || deletedKinds.length === 0) && <Effect survey={survey} />}
         <Section title={t('restore.holds')}>
           <Contents survey={survey} />
-          <Effect survey={survey} />
         </Section>
         {deletedKinds.length > 0 && (
           <Section title={t('restore.deletedSince')}>
