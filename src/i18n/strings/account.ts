@@ -91,7 +91,7 @@ export const account = {
   },
   signedOut: {
     en: 'Signed out. Your records stay on this phone.',
-    si: 'ඉවත් විය. ඔබේ දත්ත මෙම දුරකථනයේ පවතී.',
+    si: 'ගිණුමෙන් ඉවත් වුණා. ඔබේ දත්ත මෙම දුරකථනයේ පවතී.',
     ta: 'வெளியேறினீர்கள். பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
   },
   delete: {

@@ -1,9 +1,17 @@
 export const day = {
   due: { en: 'Due', si: 'භාර දීමට ඇති දේ', ta: 'வழங்க வேண்டியவை' },
-  overdueCount: { en: '{{number}} overdue', si: 'ප්‍රමාද {{number}}', ta: 'தாமதம் {{number}}' },
-  todayCount: { en: '{{number}} today', si: 'අද {{number}}', ta: 'இன்று {{number}}' },
-  tomorrowCount: { en: '{{number}} tomorrow', si: 'හෙට {{number}}', ta: 'நாளை {{number}}' },
-  laterCount: { en: '{{number}} later', si: 'පසුවට {{number}}', ta: 'பின்னர் {{number}}' },
+  overdueCount: {
+    en: '{{number}} overdue',
+    si: 'ප්‍රමාද\u00a0{{number}}',
+    ta: 'தாமதம்\u00a0{{number}}',
+  },
+  todayCount: { en: '{{number}} today', si: 'අද\u00a0{{number}}', ta: 'இன்று\u00a0{{number}}' },
+  tomorrowCount: {
+    en: '{{number}} tomorrow',
+    si: 'හෙට\u00a0{{number}}',
+    ta: 'நாளை\u00a0{{number}}',
+  },
+  laterCount: { en: '{{number}} later', si: 'පසුවට\u00a0{{number}}', ta: 'பின்னர்\u00a0{{number}}' },
   nothingDue: { en: 'Nothing is due', si: 'භාර දීමට කිසිවක් නැත', ta: 'வழங்க எதுவும் இல்லை' },
   nothingDueBody: {
     en: 'An order with a due date shows here until it is delivered.',

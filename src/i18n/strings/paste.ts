@@ -33,7 +33,7 @@ export const paste = {
     ta: 'செய்தியில் வேறு முகவரி உள்ளது. இங்கு இருந்த முகவரி மாற்றப்படவில்லை.',
   },
   keptTyped: {
-    en: 'The message differs from what was already here. That was kept.',
+    en: 'The message differs from this order. What was already here was kept.',
     si: 'පණිවිඩය මෙහි තිබූ දෙයට වෙනස්ය. තිබූ දේ වෙනස් කළේ නැත.',
     ta: 'செய்தி இங்கு இருந்தவற்றிலிருந்து வேறுபடுகிறது. இருந்தவை மாற்றப்படவில்லை.',
   },

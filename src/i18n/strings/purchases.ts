@@ -20,7 +20,7 @@ export const purchases = {
   proBuy: { en: 'Buy Pro', si: 'Pro මිලදී ගන්න', ta: 'Pro வாங்கு' },
   proBought: {
     en: 'Pro is unlocked. Thank you!',
-    si: 'Pro දැන් ඔබේ ය. ස්තුතියි!',
+    si: 'Pro දැන් සක්‍රියයි. ස්තුතියි!',
     ta: 'Pro திறக்கப்பட்டது. நன்றி!',
   },
   unlocked: { en: 'Pro is unlocked', si: 'Pro සක්‍රියයි', ta: 'Pro திறக்கப்பட்டுள்ளது' },
