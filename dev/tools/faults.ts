@@ -1,7 +1,10 @@
 import type { Device } from '@/contract/device';
 import { create } from 'zustand';
 
+import { hasLaunchFlag } from './launch-flags';
 import { switchedForReceipts } from './receipt-switches';
+
+const FUTURE_SCHEMA_VERSION = 1000;
 
 /** Failures that Developer tools can switch on. */
 export const useFaults = create(() => ({
@@ -12,6 +15,7 @@ export const useFaults = create(() => ({
 }));
 
 export function withFaults(device: Device): Device {
+  const isDatabaseNewer = hasLaunchFlag('newer-database');
   return {
     ...device,
     ...switchedForReceipts(device),
@@ -24,6 +28,7 @@ export function withFaults(device: Device): Device {
       return {
         async query(sql, params) {
           if (useFaults.getState().readsFail) throw new Error('disk I/O error');
+          if (isDatabaseNewer && sql === 'pragma user_version') return [[FUTURE_SCHEMA_VERSION]];
           // At the last moment, when there is most to roll back.
           if (sql === 'commit' && useFaults.getState().nextWriteFails) {
             useFaults.setState({ nextWriteFails: false });

@@ -7,7 +7,7 @@ import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import type { Plan } from '@/contract/api';
 import { readSyncState } from '@/db/repos/sync-state';
-import { useCloud, useServices } from '@/hooks/use-services';
+import { useServices } from '@/hooks/use-services';
 import { NO_PLAN } from '@/lib/entitlement';
 import { notePlan, useEntitlement } from '@/stores/entitlement';
 import { useUnfinishedOrder } from '@/stores/unfinished-order';
@@ -21,8 +21,7 @@ import { eraseShop } from '../shops/erase';
 const aMinuteAgo = (): number => Date.now() - 60_000;
 
 export function PurchasesSwitch(): ReactNode {
-  const { book } = useServices();
-  const cloud = useCloud();
+  const { book, cloud } = useServices();
   const { ask, dialog } = useQuestion();
   const { proUnlocked, cloudActive } = useEntitlement();
   const { nextPurchase } = useTestStore();
@@ -35,14 +34,14 @@ export function PurchasesSwitch(): ReactNode {
       forced: userId ? { ...forced, ...plan } : {},
     }));
     notePlan('store', useTestStore.getState());
-    if (userId) await cloud.checkAccount().catch(console.warn);
+    if (userId) await cloud?.checkAccount().catch(console.warn);
     else notePlan('account', NO_PLAN);
   }
 
   async function reinstall(): Promise<void> {
     const body = 'Records, sign-in and the known plan go. The test store remembers its sales.';
     if (!(await ask({ title: 'Reinstall?', body, yes: 'Reinstall', destructive: true }))) return;
-    await cloud.signOut();
+    await cloud?.signOut();
     notePlan('store', NO_PLAN);
     notePlan('account', NO_PLAN);
     useUnfinishedOrder.setState({ order: null });

@@ -1,16 +1,35 @@
 import { Checkbox } from '@/components/ui/checkbox';
 import type { Device } from '@/contract/device';
+import type { PageViewProps, Printer } from '@/contract/printer';
 import { useHasWhatsApp } from '@/hooks/use-has-whatsapp';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 
 interface Switches {
   /** Null leaves the answer to the device. */
   whatsApp: boolean | null;
   nextPdfFails: boolean;
+  nextPreviewFails: boolean;
 }
 
-const useSwitches = create<Switches>(() => ({ whatsApp: null, nextPdfFails: false }));
+const useSwitches = create<Switches>(() => ({
+  whatsApp: null,
+  nextPdfFails: false,
+  nextPreviewFails: false,
+}));
+
+/** Wraps `PageView` so that it calls `onFail` once after `nextPreviewFails` is set. */
+function withPreviewFailure(PageView: Printer['PageView']): Printer['PageView'] {
+  return function FailingPageView(props: PageViewProps): ReactNode {
+    const { onFail } = props;
+    useEffect(() => {
+      if (!useSwitches.getState().nextPreviewFails) return;
+      useSwitches.setState({ nextPreviewFails: false });
+      onFail();
+    }, [onFail]);
+    return <PageView {...props} />;
+  };
+}
 
 /** The abilities of a device that these switches overrule. */
 export function switchedForReceipts({
@@ -21,6 +40,7 @@ export function switchedForReceipts({
     hasWhatsApp: async () => useSwitches.getState().whatsApp ?? hasWhatsApp(),
     printer: {
       ...printer,
+      PageView: withPreviewFailure(printer.PageView),
       async toPdf(html, paper) {
         if (!useSwitches.getState().nextPdfFails) return printer.toPdf(html, paper);
         useSwitches.setState({ nextPdfFails: false });
@@ -31,7 +51,7 @@ export function switchedForReceipts({
 }
 
 export function ReceiptSwitches(): ReactNode {
-  const { whatsApp, nextPdfFails } = useSwitches();
+  const { whatsApp, nextPdfFails, nextPreviewFails } = useSwitches();
   const installed = useHasWhatsApp();
   return (
     <>
@@ -44,6 +64,11 @@ export function ReceiptSwitches(): ReactNode {
         label="The next PDF fails"
         checked={nextPdfFails}
         onChange={(checked) => useSwitches.setState({ nextPdfFails: checked })}
+      />
+      <Checkbox
+        label="The next preview fails"
+        checked={nextPreviewFails}
+        onChange={(checked) => useSwitches.setState({ nextPreviewFails: checked })}
       />
     </>
   );
