@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 import { enlargeText } from '../tour/large-text';
 import { largeOrder } from '../tour/legs/large-order';
-import { misfitsOn } from '../tour/misfits';
+import { findTextOverflows } from '../tour/text-overflows';
 import { Visitor } from '../tour/visitor';
 
 test.use({ viewport: { width: 320, height: 640 } });
@@ -11,6 +11,8 @@ test('nine-digit amounts and long names fit a small phone in Tamil with large te
 }) => {
   await enlargeText(page, 1.3);
   await largeOrder(
-    new Visitor(page, 'ta', async (stop) => expect.soft(await misfitsOn(page), stop).toEqual([])),
+    new Visitor(page, 'ta', async (stop) =>
+      expect.soft(await findTextOverflows(page), stop).toEqual([]),
+    ),
   );
 });

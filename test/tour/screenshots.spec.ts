@@ -2,9 +2,9 @@ import { rmSync } from 'node:fs';
 
 import { LANGUAGES } from '@/contract/records';
 
-import { photograph } from './camera';
+import { captureScreen } from './camera';
 import { enlargeText } from './large-text';
-import { misfitsOn } from './misfits';
+import { findTextOverflows } from './text-overflows';
 import { TOUR } from './tour';
 import { Visitor } from './visitor';
 import { PHONE_VIEWPORT } from '../../dev/scripts/chromium';
@@ -36,8 +36,8 @@ for (const { language, colorScheme, size, viewport, textScale } of VARIANTS) {
         if (textScale) await enlargeText(page, textScale);
         let stops = 0;
         const visitor = new Visitor(page, language, async (stop) => {
-          await photograph(page, `${folder}/${String(++stops).padStart(2, '0')}-${stop}`);
-          expect.soft(await misfitsOn(page), stop).toEqual([]);
+          await captureScreen(page, `${folder}/${String(++stops).padStart(2, '0')}-${stop}`);
+          expect.soft(await findTextOverflows(page), stop).toEqual([]);
         });
         await walk(visitor, { server, login });
       });

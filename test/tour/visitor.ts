@@ -1,3 +1,4 @@
+import type { Credentials } from '@/contract/api';
 import { i18n, LANGUAGE_NAMES } from '@/i18n';
 
 import { Owner } from '../../dev/scripts/owner';
@@ -41,9 +42,18 @@ export class Visitor extends Owner {
     }, path);
   }
 
-  async onboard(business = 'Test Bakes') {
+  async chooseLanguage(): Promise<void> {
     await this.page.goto('/');
     await this.tap(LANGUAGE_NAMES[this.language]);
+  }
+
+  async signIn({ email, password }: Credentials): Promise<void> {
+    await this.fill({ 'account.email': email, 'account.password': password });
+    await this.tap('account.signIn');
+  }
+
+  async onboard(business = 'Test Bakes') {
+    await this.chooseLanguage();
     await this.fill({ 'profile.businessName': business });
     await this.tap('profile.start');
     await this.text('orders.empty').waitFor();

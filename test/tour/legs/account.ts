@@ -7,17 +7,13 @@ export async function account(visitor, { server, login }) {
   const other = { ...login, email: `other-${login.email}` };
   await subscribe(server, login);
   await subscribe(server, other);
-  async function signIn({ email, password }) {
-    await visitor.fill({ 'account.email': email, 'account.password': password });
-    await visitor.tap('account.signIn');
-  }
 
   await visitor.onboard();
   await visitor.loadShop({ orders: 3, seed: 1 });
   await visitor.visit('/account', 'account.pitch');
   await visitor.detour('create', 'account.create', 'account.createBody');
   await visitor.tap('account.signIn');
-  await signIn({ ...login, password: 'not the password' });
+  await visitor.signIn({ ...login, password: 'not the password' });
   await visitor.the('alert').waitFor();
   await visitor.see('sign-in-refused', 'account.signInBody');
   await visitor.tap('account.forgot');
@@ -25,7 +21,7 @@ export async function account(visitor, { server, login }) {
   await visitor.tap('account.sendCode');
   await visitor.see('reset', 'account.resetBody');
   await visitor.tap('account.signIn');
-  await signIn(login);
+  await visitor.signIn(login);
   await visitor.see('synced', 'sync.upToDate');
   await visitor.peek('delete', 'account.delete');
   await visitor.visit('/replaced-edits', 'replaced.none');
@@ -56,7 +52,7 @@ export async function account(visitor, { server, login }) {
   await visitor.see('sign-out', 'account.signOutTitle');
   await visitor.tap('account.signOut');
   await visitor.tap('account.signIn');
-  await signIn(other);
+  await visitor.signIn(other);
   await visitor.see('other-account', 'sync.whose');
   await visitor.tap('sync.backupSaved', 'checkbox');
   await visitor.peek('remove-records', 'sync.remove');

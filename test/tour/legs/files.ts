@@ -1,5 +1,7 @@
-import { fileSharedBy, pickWith } from '../../../dev/scripts/owner-files';
+import { pickWith } from '../../../dev/scripts/owner-files';
 import { OWN_SHEET } from '../../support/sample-sheets';
+import { runWithDatabasePaused } from '../database-pause';
+import type { Visitor } from '../visitor';
 
 const SHEET = OWN_SHEET.replace('2026-11-03', '3/11/2026') + '2026-12-05,Ann,,Bun,2,,\n'.repeat(4);
 
@@ -22,11 +24,15 @@ export async function files(visitor) {
       .and(visitor.page.locator('[aria-checked=true]'))
       .waitFor();
   }
-  await visitor.tap('importing.start');
+  await visitor.see('import-answered', 'importing.leftOut_other');
+  await seeProgress(visitor, 'importing.start', 'importing.working');
   await visitor.see('import-done', 'importing.done');
 
   await visitor.visit('/export', 'exporting.neverBackedUp');
-  const backup = await fileSharedBy(visitor, 'exporting.zip');
+  const [backup] = await Promise.all([
+    visitor.page.waitForEvent('download', { timeout: 0 }),
+    seeProgress(visitor, 'exporting.zip', 'exporting.working'),
+  ]);
   await visitor.see('export-shared', 'exporting.didItLeave');
 
   await visitor.open('/orders');
@@ -41,6 +47,14 @@ export async function files(visitor) {
   await pickWith(visitor, 'restore.choose', await backup.path());
   await visitor.tap(visitor.holding('restore.bringBack'), 'checkbox');
   await visitor.see('restore-review', 'restore.holds');
-  await visitor.tap('restore.restore');
+  await seeProgress(visitor, 'restore.restore', 'restore.working');
   await visitor.see('restore-done', 'restore.done');
+}
+
+/** Starts a job with `buttonKey` and adds a stop at its progress screen, titled `titleKey`. */
+function seeProgress(visitor: Visitor, buttonKey: string, titleKey: string): Promise<void> {
+  return runWithDatabasePaused(visitor.page, async () => {
+    await visitor.tap(buttonKey);
+    await visitor.see(titleKey.replace('.', '-'), titleKey);
+  });
 }

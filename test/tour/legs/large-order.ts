@@ -1,17 +1,17 @@
-const CUSTOMER = 'Warnakulasuriya Patabendige ශ්‍රියානි சிவகுமாரன்';
-const ITEM = 'Three-tier wedding cake with sugar flowers and gold leaf';
+import { LONG_BUSINESS_NAME, LONG_CUSTOMER_NAME, LONG_ITEM_NAME } from '../long-names';
+
 const DAYS_LATER = 3 * 86_400_000;
 
 /** One order's life, with long names and nine-digit amounts. */
 export async function largeOrder(visitor) {
   const { page } = visitor;
-  await visitor.onboard('The Mount Lavinia Wedding Cake and Catering Company');
+  await visitor.onboard(LONG_BUSINESS_NAME);
   await visitor.tap('orders.create');
   await visitor.fill({
-    'editor.customer': CUSTOMER,
+    'editor.customer': LONG_CUSTOMER_NAME,
     'common.phone': '077 000 0001',
     'common.address': '1182/14B, Sri Jayawardenepura Mawatha, Rajagiriya',
-    'editor.item': ITEM,
+    'editor.item': LONG_ITEM_NAME,
     'editor.unitPrice': '987654321.50',
     'money.deliveryFee': '1500',
     'editor.advance': '123456789',
@@ -37,7 +37,7 @@ export async function largeOrder(visitor) {
   await visitor.detour('order-edit', 'common.edit', 'editor.editTitle');
   await visitor.detour('receipt', 'receipts.generate', 'receipts.title');
   await visitor.detour('label', 'labels.one', 'English');
-  await visitor.tapRow(CUSTOMER);
+  await visitor.tapRow(LONG_CUSTOMER_NAME);
   await visitor.see('customer', 'customers.history');
   await visitor.peek('lump-sum', 'dashboard.collect');
   await visitor.peek('customer-has-orders', 'common.delete');
@@ -45,13 +45,13 @@ export async function largeOrder(visitor) {
   await visitor.detour('customer-edit', 'common.edit', 'customers.edit');
 
   for (const path of ['/', '/orders', '/customers', '/who-owes', '/due/overdue']) {
-    await visitor.visit(path, CUSTOMER);
+    await visitor.visit(path, LONG_CUSTOMER_NAME);
   }
   await visitor.open('/reports');
   await visitor.tap('calendar.week', 'radio');
   await visitor.see('reports', 'reports.topItems');
-  await visitor.visit('/items', ITEM);
-  await visitor.tapRow(ITEM);
+  await visitor.visit('/items', LONG_ITEM_NAME);
+  await visitor.tapRow(LONG_ITEM_NAME);
   await visitor.see('item-edit', 'items.edit');
   await visitor.peek('item-delete', 'common.delete');
 
@@ -60,7 +60,7 @@ export async function largeOrder(visitor) {
   await visitor.tap('cancelling.nothing', 'checkbox');
   await visitor.see('cancel', 'cancelling.youKeep');
   await visitor.tap('cancelling.action');
-  await visitor.see('cancelled', 'cancelling.reopen');
+  await visitor.see('cancelled', 'cancelling.kept');
   await visitor.peek('refund', 'cancelling.addRefund');
 
   await visitor.open('/orders/new');

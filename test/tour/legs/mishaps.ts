@@ -1,3 +1,5 @@
+import { runWithDatabasePaused } from '../database-pause';
+
 /** Each failure has a way on, and the shop's one order is still there after it. */
 export async function mishaps(visitor) {
   const { page } = visitor;
@@ -26,6 +28,23 @@ export async function mishaps(visitor) {
   await visitor.tap('receipts.shareReceipt');
   await visitor.see('receipt-failed', 'receipts.failed');
 
+  await flip('The next preview fails');
+  await visitor.tapRow('Nimal');
+  await visitor.detour('preview-failed', 'receipts.generate', 'receipts.failedBody');
+
+  await flip('The next save fails');
+  await visitor.tapRow('Nimal');
+  await visitor.tap('payments.add');
+  await visitor.tap('common.save');
+  await visitor.see('payment-failed', 'problems.writeFailed');
+  await visitor.tap('common.close');
+
+  await runWithDatabasePaused(page, async () => {
+    await visitor.open('/due');
+    await visitor.the('progressbar', 'common.loading').waitFor();
+    await visitor.onStop('loading');
+  });
+
   for (const path of ['/orders/gone', '/customers/gone', '/items/gone', '/nowhere']) {
     await visitor.visit(path, 'shell.missing');
     await recover('shell.goHome');
@@ -41,6 +60,8 @@ export async function mishaps(visitor) {
   await visitor.visit('/who-owes', 'shell.loadFailed');
   await visitor.visit('/reports', 'shell.loadFailed');
 
+  await page.goto('/?newer-database');
+  await visitor.see('newer-database', 'shell.newerDatabase');
   await page.goto('/?no-database');
   await visitor.see('start-failed', 'shell.startFailed');
   await recover('common.retry');
