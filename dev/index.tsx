@@ -12,6 +12,7 @@ import { localPurchases } from './purchases/local-purchases';
 import { devServerUrl } from './server-address';
 import { DeveloperTools } from './tools/developer-tools';
 import { useFaults, withFaults } from './tools/faults';
+import { hasLaunchFlag } from './tools/launch-flags';
 
 const inBrowser = Platform.OS === 'web';
 // Opening the preview at /?no-store shows the screens of a release, which has no store yet.
@@ -22,7 +23,7 @@ useFaults.setState({ nextOpeningFails: inBrowser && location.search.includes('no
 function run(): void {
   start({
     device: withFaults(inBrowser ? browserDevice : phone),
-    backend: devBackend(devServerUrl()),
+    backend: hasLaunchFlag('no-server') ? undefined : devBackend(devServerUrl()),
     purchases: withoutStore ? undefined : localPurchases(phone.network),
     supportContact: 'help@kadebook.test',
     extraScreens: [{ name: 'developer', title: 'Developer tools', Screen: DeveloperTools }],
