@@ -27,3 +27,18 @@ test('deleting an order that is the only route opens the Dashboard', async ({ ow
 
   await expect(owner.text('Revenue collected')).toBeVisible();
 });
+
+test('deleting a customer removes their earlier route from the stack', async ({ owner }) => {
+  await takeOrder(owner);
+  await owner.tap(/^Sample Cakes/);
+  await owner.tap(/^Order #1/);
+  await owner.tap(/^Sample Cakes/);
+  await owner.tap(/^Order #1/);
+  await owner.text('Generate receipt').waitFor();
+  await deleteRecord(owner);
+  await owner.text('No orders yet').waitFor();
+
+  await deleteRecord(owner);
+
+  await expect(owner.text('Revenue collected')).toBeVisible();
+});

@@ -11,10 +11,10 @@ import { Labelled } from '@/components/ui/field';
 import { FigureCard } from '@/components/ui/figure-card';
 import { layout } from '@/components/ui/layout';
 import { useQuestion } from '@/components/ui/question';
-import { goBack } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { removeCustomer, type CustomerAccount } from '@/db/repos/customers';
+import { useCloseRecordScreens } from '@/hooks/use-close-record-screens';
 import { useUndoable } from '@/hooks/use-undoable';
 
 import { ContactActions } from './contact-actions';
@@ -70,6 +70,7 @@ function DeleteButton({
   const { t } = useTranslation();
   const { ask, dialog } = useQuestion();
   const undoable = useUndoable();
+  const closeRecordScreens = useCloseRecordScreens();
 
   async function remove(): Promise<void> {
     const sure = await ask(
@@ -83,7 +84,8 @@ function DeleteButton({
           },
     );
     if (!sure) return;
-    if (await undoable(t('customers.deleted', { name }), (tx) => removeCustomer(tx, id))) goBack();
+    const message = t('customers.deleted', { name });
+    if (await undoable(message, (tx) => removeCustomer(tx, id))) closeRecordScreens(id);
   }
 
   return (
