@@ -28,7 +28,7 @@ export function OrderLinesCard({ order }: { order: Order }): ReactNode {
         {discount > 0 && <AmountLine label={t('money.discount')} amount={-discount} />}
         {deliveryFee > 0 && <AmountLine label={t('money.deliveryFee')} amount={deliveryFee} />}
         <AmountLine label={t('money.total')} amount={quoted} strong />
-        {paid > 0 && <AmountLine label={t('money.paid')} amount={paid} ink="green" />}
+        {paid !== 0 && <AmountLine label={t('money.paid')} amount={paid} ink="green" />}
         {waived > 0 && <AmountLine label={t('status.Cancelled')} amount={waived} />}
       </View>
     </RowCard>
