@@ -25,6 +25,9 @@ interface Props {
   onRemove?(index: number): void;
 }
 
+// A longer price does not fit beside the quantity at 320 wide with large text.
+const MAX_INLINE_PRICE_LENGTH = 7;
+
 export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const { format } = useShop();
@@ -34,6 +37,7 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
   const line = useWatch({ control, name: at }) ?? BLANK_LINE;
   const amount = draftLineAmount(line, format.currency);
   const item = useLineItem(at);
+  const isLongPrice = line.unitPrice.length > MAX_INLINE_PRICE_LENGTH;
 
   return (
     <Card>
@@ -84,7 +88,7 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
           name={`${at}.unitPrice`}
           label={t('editor.unitPrice')}
           {...item.priceField}
-          style={styles.price}
+          style={isLongPrice ? styles.longPrice : styles.price}
         />
       </View>
       {line.lastPrice !== null && (
@@ -109,8 +113,9 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: SPACE.md },
-  quantity: { flex: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  quantity: { flex: 2, minWidth: 96 },
   price: { flex: 3 },
+  longPrice: { flex: 3, minWidth: 184 },
   choice: { flexGrow: 1, flexBasis: 200 },
 });
