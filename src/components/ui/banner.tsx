@@ -16,12 +16,16 @@ interface Props {
   action?: Action;
 }
 
+// A longer message takes a phone's full width, and `action` wraps below it.
+const LONG_MESSAGE_LENGTH = 80;
+
 /** A tinted line of news. A red one is announced as an alert. */
 export function Banner({ message, tone, glyph = 'alert-circle', action }: Props): ReactNode {
   const backgroundColor = useScheme().tint[tone];
+  const isLong = message.length > LONG_MESSAGE_LENGTH;
   return (
     <View style={[layout.flow, styles.banner, { backgroundColor }]}>
-      <View style={[layout.line, styles.message]}>
+      <View style={[layout.line, styles.message, isLong && styles.longMessage]}>
         <Icon glyph={glyph} ink={tone} size={18} />
         <Text variant="label" ink={tone} role={tone === 'red' ? 'alert' : undefined}>
           {message}
@@ -41,5 +45,6 @@ const styles = StyleSheet.create({
     rowGap: 0,
   },
   message: { flexGrow: 1, flexBasis: 180, paddingVertical: SPACE.sm },
+  longMessage: { flexBasis: 280, flexShrink: 1 },
   action: { marginStart: 'auto', marginEnd: -SPACE.sm },
 });

@@ -15,7 +15,7 @@ interface Props {
 }
 
 function fittingFigure(text: string): TextRole {
-  if (text.length > 14) return 'headline';
+  if (text.length > 16 || text.replace(/\D/g, '').length > 9) return 'headline';
   return text.length > 11 ? 'title' : 'figure';
 }
 

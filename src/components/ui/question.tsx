@@ -28,7 +28,7 @@ function Dialog({ title, body, yes, no, destructive, answer }: OpenQuestion): Re
   return (
     <Overlay title={title} onDismiss={() => answer(false)} style={styles.centre}>
       <Rise style={styles.dialog}>
-        <ScrollView contentContainerStyle={layout.closeStack}>
+        <ScrollView persistentScrollbar contentContainerStyle={layout.closeStack}>
           <Text role="heading" variant="headline">
             {title}
           </Text>
@@ -87,7 +87,7 @@ export function useDiscardQuestion(): { mayDiscard(): Promise<boolean>; dialog: 
 }
 
 const useStyles = themed((scheme) => ({
-  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.xl },
+  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.md },
   dialog: {
     width: '100%',
     maxWidth: 400,

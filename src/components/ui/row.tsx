@@ -23,6 +23,12 @@ interface Props extends AccessibilityProps {
   onPress?(): void;
 }
 
+/** The width reserved for `title`. A `figure` that does not fit beside it wraps to the next line. */
+function getTitleBasis(title: string): number | 'auto' {
+  if (title.length <= 10) return 'auto';
+  return title.length <= 30 ? 110 : 180;
+}
+
 export function Row({
   glyph,
   tone = 'brand',
@@ -36,12 +42,13 @@ export function Row({
   ...access
 }: Props): ReactNode {
   const styles = useStyles();
+  const titleStyle = [layout.grow, { flexBasis: getTitleBasis(title) }];
   const content = (
     <>
       {glyph && <IconTile glyph={glyph} tone={tone} />}
       <View style={endGlyph ? styles.upToGlyph : layout.fill}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={onPress && 3} style={styles.title}>
+          <Text variant="strong" numberOfLines={onPress && 3} style={titleStyle}>
             {title}
           </Text>
           {figure}
@@ -103,7 +110,5 @@ const useStyles = themed((scheme) => ({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  // The name keeps this much room; a longer amount moves to the next line instead.
-  title: { flexGrow: 1, flexBasis: 110 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
 }));
