@@ -53,6 +53,16 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
   }
   const nearDay = (day: Day, today: Day): string => dayWord(day, today) ?? shortDay(day, today);
 
+  function formatBriefRange({ from, to }: DayRange): string {
+    const [first, last] = [partsOf(from), partsOf(to)];
+    if (from === to) return fullDay(from);
+    if (first.year !== last.year) return `${fullDay(from)} – ${fullDay(to)}`;
+    const ends =
+      first.month === last.month ? [{ ...last, day: `${first.day}–${last.day}` }] : [first, last];
+    const days = ends.map((parts) => t('calendar.dayThisYear', parts)).join(' – ');
+    return t('calendar.daysOfYear', { days, year: last.year });
+  }
+
   return {
     currency,
     symbol,
@@ -72,18 +82,7 @@ export function formatterFor(language: Language, currency: Currency): Formatter 
     due: (day, today) =>
       t('orders.due', { day: dayWord(day, today)?.toLowerCase() ?? shortDay(day, today) }),
     dateAs: (pattern, day) => t(`calendar.${pattern}`, partsOf(day)),
-    range({ from, to }) {
-      if (isAllTime({ from, to })) return t('calendar.allTime');
-      return from === to ? fullDay(from) : `${fullDay(from)} – ${fullDay(to)}`;
-    },
-    briefRange({ from, to }) {
-      const [first, last] = [partsOf(from), partsOf(to)];
-      if (from === to) return fullDay(from);
-      if (first.year !== last.year) return `${fullDay(from)} – ${fullDay(to)}`;
-      const ends =
-        first.month === last.month ? [{ ...last, day: `${first.day}–${last.day}` }] : [first, last];
-      const days = ends.map((parts) => t('calendar.dayThisYear', parts)).join(' – ');
-      return t('calendar.daysOfYear', { days, year: last.year });
-    },
+    range: (range) => (isAllTime(range) ? t('calendar.allTime') : formatBriefRange(range)),
+    briefRange: formatBriefRange,
   };
 }

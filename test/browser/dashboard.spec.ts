@@ -57,6 +57,6 @@ test('Today rolls over at midnight, and a custom period reaches back', async ({
 
   await owner.tap('Custom', 'radio');
   for (const name of ['From', '20 Jan 2027', 'Done', 'Show', 'New: 1']) await owner.tap(name);
-  await expect(owner.text('20 Jan 2027 – 21 Jan 2027')).toBeVisible();
+  await expect(owner.text('20–21 Jan 2027')).toBeVisible();
   await expect(orderRows(owner)).toHaveCount(1);
 });
