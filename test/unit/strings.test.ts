@@ -31,6 +31,16 @@ test('every translation is in its own script, unless it is only a name or a patt
   expect(suspect).toEqual([]);
 });
 
+test('the Sinhala word for reports translates nothing else', () => {
+  const matches = phrases.filter(({ si }) => si.includes('වාර්තා'));
+  expect(matches.map(({ key }) => key)).toEqual(['reports.title']);
+});
+
+test('a case ending cannot wrap away from a placeholder or a Latin word', () => {
+  const breakableEnding = /[\w}] (ஐ|ஐத்|ஐப்|இன்|க்கு|ක|ට|ගේ|හි) /;
+  expect(phrases.filter(({ si, ta }) => breakableEnding.test(`${si}\n${ta}`))).toEqual([]);
+});
+
 test.each(LANGUAGES)('every problem has a finished sentence in %s', (language) => {
   const texts = PROBLEM_CODES.map((code) => explain(language, code, '1,250'));
   expect(texts.filter((text) => /{{|problems\./.test(text))).toEqual([]);

@@ -12,17 +12,17 @@ export const cloudProblems = {
   },
   unauthorized: {
     en: 'Please sign in again. Your records are still on this phone.',
-    si: 'කරුණාකර නැවත පිවිසෙන්න. ඔබේ වාර්තා මෙම දුරකථනයේ තවමත් ඇත.',
+    si: 'කරුණාකර නැවත පිවිසෙන්න. ඔබේ දත්ත මෙම දුරකථනයේ තවමත් ඇත.',
     ta: 'மீண்டும் உள்நுழையுங்கள். உங்கள் பதிவுகள் இந்தத் தொலைபேசியிலேயே உள்ளன.',
   },
   plan_inactive: {
     en: 'Syncing needs an active Cloud plan. Your records stay on this phone.',
-    si: 'සමමුහූර්තයට සක්‍රිය ක්ලවුඩ් සැලසුමක් අවශ්‍යයි. ඔබේ වාර්තා මෙම දුරකථනයේ පවතී.',
+    si: 'සමමුහූර්තයට සක්‍රිය ක්ලවුඩ් සැලසුමක් අවශ්‍යයි. ඔබේ දත්ත මෙම දුරකථනයේ පවතී.',
     ta: 'ஒத்திசைக்க கிளவுட் திட்டம் நடைமுறையில் இருக்க வேண்டும். உங்கள் பதிவுகள் இந்தத் தொலைபேசியில் இருக்கும்.',
   },
   storage_full: {
     en: 'This account is full. Your records stay on this phone; please contact us.',
-    si: 'මෙම ගිණුම පිරී ඇත. ඔබේ වාර්තා දුරකථනයේ පවතී; කරුණාකර අප අමතන්න.',
+    si: 'මෙම ගිණුම පිරී ඇත. ඔබේ දත්ත දුරකථනයේ පවතී; කරුණාකර අප අමතන්න.',
     ta: 'இந்தக் கணக்கு நிரம்பிவிட்டது. பதிவுகள் தொலைபேசியில் இருக்கும்; எங்களைத் தொடர்புகொள்ளுங்கள்.',
   },
   too_many_requests: {
@@ -57,18 +57,18 @@ export const cloudProblems = {
   },
   otherAccount: {
     en: 'The records on this phone belong to another account. Nothing syncs until you choose.',
-    si: 'මෙම දුරකථනයේ වාර්තා අයිති වෙනත් ගිණුමකටයි. ඔබ තෝරන තුරු කිසිවක් සමමුහූර්ත නොවේ.',
+    si: 'මෙම දුරකථනයේ දත්ත අයිති වෙනත් ගිණුමකටයි. ඔබ තෝරන තුරු කිසිවක් සමමුහූර්ත නොවේ.',
     ta: 'இந்தத் தொலைபேசியின் பதிவுகள் வேறொரு கணக்குக்கு உரியவை. நீங்கள் தெரிவுசெய்யும் வரை எதுவும் ஒத்திசையாது.',
   },
   accountCurrency: {
     en: "This account's shop uses another currency than the records on this phone, so the two can't be joined.",
-    si: 'මෙම ගිණුමේ කඩය සහ මෙම දුරකථනයේ වාර්තා මුදල් වර්ග දෙකකින් ඇති නිසා ඒවා එක් කළ නොහැක.',
+    si: 'මෙම ගිණුමේ කඩය සහ මෙම දුරකථනයේ දත්ත මුදල් වර්ග දෙකකින් ඇති නිසා ඒවා එක් කළ නොහැක.',
     ta: 'இந்தக் கணக்கின் கடையும் இந்தத் தொலைபேசியின் பதிவுகளும் வெவ்வேறு நாணயங்களில் உள்ளதால் அவற்றைச் சேர்க்க முடியாது.',
   },
   updateToSync: {
     en: 'Update Kadebook to keep syncing',
     si: 'දිගටම සමමුහූර්ත කිරීමට Kadebook යාවත්කාලීන කරන්න',
-    ta: 'தொடர்ந்து ஒத்திசைக்க Kadebook ஐப் புதுப்பியுங்கள்',
+    ta: 'தொடர்ந்து ஒத்திசைக்க Kadebook\u00a0ஐப் புதுப்பியுங்கள்',
   },
   purchaseFailed: {
     en: "The store couldn't finish that. Nothing has changed.",
