@@ -11,6 +11,7 @@ import { LinkRow } from '@/components/ui/row';
 import type { Order } from '@/db/repos/order-detail';
 import { removeOrder } from '@/db/repos/orders';
 import { useCloseRecordScreens } from '@/hooks/use-close-record-screens';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useShop } from '@/hooks/use-shop';
 import { useUndoable } from '@/hooks/use-undoable';
 import { orderLabel } from '@/lib/order-number';
@@ -19,6 +20,7 @@ import { CancelSheet } from './cancel-sheet';
 
 export function OrderActions({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const { openNewOrder } = useScreenNavigation();
   const { format } = useShop();
   const { ask, dialog } = useQuestion();
   const undoable = useUndoable();
@@ -63,7 +65,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           glyph="repeat"
           tone="violet"
           title={t('orders.repeat')}
-          onPress={() => router.navigate(`/orders/new?repeat=${order.id}`)}
+          onPress={() => openNewOrder({ repeat: order.id })}
         />
       </RowCard>
       <View style={layout.flow}>
