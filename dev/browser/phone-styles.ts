@@ -4,7 +4,7 @@ import { FACES } from '@/constants/typography';
 // which makes a virtualised list draw every row and lose its place.
 const COVERED_SCREENS = `#root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }`;
 
 // A field has one face. A phone draws other scripts with its own fonts; a computer may have none.
