@@ -102,32 +102,32 @@ function OrderPage({
         <Section title={t('shell.items')}>
           <OrderLinesCard order={order} />
         </Section>
+        {notes && (
+          <Section title={t('common.notes')}>
+            <Card>
+              <Text selectable>{notes}</Text>
+            </Card>
+          </Section>
+        )}
+        {payments.length > 0 && (
+          <Section
+            title={t('payments.title')}
+            aside={sideAction && <Button {...sideAction} look="plain" small />}
+          >
+            <RowCard>
+              {payments.map((payment) => (
+                <PaymentRow
+                  key={payment.id}
+                  payment={payment}
+                  title={t(`payments.${payment.method}`)}
+                  detail={payment.note}
+                  onPress={() => onPayment({ order, payment })}
+                />
+              ))}
+            </RowCard>
+          </Section>
+        )}
         <AfterFirstFrame>
-          {notes && (
-            <Section title={t('common.notes')}>
-              <Card>
-                <Text selectable>{notes}</Text>
-              </Card>
-            </Section>
-          )}
-          {payments.length > 0 && (
-            <Section
-              title={t('payments.title')}
-              aside={sideAction && <Button {...sideAction} look="plain" small />}
-            >
-              <RowCard>
-                {payments.map((payment) => (
-                  <PaymentRow
-                    key={payment.id}
-                    payment={payment}
-                    title={t(`payments.${payment.method}`)}
-                    detail={payment.note}
-                    onPress={() => onPayment({ order, payment })}
-                  />
-                ))}
-              </RowCard>
-            </Section>
-          )}
           <OrderActions order={order} />
         </AfterFirstFrame>
       </ScrollBody>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
@@ -36,9 +36,13 @@ export function Chip({ label, caption, chosen, onPress }: Props): ReactNode {
   );
 }
 
+// Later children are past the edge of a phone's screen, so they mount after the first frame.
+const INITIAL_CHILD_COUNT = 4;
+
 /** A line that scrolls sideways, out through the gutter of the page or card that holds it. */
 export function Strip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const mountedChildCount = useDeferredValue(Infinity, INITIAL_CHILD_COUNT);
   return (
     <ScrollView
       horizontal
@@ -47,7 +51,7 @@ export function Strip({ children }: { children: ReactNode }): ReactNode {
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      {children}
+      {Children.toArray(children).slice(0, mountedChildCount)}
     </ScrollView>
   );
 }
