@@ -5,6 +5,8 @@ import { FACES } from '@/constants/typography';
 const COVERED_SCREENS = `#root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+  /* A phone detaches the covered screen after the push animation, not in its first frame. */
+  @media (prefers-reduced-motion: no-preference) { transition: visibility 0s 300ms; }
 }`;
 
 // A field has one face. A phone draws other scripts with its own fonts; a computer may have none.
