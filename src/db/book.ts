@@ -28,18 +28,19 @@ const PRAGMAS = [
   // A saved order must survive the battery dying.
   'synchronous = full',
   'temp_store = memory',
-  'cache_size = -16000',
+  // A limit in KiB. With less, a large import keeps evicting the index pages that it writes to.
+  'cache_size = -64000',
   // Shrinks the WAL file to this many bytes whenever SQLite resets it.
   'journal_size_limit = 4194304',
 ];
 
 /**
- * A bulk write leaves a WAL file as large as the data that it wrote. Phones kill the app without
- * closing the database, so SQLite would read that whole file again at each start.
+ * A bulk write leaves a full page cache, and a WAL file as large as its data. Phones kill the app
+ * without closing the database, so SQLite would read that whole file again at each start.
  */
-async function truncateWal(connection: SqlConnection): Promise<void> {
-  // The transaction is already committed, so a failed checkpoint must not fail the write.
-  await connection.query('pragma wal_checkpoint(truncate)').catch(console.warn);
+async function releaseWalAndCache(connection: SqlConnection): Promise<void> {
+  await connection.query('pragma wal_checkpoint(truncate)');
+  await connection.query('pragma shrink_memory');
 }
 
 export async function openBook(connection: SqlConnection, author: Author): Promise<Book> {
@@ -64,7 +65,10 @@ export async function openBook(connection: SqlConnection, author: Author): Promi
     async write(change) {
       const { result, topics } = await inTurn(async () => {
         const outcome = await atomically(connection, () => applyChange(db, author, change));
-        if (outcome.storedRecordCount >= BATCH_SIZE) await truncateWal(connection);
+        if (outcome.storedRecordCount >= BATCH_SIZE) {
+          // The transaction is already committed, so a failure here must not fail the write.
+          await releaseWalAndCache(connection).catch(console.warn);
+        }
         return outcome;
       });
       if (topics.size) listeners.forEach((listener) => listener(topics));
