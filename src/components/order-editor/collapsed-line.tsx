@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { LineRow } from '@/components/orders/line-row';
-import { RowCard } from '@/components/ui/card';
 import type { LineSummary } from '@/lib/line-summaries';
 import type { OrderDraft } from '@/lib/order-draft';
 
@@ -21,9 +20,5 @@ export function CollapsedLine({ index, summary, onExpand }: Props): ReactNode {
     if (hasError) expandLine();
   }, [hasError]);
 
-  return (
-    <RowCard>
-      <LineRow line={summary} onExpand={onExpand} />
-    </RowCard>
-  );
+  return <LineRow line={summary} onExpand={onExpand} />;
 }

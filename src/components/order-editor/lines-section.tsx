@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { LIMITS } from '@/contract/limits';
 import { useProblemText } from '@/hooks/use-shop';
@@ -18,7 +19,7 @@ export function LinesSection(): ReactNode {
   const explain = useProblemText();
   const { fields, append, remove } = useFieldArray<OrderDraft, 'lines'>({ name: 'lines' });
   const [offeringAt, setOfferingAt] = useState<number | null>(() => fields.findIndex(isBlankLine));
-  const { summaries, collapseCompleteLines, expandLine } = useCollapsedLines(fields);
+  const { lineGroups, collapseCompleteLines, expandLine } = useCollapsedLines(fields);
 
   function addLine(): void {
     collapseCompleteLines();
@@ -33,19 +34,23 @@ export function LinesSection(): ReactNode {
 
   return (
     <Section title={t('shell.items')}>
-      {fields.map(({ id }, index) =>
-        summaries[id] ? (
-          <CollapsedLine
-            key={id}
-            index={index}
-            summary={summaries[id]}
-            onExpand={() => expandLine(id)}
-          />
+      {lineGroups.map((group) =>
+        group.kind === 'collapsed' ? (
+          <RowCard key={group.id}>
+            {group.lines.map(({ id, index, summary }) => (
+              <CollapsedLine
+                key={id}
+                index={index}
+                summary={summary}
+                onExpand={() => expandLine(id)}
+              />
+            ))}
+          </RowCard>
         ) : (
           <LineCard
-            key={id}
-            index={index}
-            offering={index === offeringAt}
+            key={group.id}
+            index={group.index}
+            offering={group.index === offeringAt}
             onOffer={setOfferingAt}
             onRemove={fields.length > 1 ? removeLine : undefined}
           />
