@@ -67,15 +67,26 @@ export function createCloud({ secrets, onAccount, ...parts }: CloudParts): Cloud
   }
 
   /** A 403 means that the plan is not what this phone believed. */
-  async function heed(problem: ProblemCode | null): Promise<ProblemCode | null> {
+  async function refreshPlanIfInactive(problem: ProblemCode | null): Promise<ProblemCode | null> {
     if (problem === 'plan_inactive') await checkAccount().catch(() => undefined);
     return problem;
   }
 
+  /** A sync that succeeds after `plan_inactive` shows that the cached plan is stale. */
+  async function syncNow(): Promise<ProblemCode | null> {
+    const [previousState, problem] = await Promise.all([
+      book.read(readSyncState),
+      engine.syncNow(),
+    ]);
+    const isRenewed = previousState.lastError === 'plan_inactive' && problem === null;
+    if (isRenewed) await checkAccount().catch(() => undefined);
+    return refreshPlanIfInactive(problem);
+  }
+
   return {
     checkAccount,
-    syncNow: () => engine.syncNow().then(heed),
-    syncUnlessStopped: () => engine.syncUnlessStopped().then(heed),
+    syncNow,
+    syncUnlessStopped: () => engine.syncUnlessStopped().then(refreshPlanIfInactive),
     register: (credentials) => backend.register(credentials).then(enter),
     signIn: (credentials) => backend.login(credentials).then(enter),
     requestPasswordReset: (email) => backend.requestPasswordReset(email),

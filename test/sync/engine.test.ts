@@ -117,6 +117,14 @@ test('a lapsed plan stops syncing and keeps the records, and renewing starts it 
   expect(await phone.state()).toMatchObject({ lastError: null, hasWaiting: false });
 });
 
+test('Sync now after a renewal refreshes the cached plan', async () => {
+  await backend.setPlan(OWNER.email, { cloudExpiresAt: 1 });
+  await phone.sync();
+  await backend.setPlan(OWNER.email, SUBSCRIBED);
+  await phone.sync();
+  expect(phone.accountsHeard.at(-1)).toMatchObject(SUBSCRIBED);
+});
+
 test('once synced, a phone whose clock is a year slow still wins with the later edit', async () => {
   const id = await phone.place();
   const slow = await signedInShop(backend, { profile: null, time: Date.now() - 365 * 86_400_000 });
