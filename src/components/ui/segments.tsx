@@ -1,11 +1,12 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER, DEPTH, SIZE, SPACE } from '@/constants/theme';
 import { themed } from '@/hooks/use-scheme';
 
 import { layout } from './layout';
+import { useScrollOverflow } from './scroll-overflow';
 import { SliderMark, usePlaces } from './slider-mark';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -27,62 +28,66 @@ export function Segments<T extends string>({
   onChange,
 }: Props<T>): ReactNode {
   const styles = useStyles();
-  const [places, measure] = usePlaces();
+  const [optionLayouts, measure] = usePlaces();
   const track = useRef<ScrollView>(null);
-  const trackWidth = useRef(0);
-  const still = useReducedMotion();
-  const chosen = places[value];
+  const { scrollViewProps, indicators, getViewportWidth } = useScrollOverflow();
+  const isMotionReduced = useReducedMotion();
+  const selectedLayout = optionLayouts[value];
   // The sliding thumb needs a measured layout, so the first frames draw a static one instead.
   const [wasTouched, setWasTouched] = useState(false);
-  const isThumbSliding = wasTouched && chosen !== undefined;
+  const isThumbSliding = wasTouched && selectedLayout !== undefined;
   const thumb = <View style={styles.thumb} />;
-  // Bringing the choice to the middle shows the ones beyond it.
+  // Centring the selected option reveals its neighbours.
+  const centreOption = useEffectEvent(({ x, width }: LayoutRectangle) => {
+    if (getViewportWidth() === 0) return;
+    const offset = Math.max(0, x - (getViewportWidth() - width) / 2);
+    track.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  });
   useEffect(() => {
-    if (!chosen || !trackWidth.current) return;
-    const x = Math.max(0, chosen.x - (trackWidth.current - chosen.width) / 2);
-    track.current?.scrollTo({ x, animated: !still });
-  }, [chosen, still]);
+    if (selectedLayout) centreOption(selectedLayout);
+  }, [selectedLayout]);
   return (
-    <ScrollView
-      ref={track}
-      onLayout={({ nativeEvent }) => (trackWidth.current = nativeEvent.layout.width)}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.track}
-      contentContainerStyle={layout.grow}
-    >
-      <View role="radiogroup" aria-label={label} style={styles.options}>
-        {isThumbSliding && (
-          <SliderMark place={chosen} style={styles.mark}>
-            {thumb}
-          </SliderMark>
-        )}
-        {options.map((option) => (
-          <Tappable
-            key={option}
-            role="radio"
-            aria-checked={option === value}
-            onLayout={measure(option)}
-            onPressIn={() => setWasTouched(true)}
-            onPress={() => onChange(option)}
-            style={styles.option}
-          >
-            {!isThumbSliding && option === value && thumb}
-            <Text variant="label" ink={option === value ? 'brand' : 'neutral'}>
-              {nameOf(option)}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
-    </ScrollView>
+    <View style={styles.track}>
+      <ScrollView
+        ref={track}
+        {...scrollViewProps}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.grow}
+      >
+        <View role="radiogroup" aria-label={label} style={styles.options}>
+          {isThumbSliding && (
+            <SliderMark place={selectedLayout} style={styles.mark}>
+              {thumb}
+            </SliderMark>
+          )}
+          {options.map((option) => (
+            <Tappable
+              key={option}
+              role="radio"
+              aria-checked={option === value}
+              onLayout={measure(option)}
+              onPressIn={() => setWasTouched(true)}
+              onPress={() => onChange(option)}
+              style={styles.option}
+            >
+              {!isThumbSliding && option === value && thumb}
+              <Text variant="label" ink={option === value ? 'brand' : 'neutral'}>
+                {nameOf(option)}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </ScrollView>
+      {indicators}
+    </View>
   );
 }
 
 const useStyles = themed((scheme) => ({
   track: {
-    flexGrow: 0,
-    flexShrink: 0,
+    overflow: 'hidden',
     borderRadius: CORNER.control,
     backgroundColor: scheme.track,
   },
