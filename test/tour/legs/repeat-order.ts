@@ -3,8 +3,16 @@ import type { Visitor } from '../visitor';
 
 const PHONE_NUMBER = '077 000 0001';
 const ONE_MONTH_MS = 31 * 86_400_000;
+const LONG_ORDER_ITEMS = [
+  'Love cake',
+  'කිරිබත්',
+  'பால் அப்பம்',
+  'Ribbon cake with sugar flowers',
+  'Rolls',
+  'Kokis',
+];
 
-/** A settled order, the same shop a month later, and the editor's banners for saved records. */
+/** A settled order, the same shop a month later, and the editor's banners and collapsed lines. */
 export async function repeatOrder(visitor: Visitor): Promise<void> {
   const { page } = visitor;
   await visitor.onboard();
@@ -58,4 +66,11 @@ export async function repeatOrder(visitor: Visitor): Promise<void> {
   await visitor.text('receipts.generate').waitFor();
   await visitor.tapRow('Nimal');
   await visitor.see('one-time-buyer', 'customers.oneOff');
+
+  await visitor.tap('customers.newOrder');
+  for (const item of LONG_ORDER_ITEMS) {
+    await visitor.fill({ 'editor.item': item, 'editor.unitPrice': '1250' });
+    await visitor.tap('editor.addLine');
+  }
+  await visitor.see('collapsed-lines', 'Love cake');
 }
