@@ -1,18 +1,8 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/(dev|server)/dist'];
 // Reading a global inside Jest's sandbox is slow, so the most used ones become module variables.
-const sandboxInjectedGlobals = [
-  'Array',
-  'JSON',
-  'Map',
-  'Math',
-  'Number',
-  'Object',
-  'Reflect',
-  'Set',
-  'String',
-  'Symbol',
-];
+// A name that a dependency declares itself, such as Number, cannot be listed.
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Object', 'Reflect'];
 
 const inNode = (name) => ({
   displayName: name,

@@ -51,8 +51,11 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 for (const [leg, walk] of TOUR) {
   test(`axe finds no WCAG 2.2 AA violation: ${leg}`, async ({ page, server, login }) => {
     await page.addInitScript(axeSource);
+    const schemeRules = Object.entries(RULES);
     const visitor = new Visitor(page, 'en', async (stop) => {
-      for (const [colorScheme, rules] of Object.entries(RULES)) {
+      // Each stop starts in the previous stop's scheme, because a switch renders the whole app.
+      schemeRules.reverse();
+      for (const [colorScheme, rules] of schemeRules) {
         await switchTo(page, colorScheme);
         expect.soft(await violationsOn(page, rules), `${stop}, ${colorScheme}`).toEqual([]);
       }
