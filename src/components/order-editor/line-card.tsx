@@ -114,8 +114,9 @@ export function LineCard({ index, offering, onOffer, onRemove }: Props): ReactNo
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  quantity: { flex: 2, minWidth: 96 },
-  price: { flex: 3 },
-  longPrice: { flex: 3, minWidth: 184 },
+  // Not flex with minWidth: Yoga adds each share of the free width on top of the minimum.
+  quantity: { flexGrow: 2, flexBasis: 96 },
+  price: { flexGrow: 3, flexBasis: 144 },
+  longPrice: { flexGrow: 3, flexBasis: 184 },
   choice: { flexGrow: 1, flexBasis: 200 },
 });
