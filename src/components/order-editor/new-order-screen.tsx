@@ -26,6 +26,7 @@ import { useUnfinishedOrder, type UnfinishedOrder } from '@/stores/unfinished-or
 import { OrderEditor } from './order-editor';
 import { RecentOrders } from './recent-orders';
 import { UnfinishedChoice } from './unfinished-choice';
+import { useSavedDraftRedirect } from './use-saved-draft-redirect';
 
 /** Null for a blank order. */
 function createRequestedDraft(sources: NewOrderSources, currency: Currency): OrderDraft | null {
@@ -78,6 +79,7 @@ function NewOrder({ unfinished, asked }: Props): ReactNode {
   );
   const [rival, setRival] = useState(unfinished && asked);
   const { id } = order;
+  useSavedDraftRedirect(id);
   const saving = useCarefulSave(rebaseNewOrder, (tx, entry) =>
     placeOrder(tx, id, entry, currentEntitlement()),
   );
