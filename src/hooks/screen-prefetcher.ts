@@ -53,7 +53,7 @@ export function createScreenPrefetcher(book: Book, client: QueryClient): ScreenP
     prefetchOrder: (orderId) => prefetchQuery(queries.order, orderId),
     prefetchNewOrder: (params) =>
       Promise.all([
-        prefetchQuery(queries.suggestedRepeats, params.customer),
+        prefetchQuery(queries.suggestedRepeats, undefined),
         prefetchQuery(queries.suggestedCustomers, ''),
         prefetchQuery(queries.suggestedItems, ''),
         // Last, so that the form never mounts before the suggestions that would shift its fields.

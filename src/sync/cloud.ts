@@ -66,7 +66,7 @@ export function createCloud({ secrets, onAccount, ...parts }: CloudParts): Cloud
     if (renewed) void engine.syncNow();
   }
 
-  /** A 403 means that the plan is not what this phone believed. */
+  /** `plan_inactive` means that the cached plan is stale. */
   async function refreshPlanIfInactive(problem: ProblemCode | null): Promise<ProblemCode | null> {
     if (problem === 'plan_inactive') await checkAccount().catch(() => undefined);
     return problem;
@@ -75,10 +75,10 @@ export function createCloud({ secrets, onAccount, ...parts }: CloudParts): Cloud
   /** A sync that succeeds after `plan_inactive` shows that the cached plan is stale. */
   async function syncNow(): Promise<ProblemCode | null> {
     const [previousState, problem] = await Promise.all([
-      book.read(readSyncState),
+      book.read(readSyncState).catch(() => null),
       engine.syncNow(),
     ]);
-    const isRenewed = previousState.lastError === 'plan_inactive' && problem === null;
+    const isRenewed = previousState?.lastError === 'plan_inactive' && problem === null;
     if (isRenewed) await checkAccount().catch(() => undefined);
     return refreshPlanIfInactive(problem);
   }

@@ -50,7 +50,10 @@ export function CancelSheet({ order, onClose }: Props): ReactNode {
       label={label}
       chosen={refund === amount}
       onPress={() =>
-        form.setValue('refund', amountText(amount, currency), { shouldValidate: true })
+        form.setValue('refund', amountText(amount, currency), {
+          shouldValidate: true,
+          shouldDirty: true,
+        })
       }
     />
   );
