@@ -15,16 +15,13 @@ import { useFaults, withFaults } from './tools/faults';
 import { hasLaunchFlag } from './tools/launch-flags';
 
 const inBrowser = Platform.OS === 'web';
-// Opening the preview at /?no-store shows the screens of a release, which has no store yet.
-const withoutStore = inBrowser && location.search.includes('no-store');
-// At /?no-database, the first try at opening the records fails.
-useFaults.setState({ nextOpeningFails: inBrowser && location.search.includes('no-database') });
+useFaults.setState({ nextOpeningFails: hasLaunchFlag('no-database') });
 
 function run(): void {
   start({
     device: withFaults(inBrowser ? browserDevice : phone),
     backend: hasLaunchFlag('no-server') ? undefined : devBackend(devServerUrl()),
-    purchases: withoutStore ? undefined : localPurchases(phone.network),
+    purchases: hasLaunchFlag('no-store') ? undefined : localPurchases(phone.network),
     supportContact: 'help@kadebook.test',
     extraScreens: [{ name: 'developer', title: 'Developer tools', Screen: DeveloperTools }],
   });

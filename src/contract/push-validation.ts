@@ -12,29 +12,30 @@ export function hasMixedCurrencies(profiles: readonly SyncRow['data'][]): boolea
   return new Set(currencies.filter((currency) => typeof currency === 'string')).size > 1;
 }
 
-function faultIn(value: unknown, depth: number): RejectedRow['error'] | undefined {
+function findRowError(value: unknown, depth: number): RejectedRow['error'] | undefined {
   // Parsing has already rounded a larger number, so it could not be returned as it was sent.
   if (typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER) return 'invalid_row';
   if (typeof value !== 'object' || value === null) return undefined;
   if (depth > API_LIMITS.dataDepth) return 'row_too_deep';
   for (const child of Object.values(value)) {
-    const fault = faultIn(child, depth + 1);
-    if (fault) return fault;
+    const error = findRowError(child, depth + 1);
+    if (error) return error;
   }
   return undefined;
 }
 
-/** The limits come first, because zod would list every fault in a huge row before refusing it. */
+/** The limits come first, because zod would list every issue in a huge row before refusing it. */
 function checkRow(candidate: object): SizedRow | RejectedRow['error'] {
-  const fault = faultIn(candidate, 0);
-  if (fault) return fault;
+  const error = findRowError(candidate, 0);
+  if (error) return error;
   const bytes = jsonBytes(candidate);
   if (bytes > API_LIMITS.rowBytes) return 'row_too_large';
   const row = rowSchema.safeParse(candidate).data;
   return row ? { row, bytes } : 'invalid_row';
 }
 
-const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
+const toStringOrNull = (value: unknown): string | null =>
+  typeof value === 'string' ? value : null;
 
 /** Splits a push into the rows that can be stored and the names of those that cannot. */
 export function checkRows(candidates: readonly unknown[]): {
@@ -47,7 +48,11 @@ export function checkRows(candidates: readonly unknown[]): {
     const fields: Record<string, unknown> = Object(candidate);
     const result = checkRow(fields);
     if (typeof result === 'string') {
-      rejected.push({ type: textOrNull(fields.type), id: textOrNull(fields.id), error: result });
+      rejected.push({
+        type: toStringOrNull(fields.type),
+        id: toStringOrNull(fields.id),
+        error: result,
+      });
     } else {
       accepted.push(result);
     }

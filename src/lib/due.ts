@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type { Day } from '@/contract/records';
 
 import { addDays } from './days';
@@ -13,25 +11,3 @@ export interface DueCounts {
 
 export const daysBefore = (day: Day): DayRange => ({ ...ALL_TIME, to: addDays(day, -1) });
 export const daysFrom = (day: Day): DayRange => ({ ...ALL_TIME, from: day });
-
-export interface Morning {
-  at: number;
-  due: number;
-  overdue: number;
-}
-
-// iOS keeps only an app's 64 soonest notifications.
-const MOST_MORNINGS = 30;
-
-/** The coming mornings with an order due, as each will stand if no order changes until then. */
-export function morningsAhead({ overdue, byDay }: DueCounts, hour: number, now: number): Morning[] {
-  const mornings: Morning[] = [];
-  let late = overdue;
-  for (const day of Object.keys(byDay).sort()) {
-    const due = byDay[day] ?? 0;
-    const at = dayjs(day).hour(hour).valueOf();
-    if (at > now) mornings.push({ at, due, overdue: late });
-    late += due;
-  }
-  return mornings.slice(0, MOST_MORNINGS);
-}

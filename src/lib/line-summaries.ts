@@ -9,7 +9,7 @@ export interface LineSummary extends PricedLine {
   amount: number;
 }
 
-/** Returns null when `line` needs the owner's attention: it is incomplete, or its price changed. */
+/** Returns null if `name` is empty, `qty` or `unitPrice` does not parse, or `lastPrice` is set. */
 export function summariseDraftLine(line: DraftLine, currency: Currency): LineSummary | null {
   const name = line.name.trim();
   const qty = readQuantity(line.qty).value;

@@ -12,20 +12,20 @@ const EMPTY_PUSH_BYTES = jsonBytes({ rows: [] });
 const QUEUE_PAGE_SIZE = 200;
 
 /** Rows that go in one push if they can, so that no other phone sees some without the rest. */
-type Parcel = SyncRow[];
+type RowGroup = SyncRow[];
 
-/** The queued rows of `ownerIds`, except those of `packedIds`, and the ids that they cover. */
-async function readParcels(
+/** The queued rows of `ownerIds`, except those of `batchedIds`, and the ids that they cover. */
+async function readRowGroups(
   db: Db,
   type: RecordType,
   ownerIds: readonly string[],
-  packedIds: ReadonlySet<string>,
-): Promise<{ ids: string[]; parcels: Parcel[] }> {
-  const ids = [...new Set(ownerIds)].filter((id) => !packedIds.has(id));
-  if (ids.length === 0) return { ids, parcels: [] };
+  batchedIds: ReadonlySet<string>,
+): Promise<{ ids: string[]; rowGroups: RowGroup[] }> {
+  const ids = [...new Set(ownerIds)].filter((id) => !batchedIds.has(id));
+  if (ids.length === 0) return { ids, rowGroups: [] };
   if (!isOrderPart(type)) {
     const rows = await queuedRows(db, type, ids);
-    return { ids, parcels: rows.map((row) => [row]) };
+    return { ids, rowGroups: rows.map((row) => [row]) };
   }
 
   const orders = await queuedOrderParts(db, ids);
@@ -33,12 +33,12 @@ async function readParcels(
   const customerIds = orders.flatMap(([row]) =>
     row?.type === 'order' ? `${row.data.customerId}` : [],
   );
-  const customers = await readParcels(db, 'customer', customerIds, packedIds);
-  return { ids: [...customers.ids, ...ids], parcels: [...customers.parcels, ...orders] };
+  const customers = await readRowGroups(db, 'customer', customerIds, batchedIds);
+  return { ids: [...customers.ids, ...ids], rowGroups: [...customers.rowGroups, ...orders] };
 }
 
-/** Gathers parcels into pushes of about `budget` bytes. */
-function createPacker(budget: number, send: (rows: SyncRow[]) => Promise<void>) {
+/** Combines row groups into pushes of about `budget` bytes. */
+function createBatcher(budget: number, send: (rows: SyncRow[]) => Promise<void>) {
   const rows: SyncRow[] = [];
   let bytes = EMPTY_PUSH_BYTES;
 
@@ -46,15 +46,15 @@ function createPacker(budget: number, send: (rows: SyncRow[]) => Promise<void>) 
     bytes = EMPTY_PUSH_BYTES;
     if (rows.length) await send(rows.splice(0));
   }
-  async function makeRoom(count: number, size: number, limit: number): Promise<void> {
+  async function flushIfFull(count: number, size: number, limit: number): Promise<void> {
     if (rows.length + count > API_LIMITS.pushRows || bytes + size > limit) await flush();
   }
-  async function add(parcel: Parcel): Promise<void> {
-    const sized = parcel.map((row) => ({ row, size: jsonBytes(row) + 1 }));
-    const parcelBytes = sized.reduce((sum, { size }) => sum + size, 0);
-    await makeRoom(parcel.length, parcelBytes, budget);
+  async function add(rowGroup: RowGroup): Promise<void> {
+    const sized = rowGroup.map((row) => ({ row, size: jsonBytes(row) + 1 }));
+    const groupBytes = sized.reduce((sum, { size }) => sum + size, 0);
+    await flushIfFull(rowGroup.length, groupBytes, budget);
     for (const { row, size } of sized) {
-      await makeRoom(1, size, LARGEST_PUSH_BYTES);
+      await flushIfFull(1, size, LARGEST_PUSH_BYTES);
       rows.push(row);
       bytes += size;
     }
@@ -65,7 +65,7 @@ function createPacker(budget: number, send: (rows: SyncRow[]) => Promise<void>) 
 /** Sends the queue, parents first, and gives the number of rows. Only a pull empties the queue. */
 export async function push(run: SyncRun, budget: number): Promise<number> {
   let sent = 0;
-  const packer = createPacker(budget, async (rows) => {
+  const batcher = createBatcher(budget, async (rows) => {
     run.report({ step: 'sending', rows: sent });
     const { rejected } = await run.push(rows);
     const refused = rows.filter((row) =>
@@ -76,19 +76,21 @@ export async function push(run: SyncRun, budget: number): Promise<number> {
   });
 
   // An order is reached once through each of its record types, and must be sent only once.
-  const packedIds = new Set<string>();
+  const batchedIds = new Set<string>();
   for (const type of RECORD_TYPES) {
     let cursor: string | undefined = '';
     while (cursor !== undefined) {
       const afterId: string = cursor;
       const page = await run.read((db) => queuedAfter(db, type, afterId, QUEUE_PAGE_SIZE));
       const ownerIds = page.map(({ owner }) => owner);
-      const { ids, parcels } = await run.read((db) => readParcels(db, type, ownerIds, packedIds));
-      for (const id of ids) packedIds.add(id);
-      for (const parcel of parcels) await packer.add(parcel);
+      const { ids, rowGroups } = await run.read((db) =>
+        readRowGroups(db, type, ownerIds, batchedIds),
+      );
+      for (const id of ids) batchedIds.add(id);
+      for (const rowGroup of rowGroups) await batcher.add(rowGroup);
       cursor = page[QUEUE_PAGE_SIZE - 1]?.id;
     }
   }
-  await packer.flush();
+  await batcher.flush();
   return sent;
 }

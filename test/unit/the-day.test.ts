@@ -11,7 +11,8 @@ import { toMakeText } from '@/documents/to-make-text';
 import { i18n } from '@/i18n';
 import { formatterFor } from '@/i18n/formatter';
 import { addDays } from '@/lib/days';
-import { daysBefore, morningsAhead } from '@/lib/due';
+import { daysBefore } from '@/lib/due';
+import { morningsAhead } from '@/lib/mornings';
 
 import { sum } from '../support/notebook';
 import { EVERYTHING, line, LKR, openShop, rupees } from '../support/shop';

@@ -4,7 +4,6 @@ import * as z from 'zod';
 import type { Day } from '@/contract/records';
 import { useShop } from '@/hooks/use-shop';
 
-export const openDue = (): void => router.navigate('/due');
 export const openOverdue = (): void => router.navigate('/due/overdue');
 
 const linkedDay = z.iso.date();

@@ -5,7 +5,7 @@ import { readDueCounts } from '@/db/repos/due';
 import type { Services } from '@/hooks/use-services';
 import { i18n } from '@/i18n';
 import { dayOf } from '@/lib/days';
-import { morningsAhead, type Morning } from '@/lib/due';
+import { morningsAhead, type Morning } from '@/lib/mornings';
 import { useMorning } from '@/stores/morning';
 
 // Lets the screen read its own answer first.

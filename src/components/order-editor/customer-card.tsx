@@ -28,11 +28,11 @@ export function CustomerCard(): ReactNode {
   const [unpicked, setUnpicked] = useState<Contact | null>(null);
 
   /** A typed address stays, for this order, and so does a phone where the customer has none. */
-  function pick(customer: Contact, correctedName?: string): void {
-    const part = { ...customerPart(customer), name: correctedName ?? customer.name };
-    if (getValues('address').trim()) part.address = getValues('address');
+  function pickCustomer(customer: Contact, correctedName?: string): void {
+    const customerFields = { ...customerPart(customer), name: correctedName ?? customer.name };
+    if (getValues('address').trim()) customerFields.address = getValues('address');
     for (const field of ['picked', 'name', ...DETAILS] as const) {
-      if (part[field]) setValue(field, part[field], { shouldDirty: true });
+      if (customerFields[field]) setValue(field, customerFields[field], { shouldDirty: true });
     }
   }
 
@@ -60,17 +60,17 @@ export function CustomerCard(): ReactNode {
         onChangeText={unpick}
         beside={<PhoneBookButton onFill={unpick} />}
       />
-      {!picked && <Offers customers={suggested ?? []} onPick={pick} />}
+      {!picked && <Offers customers={suggested ?? []} onPick={pickCustomer} />}
       {unpicked && !known && name.trim() !== '' && (
         <Banner
           tone="blue"
           glyph="create"
           message={t('editor.stillThem', { name: unpicked.name })}
-          action={{ label: t('editor.correctName'), onPress: () => pick(unpicked, name) }}
+          action={{ label: t('editor.correctName'), onPress: () => pickCustomer(unpicked, name) }}
         />
       )}
       <PhoneField hint={phoneOffers.length ? t('editor.knownPhone') : undefined} />
-      <Offers customers={phoneOffers} onPick={pick} />
+      <Offers customers={phoneOffers} onPick={pickCustomer} />
       <AddressField hint={goesElsewhere ? t('editor.thisOrderOnly') : undefined} />
       {known ? (
         <Banner

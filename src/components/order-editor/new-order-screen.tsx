@@ -54,7 +54,7 @@ export function NewOrderScreen(): ReactNode {
         mayCreateOrder(sources.ordersCreatedCount, proUnlocked) ? (
           <NewOrder
             unfinished={sources.isDraftSaved ? null : unfinished}
-            asked={createRequestedDraft(sources, currency)}
+            requestedDraft={createRequestedDraft(sources, currency)}
           />
         ) : (
           <Paywall />
@@ -66,18 +66,18 @@ export function NewOrderScreen(): ReactNode {
 
 interface Props {
   unfinished: UnfinishedOrder | null;
-  asked: OrderDraft | null;
+  requestedDraft: OrderDraft | null;
 }
 
-function NewOrder({ unfinished, asked }: Props): ReactNode {
+function NewOrder({ unfinished, requestedDraft }: Props): ReactNode {
   const { t } = useTranslation();
   const { book, device, prefetcher } = useServices();
   const { currency } = useShop().format;
   const { mayDiscard, dialog } = useDiscardQuestion();
   const [order, setOrder] = useState(
-    () => unfinished ?? { id: device.newId(), draft: asked ?? blankDraft() },
+    () => unfinished ?? { id: device.newId(), draft: requestedDraft ?? blankDraft() },
   );
-  const [rival, setRival] = useState(unfinished && asked);
+  const [rival, setRival] = useState(unfinished && requestedDraft);
   const { id } = order;
   useSavedDraftRedirect(id);
   const saving = useCarefulSave(rebaseNewOrder, (tx, entry) =>

@@ -13,13 +13,13 @@ import { differencesIn } from './differences';
 
 interface CarefulSave<Entry> {
   /** Resolves to false when the owner chooses to go on editing. */
-  save(typed: Entry): Promise<void | false>;
+  save(editedEntry: Entry): Promise<void | false>;
   dialog: ReactNode;
 }
 
 /** Saves a form, asking first if another phone has changed the same thing since it was opened. */
 export function useCarefulSave<Entry>(
-  rebase: (db: Db, typed: Entry) => Promise<Rebased<Entry>>,
+  rebase: (db: Db, editedEntry: Entry) => Promise<Rebased<Entry>>,
   write: (tx: Tx, entry: Entry) => Promise<void>,
 ): CarefulSave<Entry> {
   const { t } = useTranslation();
@@ -35,15 +35,17 @@ export function useCarefulSave<Entry>(
       const customerNames = { ...conflict.customerNames, ...storedNames };
       const differences = differencesIn({ ...conflict, customerNames }, { t, format });
       const prefix = type === 'orderLine' && 'name' in ours ? `${ours.name}, ` : '';
-      lines.push(...differences.map((replace) => prefix + t('sync.clash', { replace })));
+      lines.push(
+        ...differences.map((difference) => prefix + t('sync.clash', { replace: difference })),
+      );
     }
     return lines.join('\n');
   }
 
   /** Writes and returns null, or returns a description of conflicts other than `acceptedText`. */
-  function trySave(typed: Entry, acceptedText: string): Promise<string | null> {
+  function trySave(editedEntry: Entry, acceptedText: string): Promise<string | null> {
     return book.write(async (tx) => {
-      const { entry, conflicts } = await rebase(tx.db, typed);
+      const { entry, conflicts } = await rebase(tx.db, editedEntry);
       const conflictText = await describeConflicts(tx.db, conflicts);
       if (conflictText && conflictText !== acceptedText) return conflictText;
       await write(tx, entry);
@@ -51,15 +53,15 @@ export function useCarefulSave<Entry>(
     });
   }
 
-  async function save(typed: Entry): Promise<void | false> {
+  async function save(editedEntry: Entry): Promise<void | false> {
     const title = t('sync.clashTitle');
     const answers = { yes: t('sync.saveMine'), no: t('common.keepEditing') };
-    let conflictText = await trySave(typed, '');
+    let conflictText = await trySave(editedEntry, '');
     // Another pull can arrive while the dialog is open.
     while (conflictText) {
       const body = `${t('sync.clashBody')}\n\n${conflictText}`;
       if (!(await ask({ title, body, ...answers }))) return false;
-      conflictText = await trySave(typed, conflictText);
+      conflictText = await trySave(editedEntry, conflictText);
     }
   }
 

@@ -21,7 +21,7 @@ function keepScreenOn(): () => void {
 }
 
 /** A page for work that holds the whole book, during which nothing else can be done. */
-export function ProgressScreen({ title, share }: JobProgress): ReactNode {
+function ProgressScreen({ title, share }: JobProgress): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   useEffect(() => keepScreenOn(), []);

@@ -29,7 +29,7 @@ export function Segments<T extends string>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const [optionLayouts, measure] = usePlaces();
-  const track = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const { scrollViewProps, indicators, getViewportWidth } = useScrollOverflow();
   const isMotionReduced = useReducedMotion();
   const selectedLayout = optionLayouts[value];
@@ -41,7 +41,7 @@ export function Segments<T extends string>({
   const centreOption = useEffectEvent(({ x, width }: LayoutRectangle) => {
     if (getViewportWidth() === 0) return;
     const offset = Math.max(0, x - (getViewportWidth() - width) / 2);
-    track.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+    scrollView.current?.scrollTo({ x: offset, animated: !isMotionReduced });
   });
   useEffect(() => {
     if (selectedLayout) centreOption(selectedLayout);
@@ -49,7 +49,7 @@ export function Segments<T extends string>({
   return (
     <View style={styles.track}>
       <ScrollView
-        ref={track}
+        ref={scrollView}
         {...scrollViewProps}
         horizontal
         showsHorizontalScrollIndicator={false}

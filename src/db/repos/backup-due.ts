@@ -8,7 +8,7 @@ import { orderSummaries } from '../schema';
 import type { Db } from '../sql';
 import { readMilestones } from './milestones';
 
-export const DAYS_BETWEEN_BACKUPS = 30;
+const DAYS_BETWEEN_BACKUPS = 30;
 
 /** The wait runs from the last backup or sync, or else the first order. Putting off restarts it. */
 export async function isBackupDue(db: Db, today: Day): Promise<boolean> {

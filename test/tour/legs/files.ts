@@ -25,13 +25,13 @@ export async function files(visitor) {
       .waitFor();
   }
   await visitor.see('import-answered', 'importing.leftOut_other');
-  await seeProgress(visitor, 'importing.start', 'importing.working');
+  await captureProgress(visitor, 'importing.start', 'importing.working');
   await visitor.see('import-done', 'importing.done');
 
   await visitor.visit('/export', 'exporting.neverBackedUp');
   const [backup] = await Promise.all([
     visitor.page.waitForEvent('download', { timeout: 0 }),
-    seeProgress(visitor, 'exporting.zip', 'exporting.working'),
+    captureProgress(visitor, 'exporting.zip', 'exporting.working'),
   ]);
   await visitor.see('export-shared', 'exporting.didItLeave');
 
@@ -47,12 +47,12 @@ export async function files(visitor) {
   await pickWith(visitor, 'restore.choose', await backup.path());
   await visitor.tap(visitor.holding('restore.bringBack'), 'checkbox');
   await visitor.see('restore-review', 'restore.holds');
-  await seeProgress(visitor, 'restore.restore', 'restore.working');
+  await captureProgress(visitor, 'restore.restore', 'restore.working');
   await visitor.see('restore-done', 'restore.done');
 }
 
 /** Starts a job with `buttonKey` and adds a stop at its progress screen, titled `titleKey`. */
-function seeProgress(visitor: Visitor, buttonKey: string, titleKey: string): Promise<void> {
+function captureProgress(visitor: Visitor, buttonKey: string, titleKey: string): Promise<void> {
   return runWithDatabasePaused(visitor.page, async () => {
     await visitor.tap(buttonKey);
     await visitor.see(titleKey.replace('.', '-'), titleKey);

@@ -18,7 +18,7 @@ const LINE_PRICE = 123_456_789;
 const ONE_MINUTE_MS = 60_000;
 
 /** A new phone's first sync, and each state that merging concurrent edits can produce. */
-export async function mergeConflicts(
+export async function visitMergeConflicts(
   visitor: Visitor,
   { server, login }: { server: Backend; login: Credentials },
 ): Promise<void> {

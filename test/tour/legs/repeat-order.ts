@@ -13,7 +13,7 @@ const LONG_ORDER_ITEMS = [
 ];
 
 /** A settled order, the same shop a month later, and the editor's banners and collapsed lines. */
-export async function repeatOrder(visitor: Visitor): Promise<void> {
+export async function visitRepeatOrder(visitor: Visitor): Promise<void> {
   const { page } = visitor;
   await visitor.onboard();
   await visitor.tap('orders.create');

@@ -13,7 +13,7 @@ const ORDERS_CSV = [
 const CUSTOMERS_CSV = 'Name,Phone\nCustomer 1,\n';
 
 /** The warnings of the import and restore previews. */
-export async function transferWarnings(visitor: Visitor): Promise<void> {
+export async function visitTransferWarnings(visitor: Visitor): Promise<void> {
   await visitor.onboard();
   await visitor.open('/import');
   await pickCsv(visitor, 'orders.csv', ORDERS_CSV);
