@@ -7,6 +7,7 @@ import { enlargeText } from './large-text';
 import { findTextOverflows } from './text-overflows';
 import { TOUR } from './tour';
 import { Visitor } from './visitor';
+import { findYogaDifferences, serveYoga } from './yoga-layout';
 import { PHONE_VIEWPORT } from '../../dev/scripts/chromium';
 import { test } from '../browser/cloud-fixtures';
 import { expect } from '../browser/fixtures';
@@ -34,10 +35,12 @@ for (const { language, colorScheme, size, viewport, textScale } of VARIANTS) {
         const folder = `screenshots/${variant}/${leg}`;
         rmSync(folder, { recursive: true, force: true });
         if (textScale) await enlargeText(page, textScale);
+        await serveYoga(page);
         let stops = 0;
         const visitor = new Visitor(page, language, async (stop) => {
           await captureScreen(page, `${folder}/${String(++stops).padStart(2, '0')}-${stop}`);
           expect.soft(await findTextOverflows(page), stop).toEqual([]);
+          expect.soft(await findYogaDifferences(page), stop).toEqual([]);
         });
         await walk(visitor, { server, login });
       });

@@ -16,7 +16,7 @@ export function AmountLine({ label, amount, strong, ink }: Props): ReactNode {
   const variant = strong ? 'strong' : 'body';
   return (
     <View accessible style={styles.line}>
-      <Text variant={variant} ink={strong ? 'text' : 'neutral'} style={layout.grow}>
+      <Text variant={variant} ink={strong ? 'text' : 'neutral'} style={layout.growOrWrap}>
         {label}
       </Text>
       <Money amount={amount} variant={variant} ink={ink} />

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.control,
     rowGap: 0,
   },
-  message: { flexGrow: 1, flexBasis: 180, paddingVertical: SPACE.sm },
-  longMessage: { flexBasis: 280, flexShrink: 1 },
+  message: { ...layout.growOrWrap, flexBasis: 180, paddingVertical: SPACE.sm },
+  longMessage: { flexBasis: 280 },
   action: { marginStart: 'auto', marginEnd: -SPACE.sm },
 });

@@ -6,6 +6,11 @@ import { SIZE, SPACE } from '@/constants/theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  /**
+   * For the one growing child of a wrapping row. If it could also shrink, Yoga would set its
+   * `flexBasis` to 0, and its sibling would never wrap to the next line.
+   */
+  growOrWrap: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   /** The page's centred column, with its gutters. */
   column: {
     width: '100%',

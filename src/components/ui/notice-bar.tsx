@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.card,
     boxShadow: DEPTH.overlay,
   },
-  message: { flexGrow: 1, flexBasis: 120, paddingVertical: SPACE.lg },
+  message: { ...layout.growOrWrap, flexBasis: 120, paddingVertical: SPACE.lg },
   undo: { marginStart: 'auto', marginEnd: -SPACE.sm },
 });

@@ -25,7 +25,8 @@ interface Props extends AccessibilityProps {
 
 /** The width reserved for `title`. A `figure` that does not fit beside it wraps to the next line. */
 function getTitleBasis(title: string): number | 'auto' {
-  if (title.length <= 10) return 'auto';
+  // Yoga has no minimum content width, so it would split a single word that exceeds the basis.
+  if (title.length <= 10 || !title.includes(' ')) return 'auto';
   return title.length <= 30 ? 110 : 180;
 }
 
@@ -42,7 +43,7 @@ export function Row({
   ...access
 }: Props): ReactNode {
   const styles = useStyles();
-  const titleStyle = [layout.grow, { flexBasis: getTitleBasis(title) }];
+  const titleStyle = [layout.growOrWrap, { flexBasis: getTitleBasis(title) }];
   const content = (
     <>
       {glyph && <IconTile glyph={glyph} tone={tone} />}
@@ -55,7 +56,7 @@ export function Row({
         </View>
         {(!!caption || !!captionFigure) && (
           <View style={styles.line}>
-            <Text variant="caption" ink="muted" style={layout.grow}>
+            <Text variant="caption" ink="muted" style={layout.growOrWrap}>
               {caption ?? ''}
             </Text>
             {captionFigure}
