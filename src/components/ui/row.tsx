@@ -23,13 +23,6 @@ interface Props extends AccessibilityProps {
   onPress?(): void;
 }
 
-/** The width reserved for `title`. A `figure` that does not fit beside it wraps to the next line. */
-function getTitleBasis(title: string): number | 'auto' {
-  // Yoga has no minimum content width, so it would split a single word that exceeds the basis.
-  if (title.length <= 10 || !title.includes(' ')) return 'auto';
-  return title.length <= 30 ? 110 : 180;
-}
-
 export function Row({
   glyph,
   tone = 'brand',
@@ -43,13 +36,12 @@ export function Row({
   ...access
 }: Props): ReactNode {
   const styles = useStyles();
-  const titleStyle = [layout.growOrWrap, { flexBasis: getTitleBasis(title) }];
   const content = (
     <>
       {glyph && <IconTile glyph={glyph} tone={tone} />}
       <View style={endGlyph ? styles.upToGlyph : layout.fill}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={onPress && 3} style={titleStyle}>
+          <Text variant="strong" numberOfLines={onPress && 3} style={layout.growOrWrap}>
             {title}
           </Text>
           {figure}
