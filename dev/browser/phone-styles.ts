@@ -13,11 +13,11 @@ const COVERED_SCREENS = `#root [aria-hidden='true'][style*='display: none'] {
 const faces = Object.values(FACES).map(({ regular }) => `'${regular}'`);
 const MIXED_SCRIPTS = `input, textarea { font-family: ${faces.join()} !important; }`;
 
-// Yoga lets text shrink below the width of its longest word.
-const SHRINKABLE_TEXT = `[dir='auto'] { min-width: 0; }`;
+// React Native's defaults for text. `:where` lets a component's own style override them.
+const TEXT_DEFAULTS = `:where([dir='auto']) { flex-shrink: 0; min-width: 0; }`;
 
 export function drawAsPhonesDo(): void {
   const style = document.createElement('style');
-  style.textContent = COVERED_SCREENS + MIXED_SCRIPTS + SHRINKABLE_TEXT;
+  style.textContent = COVERED_SCREENS + MIXED_SCRIPTS + TEXT_DEFAULTS;
   document.head.append(style);
 }

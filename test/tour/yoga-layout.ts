@@ -55,10 +55,7 @@ async function compareLayouts(moduleUrl: string): Promise<string[]> {
       node.setFlex(Number(getStyle('flex-grow')));
     } else {
       node.setFlexGrow(Number(getStyle('flex-grow')));
-      // An icon has the browser's default of 1, and React Native's default of 0.
-      node.setFlexShrink(
-        getStyle('font-family') === 'ionicons' ? 0 : Number(getStyle('flex-shrink')),
-      );
+      node.setFlexShrink(Number(getStyle('flex-shrink')));
       node.setFlexBasis(parseLength(getStyle('flex-basis')) ?? 'auto');
     }
     node.setGap(yoga.GUTTER_COLUMN, parseLength(getStyle('column-gap')));
