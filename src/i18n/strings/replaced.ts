@@ -36,7 +36,11 @@ export const replaced = {
     si: 'ඔබ මෙහි කළ වෙනසක් වෙනත් දුරකථනයකින් යටපත් වුවහොත්, දෙකම මෙහි පෙන්වයි.',
     ta: 'நீங்கள் திருத்தியதை வேறு தொலைபேசி மாற்றினால், இரண்டும் இங்கே தெரியும்.',
   },
-  payment: { en: 'Payment of {{amount}}', si: '{{amount}}\u00a0ක ගෙවීම', ta: '{{amount}} கொடுப்பனவு' },
+  payment: {
+    en: 'Payment of {{amount}}',
+    si: '{{amount}}\u00a0ක ගෙවීම',
+    ta: '{{amount}} கொடுப்பனவு',
+  },
   deleted: { en: 'Deleted', si: 'මකා ඇත', ta: 'நீக்கியது' },
   bankDetails: { en: 'Bank details', si: 'බැංකු විස්තර', ta: 'வங்கி விவரங்கள்' },
   empty: { en: 'Nothing', si: 'කිසිවක් නැත', ta: 'எதுவுமில்லை' },
